@@ -1,0 +1,36 @@
+"""The routes and their OpenAPI description, which do not depend on the settings."""
+
+import json
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+from starlette.types import Lifespan
+
+from jobroll.error_handlers import ErrorResponse, register_error_handlers
+from jobroll.health import router as health_router
+
+ROUTERS = [
+    health_router,
+]
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    api = FastAPI(
+        title="Jobroll",
+        version=version("jobroll"),
+        lifespan=lifespan,
+        # The interactive docs load scripts from a CDN. The description is in openapi.json.
+        openapi_url=None,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        separate_input_output_schemas=False,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def render_openapi() -> str:
+    return json.dumps(create_api().openapi(), indent=2) + "\n"

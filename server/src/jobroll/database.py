@@ -1,0 +1,55 @@
+"""The declarative base, the engine and the session factory."""
+
+from datetime import datetime
+from functools import partial
+
+import asyncpg
+from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, registry
+
+from jobroll.config import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+NAMING_CONVENTION = {
+    "pk": "pk_%(table_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+}
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=NAMING_CONVENTION),
+        type_annotation_map={datetime: DateTime(timezone=True), str: Text},
+    )
+
+
+async def open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":
+    """Open a driver connection outside the pool."""
+    return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        # asyncpg parses the URL itself; SQLAlchemy rejects libpq parameters such as sslmode.
+        async_creator=partial(open_connection, settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        # Statement parameters include link ids and addresses, which must stay out of the logs.
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
