@@ -1,0 +1,22 @@
+import type { Unsubscribe } from './Unsubscribe';
+
+/** Ethernet counts as `wifi`; any other connected type counts as `cellular`. */
+export type ConnectionType = 'wifi' | 'cellular' | 'offline';
+
+export interface WebSocketListeners {
+  onOpen: () => void;
+  onMessage: (text: string) => void;
+  /** Also called when the connection could not be opened. */
+  onClose: () => void;
+}
+
+export interface WebSocketConnection {
+  send: (text: string) => void;
+  close: () => void;
+}
+
+export interface Network {
+  getConnectionType: () => Promise<ConnectionType>;
+  subscribe: (listener: (connectionType: ConnectionType) => void) => Unsubscribe;
+  openWebSocket: (url: string, listeners: WebSocketListeners) => WebSocketConnection;
+}

@@ -1,0 +1,11 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Coordinates, Site } from '../domain/position';
+
+export interface SiteMapProps {
+  site: Site;
+  strokeColor: string;
+  fillColor: string;
+  style: StyleProp<ViewStyle>;
+  onSelectCoordinates: (coordinates: Coordinates) => void;
+}
