@@ -4,6 +4,7 @@ import httpx
 import pytest
 
 from dev.databases import create_temporary_database
+from dev.mailbox import LOOPBACK_HOST, run_mailbox
 from jobroll.accounts.models import User
 from jobroll.accounts.sessions import create_user_session
 from jobroll.app import create_app
@@ -22,7 +23,13 @@ async def database_url():
 
 
 @pytest.fixture
-def settings(database_url, tmp_path):
+async def mailbox():
+    async with run_mailbox() as mailbox:
+        yield mailbox
+
+
+@pytest.fixture
+def settings(database_url, mailbox, tmp_path):
     """The app reads limits on each request, so a test can assign a lower one."""
     return Settings(
         _env_file=None,
@@ -30,7 +37,8 @@ def settings(database_url, tmp_path):
         database_pool_size=5,
         media_directory=tmp_path / "media",
         public_url=PUBLIC_URL,
-        smtp_host="127.0.0.1",
+        smtp_host=LOOPBACK_HOST,
+        smtp_port=mailbox.smtp_port,
         smtp_security="none",
         mail_from="Jobroll <jobroll@example.com>",
     )

@@ -7,11 +7,16 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
+from jobroll.accounts.auth_router import router as auth_router
+from jobroll.accounts.router import router as account_router
 from jobroll.error_handlers import ErrorResponse, register_error_handlers
 from jobroll.health import router as health_router
+from jobroll.pages.rendering import RevalidatedStaticFiles
 
 ROUTERS = [
     health_router,
+    auth_router,
+    account_router,
 ]
 
 
@@ -29,6 +34,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     register_error_handlers(api)
     for router in ROUTERS:
         api.include_router(router)
+    api.mount("/static", RevalidatedStaticFiles(packages=[("jobroll.pages", "static")]))
     return api
 
 

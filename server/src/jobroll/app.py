@@ -2,29 +2,43 @@
 
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
+from functools import partial
 
 from fastapi import FastAPI
 
 from jobroll.api import create_api
 from jobroll.config import Settings
 from jobroll.database import create_engine, create_session_factory
+from jobroll.logs import configure_logging
+from jobroll.middleware.body_limit import BodyLimitMiddleware
+from jobroll.middleware.request_log import RequestLogMiddleware
+from jobroll.scheduler import delete_expired_rows, schedule_cleanup
 
 
 def create_app(settings: Settings) -> FastAPI:
     engine = create_engine(settings)
+    session_factory = create_session_factory(engine)
+    cleanup_tasks = [
+        partial(delete_expired_rows, session_factory),
+    ]
 
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(engine.dispose)
+            stack.enter_context(schedule_cleanup(settings.database_url, cleanup_tasks))
             yield
 
     app = create_api(manage_resources)
     app.state.settings = settings
-    app.state.session_factory = create_session_factory(engine)
+    app.state.session_factory = session_factory
+    app.add_middleware(BodyLimitMiddleware, settings=settings)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 
 def create_production_app() -> FastAPI:
     """The factory that each uvicorn worker calls."""
-    return create_app(Settings())
+    settings = Settings()
+    configure_logging(settings.log_level)
+    return create_app(settings)

@@ -5,14 +5,21 @@ import asyncio
 import sys
 from typing import TypeVar
 
+import structlog
 import uvicorn
 from pydantic import ValidationError
 
 from jobroll.api import render_openapi
 from jobroll.config import DatabaseSettings, Settings
+from jobroll.logs import configure_logging
 from jobroll.migrations.runner import migrate_database
 
+# Longer than the 60 s that proxies keep an idle connection, so they never reuse a closing one.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+logger = structlog.get_logger()
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -37,6 +44,8 @@ def load_settings_or_exit(settings_type: type[SettingsT]) -> SettingsT:
 
 def run_server(host: str, port: int, worker_count: int) -> None:
     settings = load_settings_or_exit(Settings)
+    configure_logging(settings.log_level)
+    logger.info("server_starting", host=host, port=port, worker_count=worker_count)
     uvicorn.run(
         "jobroll.app:create_production_app",
         factory=True,
@@ -44,7 +53,9 @@ def run_server(host: str, port: int, worker_count: int) -> None:
         port=port,
         workers=worker_count,
         forwarded_allow_ips=settings.trusted_proxies,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=settings.shutdown_timeout_seconds,
+        log_config=None,
         access_log=False,
     )
 

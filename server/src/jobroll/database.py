@@ -4,7 +4,8 @@ from datetime import datetime
 from functools import partial
 
 import asyncpg
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import DateTime, MetaData, Text, event
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -12,8 +13,10 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from jobroll.config import DatabaseSettings
+from jobroll.errors import DatabaseUnavailableError
 
 CONNECT_TIMEOUT_SECONDS = 5
 NAMING_CONVENTION = {
@@ -39,16 +42,33 @@ async def open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Reco
     return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
 
 
+async def open_pool_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":
+    try:
+        return await open_connection(database_url)
+    except (OSError, asyncpg.PostgresError) as error:
+        raise DatabaseUnavailableError(error) from error
+
+
+def discard_closed_connection(
+    _connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Replace a connection that PostgreSQL has closed, without the round trips of a pre-ping."""
+    if entry.driver_connection is not None and entry.driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         # asyncpg parses the URL itself; SQLAlchemy rejects libpq parameters such as sslmode.
-        async_creator=partial(open_connection, settings.database_url),
+        async_creator=partial(open_pool_connection, settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         # Statement parameters include link ids and addresses, which must stay out of the logs.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", discard_closed_connection)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

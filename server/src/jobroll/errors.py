@@ -53,3 +53,10 @@ class RateLimitError(ApiError):
 
 class ServiceUnavailableError(ApiError):
     status_code = 503
+
+
+class DatabaseUnavailableError(ServiceUnavailableError):
+    def __init__(self, cause: Exception) -> None:
+        super().__init__(
+            "database_unavailable", f"database connection failed with {type(cause).__name__}"
+        )

@@ -4,7 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case, func
+from sqlalchemy import case, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -51,3 +51,12 @@ async def consume_rate_limit(session: AsyncSession, limit: RateLimit, key: str) 
             f"{limit.name} exceeds max_count={limit.max_count} in window={limit.window}",
             retry_after_seconds=math.ceil((expires_at - now).total_seconds()),
         )
+
+
+async def refund_rate_limit(session: AsyncSession, limit: RateLimit, key: str) -> None:
+    """Undo one committed `consume_rate_limit`, for a request that failed afterwards."""
+    await session.execute(
+        update(RateLimitCounter)
+        .filter_by(name=limit.name, key=key)
+        .values(request_count=RateLimitCounter.request_count - 1)
+    )

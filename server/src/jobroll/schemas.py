@@ -45,6 +45,13 @@ def validate_timestamp(timestamp: datetime) -> datetime:
     return timestamp.astimezone(UTC)
 
 
+def normalize_email(email: str) -> str:
+    # Mail software decodes an RFC 2047 word, and could deliver to an address other than `email`.
+    if "=?" in email:
+        raise ValueError("email contains '=?'")
+    return email.lower()
+
+
 def strip_whitespace(value: object) -> object:
     return value.strip() if isinstance(value, str) else value
 
@@ -52,4 +59,4 @@ def strip_whitespace(value: object) -> object:
 Text = Annotated[str, AfterValidator(validate_text)]
 TrimmedText = Annotated[Text, BeforeValidator(strip_whitespace)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(validate_timestamp)]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]

@@ -1,0 +1,112 @@
+"""Sign-in by a mailed link or code."""
+
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jobroll.accounts.models import SignInToken, User
+from jobroll.accounts.schemas import SessionResponse, UserResponse
+from jobroll.accounts.sessions import create_user_session
+from jobroll.accounts.tokens import generate_code, generate_token, hash_code, hash_secret
+from jobroll.config import Settings
+from jobroll.database import SessionFactory
+from jobroll.errors import ApiError, BadRequestError
+from jobroll.mail.mailer import Mail, Mailer
+from jobroll.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
+
+TOKEN_LIFETIME_MINUTES = 15
+RATE_LIMIT_WINDOW = timedelta(minutes=15)
+
+
+async def send_sign_in_mail(
+    session_factory: SessionFactory, settings: Settings, mailer: Mailer, email: str, ip_address: str
+) -> None:
+    ip_limit = RateLimit(
+        "sign_in_mails_per_ip", settings.max_sign_in_mails_per_ip, RATE_LIMIT_WINDOW
+    )
+    address_limit = RateLimit(
+        "sign_in_mails_per_address", settings.max_sign_in_mails_per_address, RATE_LIMIT_WINDOW
+    )
+    token, code = generate_token(), generate_code()
+    # Committed before the mail is sent, so that a slow SMTP server holds no connection.
+    async with session_factory.begin() as session:
+        await consume_rate_limit(session, ip_limit, ip_address)
+        await consume_rate_limit(session, address_limit, email)
+        session.add(
+            SignInToken(
+                token_hash=hash_secret(token),
+                code_hash=hash_code(code),
+                email=email,
+                expires_at=datetime.now(UTC) + timedelta(minutes=TOKEN_LIFETIME_MINUTES),
+            )
+        )
+
+    mail = Mail(
+        recipient=email,
+        subject=mailer.translator.translate("signIn.title"),
+        template_stem="sign_in",
+        context={
+            "link": f"{settings.public_url}/auth/open#token={token}",
+            "code": code,
+            "lifetime_minutes": TOKEN_LIFETIME_MINUTES,
+        },
+    )
+    try:
+        await mailer.send_mail(mail)
+    except ApiError:
+        async with session_factory.begin() as session:
+            await refund_rate_limit(session, address_limit, email)
+            await session.execute(delete(SignInToken).filter_by(token_hash=hash_secret(token)))
+        raise
+
+
+async def verify_token(session_factory: SessionFactory, token: str) -> SessionResponse:
+    async with session_factory.begin() as session:
+        email = await session.scalar(
+            delete(SignInToken)
+            .where(SignInToken.token_hash == hash_secret(token))
+            .where(SignInToken.expires_at > func.now())
+            .returning(SignInToken.email)
+        )
+        if email is None:
+            raise BadRequestError("invalid_token", "token is wrong, used or expired")
+        return await sign_in_user(session, email)
+
+
+async def verify_code(
+    session_factory: SessionFactory, settings: Settings, email: str, code: str
+) -> SessionResponse:
+    """Wrong codes disable a mail's code but not its link, so they cannot lock the user out."""
+    max_wrong_count = settings.max_wrong_codes_per_mail
+    async with session_factory.begin() as session:
+        result = await session.scalars(
+            select(SignInToken)
+            .where(SignInToken.email == email, SignInToken.expires_at > func.now())
+            .order_by(SignInToken.token_hash)
+            .with_for_update()
+        )
+        tokens = result.all()
+        enabled_tokens = [token for token in tokens if token.wrong_code_count < max_wrong_count]
+        for token in enabled_tokens:
+            if token.code_hash == hash_code(code):
+                await session.delete(token)
+                return await sign_in_user(session, email)
+        for token in enabled_tokens:
+            token.wrong_code_count += 1
+
+    # Raised after the commit, which stores wrong_code_count.
+    if tokens and not enabled_tokens:
+        raise BadRequestError(
+            "too_many_wrong_codes", f"code is disabled: MAX_WRONG_CODES_PER_MAIL={max_wrong_count}"
+        )
+    raise BadRequestError("invalid_code", "code is wrong, used or expired")
+
+
+async def sign_in_user(session: AsyncSession, email: str) -> SessionResponse:
+    """Create a session for the verified `email`, and its user at the first sign-in."""
+    await session.execute(insert(User).values(email=email).on_conflict_do_nothing())
+    user = (await session.scalars(select(User).filter_by(email=email))).one()
+    session_token = await create_user_session(session, user.id)
+    return SessionResponse(session_token=session_token, user=UserResponse.model_validate(user))
