@@ -1,3 +1,5 @@
+import type { AxiosAdapter } from 'axios';
+
 import type { Unsubscribe } from './Unsubscribe';
 
 /** Ethernet counts as `wifi`; any other connected type counts as `cellular`. */
@@ -18,5 +20,7 @@ export interface WebSocketConnection {
 export interface Network {
   getConnectionType: () => Promise<ConnectionType>;
   subscribe: (listener: (connectionType: ConnectionType) => void) => Unsubscribe;
+  /** The transport of every API request. */
+  httpAdapter: AxiosAdapter;
   openWebSocket: (url: string, listeners: WebSocketListeners) => WebSocketConnection;
 }

@@ -1,0 +1,44 @@
+import type { Unsubscribe } from '../../src/platform/Unsubscribe';
+import type { DeviceState, DeviceStateStore } from './deviceState';
+
+/** One run of the app, from launch until it is killed. */
+export interface AppProcess {
+  killSignal: AbortSignal;
+  kill: () => void;
+  /** After a kill, `operation` does not start and the promise never settles. */
+  runCall: <Result>(operation: () => Result | Promise<Result>) => Promise<Result>;
+  /** Calls `listener` when one of `keys` changes, until the process is killed. */
+  watchState: (keys: (keyof DeviceState)[], listener: (state: DeviceState) => void) => Unsubscribe;
+}
+
+export function createAppProcess(state: DeviceStateStore): AppProcess {
+  const killController = new AbortController();
+  const killSignal = killController.signal;
+
+  return {
+    killSignal,
+    kill: () => killController.abort(),
+    runCall: async (operation) => {
+      if (killSignal.aborted) {
+        return createPendingPromise();
+      }
+      try {
+        return await operation();
+      } finally {
+        if (killSignal.aborted) {
+          await createPendingPromise();
+        }
+      }
+    },
+    watchState: (keys, listener) =>
+      state.subscribe((current, previous) => {
+        if (!killSignal.aborted && keys.some((key) => current[key] !== previous[key])) {
+          listener(current);
+        }
+      }),
+  };
+}
+
+function createPendingPromise(): Promise<never> {
+  return new Promise(() => undefined);
+}
