@@ -1,0 +1,13 @@
+import type { Photo } from './photo';
+
+export type CaptureTime = Pick<Photo, 'takenAt' | 'utcOffsetMinutes'>;
+
+/** Returns a Date whose UTC fields are the wall-clock time where the photo was taken. */
+export function getWallClockDate({ takenAt, utcOffsetMinutes }: CaptureTime): Date {
+  return new Date(takenAt + utcOffsetMinutes * 60_000);
+}
+
+/** `yyyy-MM-dd` where the photo was taken. */
+export function getCaptureDay(captureTime: CaptureTime): string {
+  return getWallClockDate(captureTime).toISOString().slice(0, 'yyyy-MM-dd'.length);
+}

@@ -1,0 +1,32 @@
+import { AppError } from './AppError';
+import type { Folder } from './folder';
+import { countCodePoints, normalizeText } from './text';
+
+export const MAX_FOLDER_NAME_LENGTH = 80;
+
+/** Sibling names clash when their keys are equal. The server applies the same rule. */
+export function getFolderNameKey(name: string): string {
+  return normalizeText(name).toLowerCase();
+}
+
+/** Returns the name to store: one line, trimmed, in NFC. */
+export function parseFolderName(input: string): string {
+  const name = normalizeText(input).replace(/\s+/g, ' ');
+  const length = countCodePoints(name);
+  if (length === 0) {
+    throw new AppError('folder_name_empty', 'name is empty after trimming');
+  }
+  if (length > MAX_FOLDER_NAME_LENGTH) {
+    throw new AppError(
+      'folder_name_too_long',
+      `length=${length} exceeds MAX_FOLDER_NAME_LENGTH=${MAX_FOLDER_NAME_LENGTH}`,
+      { maxLength: MAX_FOLDER_NAME_LENGTH },
+    );
+  }
+  return name;
+}
+
+export function findFolderByName(folders: Folder[], name: string): Folder | undefined {
+  const nameKey = getFolderNameKey(name);
+  return folders.find((folder) => getFolderNameKey(folder.name) === nameKey);
+}

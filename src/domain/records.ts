@@ -1,0 +1,3 @@
+export function getIds(records: { id: string }[]): string[] {
+  return records.map(({ id }) => id);
+}

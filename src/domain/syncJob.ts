@@ -1,0 +1,32 @@
+import type { ErrorCode } from './AppError';
+import type { EditableFolderFields, Folder } from './folder';
+import type { EditablePhotoFields, Photo } from './photo';
+
+export type SyncJobKind = 'upload' | 'metadata' | 'deleteCloud';
+export type SyncJobState = 'queued' | 'running' | 'done' | 'failed';
+
+/**
+ * A record as it was when it changed, so that the server replays the phone's history in order.
+ * An empty `changedFields` creates the record.
+ */
+export type RecordChange =
+  | { recordType: 'folder'; folder: Folder; changedFields: (keyof EditableFolderFields)[] }
+  | { recordType: 'photo'; photo: Photo; changedFields: (keyof EditablePhotoFields)[] };
+
+export interface SyncJob {
+  /** The position in the queue. */
+  sequence: number;
+  id: string;
+  kind: SyncJobKind;
+  /** Null for a folder's metadata job. */
+  photoId: string | null;
+  /** The folder itself, or the photo's folder when the job was queued. */
+  folderId: string;
+  /** Set for metadata jobs only. */
+  change: RecordChange | null;
+  state: SyncJobState;
+  attempts: number;
+  lastError: ErrorCode | null;
+  nextAttemptAt: number;
+  finishedAt: number | null;
+}
