@@ -1,0 +1,29 @@
+import { eq } from 'drizzle-orm';
+
+import type { Account } from '../domain/account';
+import type { Executor } from './openDatabase';
+import { appState } from './schema';
+
+/** Single values that change in the same transaction as the library. */
+interface AppStateValues {
+  account: Account;
+}
+
+export async function readAppState<Key extends keyof AppStateValues>(
+  executor: Executor,
+  key: Key,
+): Promise<AppStateValues[Key] | null> {
+  const [row] = await executor.select().from(appState).where(eq(appState.key, key));
+  return (row?.value ?? null) as AppStateValues[Key] | null;
+}
+
+export async function writeAppState<Key extends keyof AppStateValues>(
+  executor: Executor,
+  key: Key,
+  value: AppStateValues[Key] | null,
+): Promise<void> {
+  await executor
+    .insert(appState)
+    .values({ key, value })
+    .onConflictDoUpdate({ target: appState.key, set: { value } });
+}

@@ -1,0 +1,48 @@
+import { eq, isNull } from 'drizzle-orm';
+
+import type { EditableFolderFields, Folder } from '../domain/folder';
+import { buildFolderTree, type FolderTree } from '../domain/folderTree';
+import { isOneOf } from './bulk';
+import { getEditTime } from './editTime';
+import type { Executor } from './openDatabase';
+import { folders } from './schema';
+
+export async function selectFolders(executor: Executor): Promise<Folder[]> {
+  return executor.select().from(folders).where(isNull(folders.deletedAt));
+}
+
+export async function selectFolderTree(executor: Executor): Promise<FolderTree> {
+  return buildFolderTree(await selectFolders(executor));
+}
+
+export async function findFolder(executor: Executor, folderId: string): Promise<Folder | null> {
+  const [folder] = await executor.select().from(folders).where(eq(folders.id, folderId));
+  return folder?.deletedAt === null ? folder : null;
+}
+
+export async function insertFolder(executor: Executor, folder: Folder): Promise<void> {
+  await executor.insert(folders).values(folder);
+}
+
+/** Leaves `updatedAt` as it is. */
+export async function updateFolders(
+  executor: Executor,
+  folderIds: string[],
+  values: Partial<Folder>,
+): Promise<void> {
+  await executor.update(folders).set(values).where(isOneOf(folders.id, folderIds));
+}
+
+/** Advances `updatedAt` and returns the edited rows. */
+export async function applyFolderEdit(
+  executor: Executor,
+  folderId: string,
+  changes: Partial<EditableFolderFields>,
+  now: number,
+): Promise<Folder[]> {
+  return executor
+    .update(folders)
+    .set({ ...changes, updatedAt: getEditTime(folders.updatedAt, now) })
+    .where(eq(folders.id, folderId))
+    .returning();
+}

@@ -1,0 +1,78 @@
+/**
+ * Append only: a migration's index plus one is the `user_version` that it produces.
+ *
+ * There are no foreign keys, because a pull can deliver a record one page before its parent.
+ */
+export const MIGRATIONS: string[][] = [
+  [
+    `CREATE TABLE folders (
+      id TEXT PRIMARY KEY NOT NULL,
+      parent_id TEXT,
+      name TEXT NOT NULL,
+      owner_id TEXT,
+      is_shared INTEGER NOT NULL,
+      crew_count INTEGER NOT NULL,
+      hidden_ancestor_count INTEGER NOT NULL,
+      site_lat REAL,
+      site_lng REAL,
+      site_radius_m INTEGER NOT NULL,
+      is_local_only INTEGER NOT NULL,
+      is_removed_on_server INTEGER NOT NULL,
+      last_used_at INTEGER,
+      created_at INTEGER NOT NULL,
+      updated_at INTEGER NOT NULL,
+      deleted_at INTEGER
+    )`,
+    `CREATE TABLE photos (
+      id TEXT PRIMARY KEY NOT NULL,
+      folder_id TEXT NOT NULL,
+      file_name TEXT NOT NULL,
+      local_path TEXT,
+      thumbnail_path TEXT,
+      cloud_path TEXT,
+      tag TEXT NOT NULL,
+      note TEXT NOT NULL,
+      note_search_key TEXT NOT NULL,
+      taken_at INTEGER NOT NULL,
+      utc_offset_minutes INTEGER NOT NULL,
+      lat REAL,
+      lng REAL,
+      accuracy_m REAL,
+      watermarked INTEGER NOT NULL,
+      width INTEGER NOT NULL,
+      height INTEGER NOT NULL,
+      bytes INTEGER NOT NULL,
+      sha256 TEXT NOT NULL,
+      uploader_id TEXT,
+      uploader_name TEXT,
+      uploaded_at INTEGER,
+      sync_state TEXT NOT NULL,
+      updated_at INTEGER NOT NULL,
+      deleted_at INTEGER
+    )`,
+    `CREATE INDEX photos_by_folder ON photos (folder_id, taken_at, id, tag, sync_state, deleted_at)
+      WHERE deleted_at IS NULL`,
+    `CREATE TABLE sync_jobs (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+      id TEXT NOT NULL UNIQUE,
+      kind TEXT NOT NULL,
+      photo_id TEXT,
+      folder_id TEXT NOT NULL,
+      change TEXT,
+      state TEXT NOT NULL,
+      attempts INTEGER NOT NULL,
+      last_error TEXT,
+      next_attempt_at INTEGER NOT NULL,
+      finished_at INTEGER
+    )`,
+    'CREATE INDEX sync_jobs_by_photo ON sync_jobs (photo_id)',
+    'CREATE INDEX sync_jobs_by_state ON sync_jobs (state, kind)',
+    'CREATE TABLE obsolete_files (path TEXT PRIMARY KEY NOT NULL)',
+    'CREATE TABLE app_state (key TEXT PRIMARY KEY NOT NULL, value TEXT)',
+  ],
+  [
+    'ALTER TABLE photos ADD COLUMN paired_photo_id TEXT',
+    "ALTER TABLE photos ADD COLUMN markup TEXT NOT NULL DEFAULT '[]'",
+    'ALTER TABLE folders ADD COLUMN archived_at INTEGER',
+  ],
+];

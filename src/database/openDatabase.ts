@@ -1,0 +1,71 @@
+import { Mutex } from 'async-mutex';
+import { sql } from 'drizzle-orm';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqlConnection } from '../platform/SqlConnection';
+import type { Unsubscribe } from '../platform/Unsubscribe';
+import { MIGRATIONS } from './migrations';
+
+/** The reader or an open transaction. */
+export type Executor = BaseSQLiteDatabase<'async', unknown>;
+
+export interface Database {
+  /** Waits for the open transaction, so using it inside one deadlocks. */
+  reader: Executor;
+  runTransaction: <Result>(work: (transaction: Executor) => Promise<Result>) => Promise<Result>;
+  subscribeToCommits: (listener: () => void) => Unsubscribe;
+}
+
+function createExecutor(execute: SqlConnection['execute']): Executor {
+  return drizzle(
+    async (statement, parameters) => ({ rows: await execute(statement, parameters) }),
+    {
+      casing: 'snake_case',
+    },
+  );
+}
+
+async function applyMigrations(database: Database): Promise<void> {
+  const rows = await database.reader.values<[number]>(sql`PRAGMA user_version`);
+  const version = rows[0]?.[0] ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new Error(`user_version=${version} is newer than this build's ${MIGRATIONS.length}`);
+  }
+  await database.runTransaction(async (transaction) => {
+    for (const [index, statements] of MIGRATIONS.entries()) {
+      if (index >= version) {
+        for (const statement of [...statements, `PRAGMA user_version = ${index + 1}`]) {
+          await transaction.run(sql.raw(statement));
+        }
+      }
+    }
+  });
+}
+
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  const mutex = new Mutex();
+  const commitListeners = new Set<() => void>();
+  const writer = createExecutor(connection.execute);
+
+  const database: Database = {
+    reader: createExecutor((statement, parameters) =>
+      mutex.runExclusive(() => connection.execute(statement, parameters)),
+    ),
+    async runTransaction(work) {
+      const result = await mutex.runExclusive(() => writer.transaction(work));
+      commitListeners.forEach((listener) => listener());
+      return result;
+    },
+    subscribeToCommits(listener) {
+      commitListeners.add(listener);
+      return () => commitListeners.delete(listener);
+    },
+  };
+
+  await connection.execute('PRAGMA journal_mode = WAL', []);
+  // Under WAL, the default of NORMAL can lose the last commits when the battery dies.
+  await connection.execute('PRAGMA synchronous = FULL', []);
+  await applyMigrations(database);
+  return database;
+}

@@ -1,0 +1,97 @@
+import { and, count, desc, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
+
+import type { PhotoTotals } from '../domain/folderSummary';
+import { PENDING_UPLOAD_STATES, type Photo, type TagFilter } from '../domain/photo';
+import type { Executor } from './openDatabase';
+import { IS_PHOTO_VISIBLE, PHOTO_COLUMNS } from './photoQueries';
+import { photos } from './schema';
+
+/** The photos directly in one folder, newest first. */
+export interface PhotoList {
+  folderId: string;
+  tagFilter: TagFilter;
+}
+
+/** The last photo of the previous page. */
+export type PhotoCursor = Pick<Photo, 'takenAt' | 'id'>;
+
+const NEWEST_FIRST = [desc(photos.takenAt), desc(photos.id)];
+
+function isInList({ folderId, tagFilter }: PhotoList): SQL | undefined {
+  const hasTag = tagFilter === 'all' ? undefined : eq(photos.tag, tagFilter);
+  return and(eq(photos.folderId, folderId), hasTag, IS_PHOTO_VISIBLE);
+}
+
+export async function selectPhotoPage(
+  executor: Executor,
+  list: PhotoList,
+  cursor: PhotoCursor | null,
+  pageSize: number,
+): Promise<Photo[]> {
+  const isAfterCursor =
+    cursor === null
+      ? undefined
+      : sql`(${photos.takenAt}, ${photos.id}) < (${cursor.takenAt}, ${cursor.id})`;
+  return executor
+    .select(PHOTO_COLUMNS)
+    .from(photos)
+    .where(and(isInList(list), isAfterCursor))
+    .orderBy(...NEWEST_FIRST)
+    .limit(pageSize);
+}
+
+export async function selectPhotoIds(executor: Executor, list: PhotoList): Promise<string[]> {
+  const rows = await executor
+    .select({ id: photos.id })
+    .from(photos)
+    .where(isInList(list))
+    .orderBy(...NEWEST_FIRST);
+  return rows.map(({ id }) => id);
+}
+
+export async function countPhotosByTag(
+  executor: Executor,
+  folderId: string,
+): Promise<Record<TagFilter, number>> {
+  const rows = await executor
+    .select({ tag: photos.tag, photoCount: count() })
+    .from(photos)
+    .where(isInList({ folderId, tagFilter: 'all' }))
+    .groupBy(photos.tag);
+  const counts = { all: 0, before: 0, after: 0, none: 0 };
+  for (const { tag, photoCount } of rows) {
+    counts[tag] = photoCount;
+    counts.all += photoCount;
+  }
+  return counts;
+}
+
+/** The totals of each folder's own photos. A folder without photos has no entry. */
+export async function selectPhotoTotalsByFolder(
+  executor: Executor,
+): Promise<Map<string, PhotoTotals>> {
+  const isPendingUpload = inArray(photos.syncState, PENDING_UPLOAD_STATES);
+  const totals = executor
+    .select({
+      photoCount: count().as('photo_count'),
+      pendingUploadCount: sql<number>`sum(${isPendingUpload})`.as('pending_upload_count'),
+      // SQLite reads a bare column, here rowid, from the row that max() selects.
+      coverTakenAt: max(photos.takenAt).as('cover_taken_at'),
+      coverRowId: sql<number>`rowid`.as('cover_row_id'),
+    })
+    .from(photos)
+    .where(IS_PHOTO_VISIBLE)
+    .groupBy(photos.folderId)
+    .as('totals');
+  const { id, thumbnailPath, takenAt, utcOffsetMinutes } = photos;
+  const rows = await executor
+    .select({
+      folderId: photos.folderId,
+      photoCount: totals.photoCount,
+      pendingUploadCount: totals.pendingUploadCount,
+      cover: { id, thumbnailPath, takenAt, utcOffsetMinutes },
+    })
+    .from(totals)
+    .innerJoin(photos, sql`${photos}.rowid = ${totals.coverRowId}`);
+  return new Map(rows.map((row) => [row.folderId, row]));
+}

@@ -1,0 +1,67 @@
+import { and, asc, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import { chunk, omit } from 'es-toolkit';
+
+import type { EditablePhotoFields, Photo } from '../domain/photo';
+import { getSearchKey } from '../domain/text';
+import { isOneOf, MAX_ROWS_PER_INSERT } from './bulk';
+import { getEditTime } from './editTime';
+import type { Executor } from './openDatabase';
+import { photos } from './schema';
+
+export const PHOTO_COLUMNS = omit(getTableColumns(photos), ['noteSearchKey']);
+
+/** Excludes the photos whose deletion waits for the server. */
+export const IS_PHOTO_VISIBLE = isNull(photos.deletedAt);
+
+/** Oldest first. */
+async function selectVisiblePhotos(executor: Executor, condition: SQL): Promise<Photo[]> {
+  return executor
+    .select(PHOTO_COLUMNS)
+    .from(photos)
+    .where(and(condition, IS_PHOTO_VISIBLE))
+    .orderBy(asc(photos.takenAt), asc(photos.id));
+}
+
+export function selectPhotosByIds(executor: Executor, photoIds: string[]): Promise<Photo[]> {
+  return selectVisiblePhotos(executor, isOneOf(photos.id, photoIds));
+}
+
+export function selectPhotosInFolders(executor: Executor, folderIds: string[]): Promise<Photo[]> {
+  return selectVisiblePhotos(executor, isOneOf(photos.folderId, folderIds));
+}
+
+export async function insertPhotos(executor: Executor, newPhotos: Photo[]): Promise<void> {
+  for (const batch of chunk(newPhotos, MAX_ROWS_PER_INSERT)) {
+    await executor
+      .insert(photos)
+      .values(batch.map((photo) => ({ ...photo, noteSearchKey: getSearchKey(photo.note) })));
+  }
+}
+
+/** Leaves `updatedAt` as it is. */
+export async function updatePhotos(
+  executor: Executor,
+  photoIds: string[],
+  values: Partial<Omit<Photo, 'note'>>,
+): Promise<void> {
+  await executor.update(photos).set(values).where(isOneOf(photos.id, photoIds));
+}
+
+/** Advances `updatedAt` and returns the edited rows. */
+export async function applyPhotoEdit(
+  executor: Executor,
+  photoIds: string[],
+  changes: Partial<EditablePhotoFields>,
+  now: number,
+): Promise<Photo[]> {
+  const noteSearchKey = changes.note === undefined ? undefined : getSearchKey(changes.note);
+  return executor
+    .update(photos)
+    .set({ ...changes, noteSearchKey, updatedAt: getEditTime(photos.updatedAt, now) })
+    .where(and(isOneOf(photos.id, photoIds), IS_PHOTO_VISIBLE))
+    .returning(PHOTO_COLUMNS);
+}
+
+export async function deletePhotoRows(executor: Executor, photoIds: string[]): Promise<void> {
+  await executor.delete(photos).where(isOneOf(photos.id, photoIds));
+}
