@@ -1,0 +1,13 @@
+import type { PhotoList } from '../database/photoListQueries';
+
+/** Every commit to the phone's database invalidates the keys that start with this one. */
+export const DATABASE_KEY = 'database';
+
+export const queryKeys = {
+  folderSummaries: [DATABASE_KEY, 'folderSummaries'],
+  photoIds: (list: PhotoList) => [DATABASE_KEY, 'photoIds', list] as const,
+  photoPages: (list: PhotoList) => [DATABASE_KEY, 'photoPages', list] as const,
+  photos: (photoIds: string[]) => [DATABASE_KEY, 'photos', photoIds] as const,
+  subtreePhotos: (folderId: string) => [DATABASE_KEY, 'subtreePhotos', folderId] as const,
+  tagCounts: (folderId: string) => [DATABASE_KEY, 'tagCounts', folderId] as const,
+};

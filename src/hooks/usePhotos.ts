@@ -1,0 +1,67 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { PhotoCursor, PhotoList } from '../database/photoListQueries';
+import type { Photo, TagFilter } from '../domain/photo';
+import {
+  getPhotoPage,
+  getPhotos,
+  getTagCounts,
+  listPhotoIds,
+  listSubtreePhotos,
+  type PhotoPage,
+} from '../services/library/readLibrary';
+import { queryKeys } from './queryKeys';
+import { useServiceContext } from './useServiceContext';
+
+function flattenPages({ pages }: InfiniteData<PhotoPage>): Photo[] {
+  return pages.flatMap(({ photos }) => photos);
+}
+
+export function usePhotoPages(list: PhotoList): UseInfiniteQueryResult<Photo[]> {
+  const context = useServiceContext();
+  return useInfiniteQuery({
+    queryKey: queryKeys.photoPages(list),
+    queryFn: ({ pageParam }) => getPhotoPage(context, list, pageParam),
+    initialPageParam: null as PhotoCursor | null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: flattenPages,
+  });
+}
+
+export function usePhotoIds(list: PhotoList): UseQueryResult<string[]> {
+  const context = useServiceContext();
+  return useQuery({
+    queryKey: queryKeys.photoIds(list),
+    queryFn: () => listPhotoIds(context, list),
+  });
+}
+
+export function usePhotos(photoIds: string[]): UseQueryResult<Photo[]> {
+  const context = useServiceContext();
+  return useQuery({
+    queryKey: queryKeys.photos(photoIds),
+    queryFn: () => getPhotos(context, photoIds),
+  });
+}
+
+export function useSubtreePhotos(folderId: string): UseQueryResult<Photo[]> {
+  const context = useServiceContext();
+  return useQuery({
+    queryKey: queryKeys.subtreePhotos(folderId),
+    queryFn: () => listSubtreePhotos(context, folderId),
+  });
+}
+
+export function useTagCounts(folderId: string): UseQueryResult<Record<TagFilter, number>> {
+  const context = useServiceContext();
+  return useQuery({
+    queryKey: queryKeys.tagCounts(folderId),
+    queryFn: () => getTagCounts(context, folderId),
+  });
+}

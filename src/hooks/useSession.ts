@@ -1,0 +1,14 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Actor } from '../domain/account';
+import { selectActor, type SessionState } from '../stores/sessionStore';
+import { useServiceContext } from './useServiceContext';
+
+export function useSession(): SessionState {
+  return useStore(useServiceContext().sessionStore);
+}
+
+export function useActor(): Actor {
+  return useStore(useServiceContext().sessionStore, useShallow(selectActor));
+}

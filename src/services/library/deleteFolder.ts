@@ -1,0 +1,104 @@
+import { v4 as createUuid } from 'uuid';
+
+import { insertFolder, selectFolderTree, updateFolders } from '../../database/folderQueries';
+import type { Executor } from '../../database/openDatabase';
+import { selectPhotosInFolders, updatePhotos } from '../../database/photoQueries';
+import { type DeleteScope, planDelete } from '../../domain/deleteScopes';
+import type { Folder } from '../../domain/folder';
+import { type FolderTree, getChildren, getSubtree } from '../../domain/folderTree';
+import { getIds } from '../../domain/records';
+import { getActor, type ServiceContext } from '../ServiceContext';
+import { recordPhotoDeletion } from './deletePhotos';
+import { getEditableFolder } from './editFolders';
+import { recordFolderEdit } from './folderChanges';
+import { deleteObsoleteFiles } from './photoRemoval';
+
+export interface FolderDeletion {
+  folderId: string;
+  scope: DeleteScope;
+  /** The photos that the confirmation counted. One that has arrived since then is kept. */
+  confirmedPhotoIds: string[];
+}
+
+/** Deletes the subtree's empty folders, deepest first. Resolves to whether `folder` was one. */
+async function deleteEmptyFolders(
+  transaction: Executor,
+  tree: FolderTree,
+  folder: Folder,
+  now: number,
+): Promise<boolean> {
+  let isEmpty = (await selectPhotosInFolders(transaction, [folder.id])).length === 0;
+  for (const child of getChildren(tree, folder.id)) {
+    const isChildDeleted = await deleteEmptyFolders(transaction, tree, child, now);
+    isEmpty &&= isChildDeleted;
+  }
+  if (isEmpty) {
+    await recordFolderEdit(transaction, folder.id, { deletedAt: now }, now);
+  }
+  return isEmpty;
+}
+
+/**
+ * Replaces each folder that holds only `local` content with a local-only copy, deepest first. A
+ * copy has a new id, because the server never accepts a deleted id again. Resolves to the id of
+ * `folder`'s copy, or null when the folder has to stay on the server.
+ */
+async function replaceWithLocalCopies(
+  transaction: Executor,
+  tree: FolderTree,
+  folder: Folder,
+  now: number,
+): Promise<string | null> {
+  const children = getChildren(tree, folder.id);
+  const childCopyIds: string[] = [];
+  for (const child of children) {
+    const childCopyId = await replaceWithLocalCopies(transaction, tree, child, now);
+    if (childCopyId !== null) {
+      childCopyIds.push(childCopyId);
+    }
+  }
+  const photos = await selectPhotosInFolders(transaction, [folder.id]);
+  if (
+    childCopyIds.length < children.length ||
+    photos.some(({ syncState }) => syncState !== 'local')
+  ) {
+    return null;
+  }
+  const copy = { ...folder, id: createUuid(), isLocalOnly: true, isShared: false, crewCount: 0 };
+  await insertFolder(transaction, copy);
+  await updateFolders(transaction, childCopyIds, { parentId: copy.id });
+  await updatePhotos(transaction, getIds(photos), { folderId: copy.id });
+  await recordFolderEdit(transaction, folder.id, { deletedAt: now }, now);
+  return copy.id;
+}
+
+/** Applies `scope` to the subtree. A folder stays while it holds a photo that was not deleted. */
+export async function deleteFolder(
+  context: ServiceContext,
+  { folderId, scope, confirmedPhotoIds }: FolderDeletion,
+): Promise<void> {
+  await context.database.runTransaction(async (transaction) => {
+    const tree = await selectFolderTree(transaction);
+    const subtreePhotos = await selectPhotosInFolders(
+      transaction,
+      getIds(getSubtree(tree, folderId)),
+    );
+    const confirmedIds = new Set(confirmedPhotoIds);
+    const confirmedPhotos = subtreePhotos.filter(({ id }) => confirmedIds.has(id));
+    const { photos } = planDelete(scope, confirmedPhotos, tree, getActor(context));
+    await recordPhotoDeletion(context, transaction, photos, scope);
+
+    const now = context.platform.clock.getTime();
+    if (scope === 'both') {
+      await deleteEmptyFolders(transaction, tree, getEditableFolder(context, tree, folderId), now);
+    } else if (scope === 'cloud') {
+      await replaceWithLocalCopies(
+        transaction,
+        tree,
+        getEditableFolder(context, tree, folderId),
+        now,
+      );
+    }
+  });
+  await deleteObsoleteFiles(context);
+}

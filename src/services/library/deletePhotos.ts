@@ -1,0 +1,71 @@
+import { partition } from 'es-toolkit';
+
+import { selectFolderTree } from '../../database/folderQueries';
+import type { Executor } from '../../database/openDatabase';
+import { selectPhotosByIds, updatePhotos } from '../../database/photoQueries';
+import { type DeleteScope, planDelete } from '../../domain/deleteScopes';
+import { isStoredOnServer, type Photo } from '../../domain/photo';
+import { getIds } from '../../domain/records';
+import { getActor, type ServiceContext } from '../ServiceContext';
+import { queueCloudDeletion } from './photoChanges';
+import { deleteObsoleteFiles, removeOriginals, removePhotos } from './photoRemoval';
+
+async function deleteFromCloud(transaction: Executor, photos: Photo[]): Promise<void> {
+  await queueCloudDeletion(transaction, photos);
+  await updatePhotos(transaction, getIds(photos), {
+    syncState: 'local',
+    cloudPath: null,
+    uploadedAt: null,
+  });
+}
+
+async function deleteFromBoth(
+  context: ServiceContext,
+  transaction: Executor,
+  photos: Photo[],
+): Promise<void> {
+  // Before the first sign-in, no server has a record to delete.
+  if (getActor(context).userId !== null) {
+    await queueCloudDeletion(transaction, photos);
+  }
+  // The server can refuse, so a photo that it stores is only hidden until it answers.
+  const [uploadedPhotos, otherPhotos] = partition(photos, isStoredOnServer);
+  await updatePhotos(transaction, getIds(uploadedPhotos), {
+    deletedAt: context.platform.clock.getTime(),
+  });
+  await removePhotos(transaction, otherPhotos);
+}
+
+/** `photos` come from `planDelete` for the same scope. */
+export function recordPhotoDeletion(
+  context: ServiceContext,
+  transaction: Executor,
+  photos: Photo[],
+  scope: DeleteScope,
+): Promise<void> {
+  switch (scope) {
+    case 'device':
+      return removeOriginals(transaction, photos);
+    case 'cloud':
+      return deleteFromCloud(transaction, photos);
+    case 'both':
+      return deleteFromBoth(context, transaction, photos);
+  }
+}
+
+/** Applies `scope` to the photos that allow it, and resolves to their count. */
+export async function deletePhotos(
+  context: ServiceContext,
+  photoIds: string[],
+  scope: DeleteScope,
+): Promise<number> {
+  const deletedCount = await context.database.runTransaction(async (transaction) => {
+    const tree = await selectFolderTree(transaction);
+    const selectedPhotos = await selectPhotosByIds(transaction, photoIds);
+    const { photos } = planDelete(scope, selectedPhotos, tree, getActor(context));
+    await recordPhotoDeletion(context, transaction, photos, scope);
+    return photos.length;
+  });
+  await deleteObsoleteFiles(context);
+  return deletedCount;
+}

@@ -1,0 +1,121 @@
+import { v4 as createUuid } from 'uuid';
+
+import { insertFolder, selectFolderTree } from '../../database/folderQueries';
+import type { Executor } from '../../database/openDatabase';
+import { AppError } from '../../domain/AppError';
+import { buildSiteFields, type Folder } from '../../domain/folder';
+import { parseFolderName } from '../../domain/folderName';
+import { findMoveError, validatePlacement } from '../../domain/folderPlacement';
+import { type FolderTree, getFolder } from '../../domain/folderTree';
+import { canEditFolder } from '../../domain/permissions';
+import type { Site } from '../../domain/position';
+import { getActor, type ServiceContext } from '../ServiceContext';
+import { queueFolderCreation, recordFolderEdit } from './folderChanges';
+
+export interface NewFolder {
+  parentId: string | null;
+  name: string;
+  site?: Site | null;
+}
+
+/** Throws unless the user may rename, re-site and delete the folder. */
+export function getEditableFolder(
+  context: ServiceContext,
+  tree: FolderTree,
+  folderId: string,
+): Folder {
+  const folder = getFolder(tree, folderId);
+  if (!canEditFolder(getActor(context), folder)) {
+    throw new AppError('owner_required', `folderId=${folderId} is shared by another user`);
+  }
+  return folder;
+}
+
+/** Validates and inserts a folder with its sync job. Resolves to the new id. */
+export async function recordNewFolder(
+  context: ServiceContext,
+  transaction: Executor,
+  { parentId, name, site = null }: NewFolder,
+): Promise<string> {
+  const tree = await selectFolderTree(transaction);
+  const parent = parentId === null ? null : getFolder(tree, parentId);
+  const now = context.platform.clock.getTime();
+  const folder: Folder = {
+    id: createUuid(),
+    parentId,
+    name: parseFolderName(name),
+    ...buildSiteFields(site),
+    ownerId: parent?.ownerId ?? getActor(context).userId,
+    isShared: false,
+    crewCount: 0,
+    hiddenAncestorCount: 0,
+    isLocalOnly: true,
+    isRemovedOnServer: false,
+    lastUsedAt: null,
+    archivedAt: null,
+    createdAt: now,
+    updatedAt: now,
+    deletedAt: null,
+  };
+  validatePlacement(tree, folder);
+  await insertFolder(transaction, folder);
+  if (!parent?.isLocalOnly) {
+    await queueFolderCreation(transaction, folder.id);
+  }
+  return folder.id;
+}
+
+export function createFolder(context: ServiceContext, newFolder: NewFolder): Promise<string> {
+  return context.database.runTransaction((transaction) =>
+    recordNewFolder(context, transaction, newFolder),
+  );
+}
+
+export function renameFolder(
+  context: ServiceContext,
+  folderId: string,
+  input: string,
+): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const name = parseFolderName(input);
+    const tree = await selectFolderTree(transaction);
+    validatePlacement(tree, { ...getEditableFolder(context, tree, folderId), name });
+    await recordFolderEdit(transaction, folderId, { name }, context.platform.clock.getTime());
+  });
+}
+
+/** A null `parentId` makes the folder a root. */
+export function moveFolder(
+  context: ServiceContext,
+  folderId: string,
+  parentId: string | null,
+): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const tree = await selectFolderTree(transaction);
+    const error = findMoveError(tree, getActor(context), folderId, parentId);
+    if (error !== null) {
+      throw error;
+    }
+    if (!getFolder(tree, folderId).isLocalOnly) {
+      await queueFolderCreation(transaction, parentId);
+    }
+    await recordFolderEdit(transaction, folderId, { parentId }, context.platform.clock.getTime());
+  });
+}
+
+/** A null `site` removes the site location. */
+export function setFolderSite(
+  context: ServiceContext,
+  folderId: string,
+  site: Site | null,
+): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const folder = getEditableFolder(context, await selectFolderTree(transaction), folderId);
+    await recordFolderEdit(
+      transaction,
+      folder.id,
+      buildSiteFields(site),
+      context.platform.clock.getTime(),
+    );
+  });
+}

@@ -1,0 +1,62 @@
+import { selectFolderTree } from '../../database/folderQueries';
+import { selectPhotosByIds } from '../../database/photoQueries';
+import { AppError } from '../../domain/AppError';
+import { getFolder } from '../../domain/folderTree';
+import { canRemovePhoto } from '../../domain/permissions';
+import { type EditablePhotoFields, parseNote, type PhotoTag } from '../../domain/photo';
+import { getIds } from '../../domain/records';
+import { getActor, type ServiceContext } from '../ServiceContext';
+import { recordPhotoEdit } from './photoChanges';
+
+function editPhotos(
+  { database, platform }: ServiceContext,
+  photoIds: string[],
+  changes: Partial<EditablePhotoFields>,
+): Promise<void> {
+  return database.runTransaction((transaction) =>
+    recordPhotoEdit(transaction, photoIds, changes, platform.clock.getTime()),
+  );
+}
+
+export async function tagPhotos(
+  context: ServiceContext,
+  photoIds: string[],
+  tag: PhotoTag,
+): Promise<void> {
+  await editPhotos(context, photoIds, { tag });
+}
+
+export async function setPhotoNote(
+  context: ServiceContext,
+  photoId: string,
+  input: string,
+): Promise<void> {
+  await editPhotos(context, [photoId], { note: parseNote(input) });
+}
+
+/** Moves every photo or, when one of them may not be moved, none. */
+export function movePhotos(
+  context: ServiceContext,
+  photoIds: string[],
+  folderId: string,
+): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const actor = getActor(context);
+    const tree = await selectFolderTree(transaction);
+    const target = getFolder(tree, folderId);
+    const photos = await selectPhotosByIds(transaction, photoIds);
+    for (const photo of photos) {
+      // Another person's photo moves only between folders that the user owns.
+      const source = getFolder(tree, photo.folderId);
+      if (!canRemovePhoto(actor, photo, source) || !canRemovePhoto(actor, photo, target)) {
+        throw new AppError('uploader_required', `photoId=${photo.id} has another uploader`);
+      }
+    }
+    await recordPhotoEdit(
+      transaction,
+      getIds(photos),
+      { folderId },
+      context.platform.clock.getTime(),
+    );
+  });
+}

@@ -1,0 +1,43 @@
+import { applyFolderEdit, findFolder, updateFolders } from '../../database/folderQueries';
+import type { Executor } from '../../database/openDatabase';
+import { insertSyncJobs, type NewSyncJob } from '../../database/syncJobQueries';
+import type { EditableFolderFields, Folder } from '../../domain/folder';
+
+type FolderField = keyof EditableFolderFields;
+
+function buildMetadataJob(folder: Folder, changedFields: FolderField[]): NewSyncJob {
+  return {
+    kind: 'metadata',
+    photoId: null,
+    folderId: folder.id,
+    change: { recordType: 'folder', folder, changedFields },
+  };
+}
+
+/** Queues the creation of a local-only folder, after that of its local-only ancestors. */
+export async function queueFolderCreation(
+  transaction: Executor,
+  folderId: string | null,
+): Promise<void> {
+  const folder = folderId === null ? null : await findFolder(transaction, folderId);
+  if (folder?.isLocalOnly) {
+    await updateFolders(transaction, [folder.id], { isLocalOnly: false });
+    await queueFolderCreation(transaction, folder.parentId);
+    await insertSyncJobs(transaction, [buildMetadataJob(folder, [])]);
+  }
+}
+
+/** Writes the edit and, unless the folder is local-only, its sync job. */
+export async function recordFolderEdit(
+  transaction: Executor,
+  folderId: string,
+  changes: Partial<EditableFolderFields>,
+  now: number,
+): Promise<void> {
+  const changedFields = Object.keys(changes) as FolderField[];
+  const editedFolders = await applyFolderEdit(transaction, folderId, changes, now);
+  const jobs = editedFolders
+    .filter((folder) => !folder.isLocalOnly)
+    .map((folder) => buildMetadataJob(folder, changedFields));
+  await insertSyncJobs(transaction, jobs);
+}

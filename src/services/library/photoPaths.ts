@@ -1,0 +1,22 @@
+import type { FileSystem } from '../../platform/FileSystem';
+
+const ORIGINALS_DIRECTORY = 'photos';
+const THUMBNAILS_DIRECTORY = 'thumbnails';
+
+/** A photo can get a new id while its files stay, so `fileId` need not be the photo's id. */
+export function getOriginalPath(fileId: string): string {
+  return `${ORIGINALS_DIRECTORY}/${fileId}.jpg`;
+}
+
+export function getThumbnailPath(fileId: string): string {
+  return `${THUMBNAILS_DIRECTORY}/${fileId}.jpg`;
+}
+
+export function resolvePath(files: FileSystem, relativePath: string): string {
+  return `${files.documentDirectory}/${relativePath}`;
+}
+
+export async function createPhotoDirectories(files: FileSystem): Promise<void> {
+  await files.createDirectory(resolvePath(files, ORIGINALS_DIRECTORY));
+  await files.createDirectory(resolvePath(files, THUMBNAILS_DIRECTORY));
+}

@@ -1,0 +1,62 @@
+import { selectFolders, selectFolderTree } from '../../database/folderQueries';
+import {
+  countPhotosByTag,
+  type PhotoCursor,
+  type PhotoList,
+  selectPhotoIds,
+  selectPhotoPage,
+  selectPhotoTotalsByFolder,
+} from '../../database/photoListQueries';
+import { selectPhotosByIds, selectPhotosInFolders } from '../../database/photoQueries';
+import { type FolderSummary, summarizeFolders } from '../../domain/folderSummary';
+import { getSubtree } from '../../domain/folderTree';
+import type { Photo, TagFilter } from '../../domain/photo';
+import { getIds } from '../../domain/records';
+import type { ServiceContext } from '../ServiceContext';
+
+const PHOTO_PAGE_SIZE = 120;
+
+export interface PhotoPage {
+  photos: Photo[];
+  /** Null on the last page. */
+  nextCursor: PhotoCursor | null;
+}
+
+export async function listFolderSummaries({ database }: ServiceContext): Promise<FolderSummary[]> {
+  const folders = await selectFolders(database.reader);
+  return summarizeFolders(folders, await selectPhotoTotalsByFolder(database.reader));
+}
+
+export async function getPhotoPage(
+  { database }: ServiceContext,
+  list: PhotoList,
+  cursor: PhotoCursor | null,
+): Promise<PhotoPage> {
+  const photos = await selectPhotoPage(database.reader, list, cursor, PHOTO_PAGE_SIZE);
+  return { photos, nextCursor: photos[PHOTO_PAGE_SIZE - 1] ?? null };
+}
+
+export function listPhotoIds({ database }: ServiceContext, list: PhotoList): Promise<string[]> {
+  return selectPhotoIds(database.reader, list);
+}
+
+export function getTagCounts(
+  { database }: ServiceContext,
+  folderId: string,
+): Promise<Record<TagFilter, number>> {
+  return countPhotosByTag(database.reader, folderId);
+}
+
+/** Oldest first. An id without a visible photo is left out. */
+export function getPhotos({ database }: ServiceContext, photoIds: string[]): Promise<Photo[]> {
+  return selectPhotosByIds(database.reader, photoIds);
+}
+
+/** The photos of the folder and its descendants, oldest first. */
+export async function listSubtreePhotos(
+  { database }: ServiceContext,
+  folderId: string,
+): Promise<Photo[]> {
+  const tree = await selectFolderTree(database.reader);
+  return selectPhotosInFolders(database.reader, getIds(getSubtree(tree, folderId)));
+}

@@ -1,0 +1,26 @@
+import type { Platform } from '../platform/Platform';
+import { deleteObsoleteFiles } from './library/photoRemoval';
+import { createServiceContext, type ServiceContext } from './ServiceContext';
+
+const startsByPlatform = new WeakMap<Platform, Promise<ServiceContext>>();
+
+async function startServices(platform: Platform): Promise<ServiceContext> {
+  const context = await createServiceContext(platform);
+  await deleteObsoleteFiles(context);
+  return context;
+}
+
+/**
+ * Starts the services once per process: on Android the UI and the headless task share one
+ * runtime and one SQLite connection. A failed start can be repeated.
+ */
+export async function startApp(platform: Platform): Promise<ServiceContext> {
+  const start = startsByPlatform.get(platform) ?? startServices(platform);
+  startsByPlatform.set(platform, start);
+  try {
+    return await start;
+  } catch (error) {
+    startsByPlatform.delete(platform);
+    throw error;
+  }
+}
