@@ -39,6 +39,7 @@ export default defineConfig(
   js.configs.recommended,
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['server/**/*.js'], languageOptions: { globals: globals.browser } },
+  { files: ['index.js'], languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [tseslint.configs.strict, reactHooks.configs.flat.recommended],

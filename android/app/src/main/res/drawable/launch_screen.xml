@@ -1,0 +1,18 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/page_background" />
+    <item
+        android:width="96dp"
+        android:height="96dp"
+        android:gravity="center">
+        <shape>
+            <solid android:color="@color/logo_background" />
+            <corners android:radius="27dp" />
+        </shape>
+    </item>
+    <!-- An adaptive icon's foreground is 1.5 times as large as its visible area. -->
+    <item
+        android:width="144dp"
+        android:height="144dp"
+        android:drawable="@drawable/ic_launcher_foreground"
+        android:gravity="center" />
+</layer-list>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="page_background">#0C121B</color>
+    <color name="primary">#6DB3FF</color>
+</resources>
