@@ -11,6 +11,7 @@ from jobroll.app import create_app
 from jobroll.config import DatabaseSettings, Settings
 from jobroll.database import Base
 from jobroll.migrations.runner import migrate_database
+from tests.library import add_crew, create_folder, create_photo
 
 PUBLIC_URL = "https://jobroll.example.com"
 
@@ -100,3 +101,32 @@ def create_user_client(create_client, session_factory):
 @pytest.fixture
 async def owner_client(create_user_client):
     return await create_user_client("owner@example.com", "Olivia Owner")
+
+
+@pytest.fixture
+async def stranger_client(create_user_client):
+    return await create_user_client("stranger@example.com", "Sam Stranger")
+
+
+@pytest.fixture
+async def crew_client(create_user_client, session_factory, folder):
+    """An active member of `folder`."""
+    client = await create_user_client("crew@example.com", "Carl Crew")
+    await add_crew(session_factory, folder, client)
+    return client
+
+
+@pytest.fixture
+async def folder(owner_client):
+    return await create_folder(owner_client)
+
+
+@pytest.fixture
+async def photo(owner_client, folder):
+    """The owner's uploaded photo in `folder`."""
+    return await create_photo(owner_client, folder)
+
+
+@pytest.fixture
+def media_store(app):
+    return app.state.media_store

@@ -10,13 +10,21 @@ from starlette.types import Lifespan
 from jobroll.accounts.auth_router import router as auth_router
 from jobroll.accounts.router import router as account_router
 from jobroll.error_handlers import ErrorResponse, register_error_handlers
+from jobroll.folders.router import router as folders_router
 from jobroll.health import router as health_router
+from jobroll.links.router import router as links_router
 from jobroll.pages.rendering import RevalidatedStaticFiles
+from jobroll.photos.router import router as photos_router
+from jobroll.sync.router import router as sync_router
 
 ROUTERS = [
     health_router,
     auth_router,
     account_router,
+    folders_router,
+    photos_router,
+    sync_router,
+    links_router,
 ]
 
 

@@ -1,0 +1,35 @@
+"""HTTP responses for stored files, with ETag and Range."""
+
+from typing import NamedTuple
+
+from fastapi import Request, Response
+from fastapi.responses import FileResponse
+
+from jobroll.config import MEBIBYTE
+from jobroll.media.renditions import RenditionSize
+from jobroll.media.store import MediaStore
+
+# Starlette's default of 64 KiB costs more than twice the CPU time for a photo.
+DOWNLOAD_CHUNK_BYTES = MEBIBYTE
+JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
+
+
+class StoredFile(NamedTuple):
+    cloud_path: str
+    sha256: str
+
+
+class JpegFileResponse(FileResponse):
+    chunk_size = DOWNLOAD_CHUNK_BYTES
+
+
+async def build_file_response(
+    request: Request, media_store: MediaStore, file: StoredFile, size: RenditionSize | None
+) -> Response:
+    etag = f'"{file.sha256}-{size}"' if size else f'"{file.sha256}"'
+    # With no-cache a client revalidates each use, so access is checked each time.
+    headers = {"ETag": etag, "Cache-Control": "private, no-cache"}
+    if etag in request.headers.get("If-None-Match", ""):
+        return Response(status_code=304, headers=headers)
+    path = await media_store.get_file(file.cloud_path, size)
+    return JpegFileResponse(path, headers=headers, media_type="image/jpeg")

@@ -1,0 +1,109 @@
+"""Interleavings of two connections, forced by keeping one transaction open."""
+
+import asyncio
+from uuid import UUID
+
+from sqlalchemy import text
+
+from jobroll.access import lock_folder_access
+from jobroll.folders import service as folder_service
+from jobroll.folders.schemas import FolderRequest
+from jobroll.photos import service as photo_service
+from jobroll.photos.schemas import PhotoRequest
+from jobroll.sync.change_log import record_membership_change
+from tests.library import (
+    add_crew,
+    build_edit,
+    build_folder,
+    build_membership,
+    create_folder,
+    create_photo,
+    create_photo_record,
+    edit_photo,
+    get_error,
+    get_ids,
+    pull_changes,
+    upload_file,
+)
+
+SELECT_IS_BLOCKED = text("""
+    SELECT count(*) > 0 FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+""")
+
+
+async def run_until_blocked(session_factory, coroutine):
+    """Start `coroutine`, and return its task once it has finished or waits for a lock."""
+    task = asyncio.create_task(coroutine)
+    while not task.done():
+        async with session_factory.begin() as session:
+            if await session.scalar(SELECT_IS_BLOCKED):
+                break
+    return task
+
+
+async def test_cursor_never_skips_a_slow_transaction(
+    owner_client, crew_client, folder, session_factory
+):
+    slow_folder = build_folder(name="Slow", parentId=folder["id"])
+
+    async with session_factory.begin() as slow_session:
+        request = FolderRequest.model_validate(slow_folder)
+        await folder_service.put_folder(
+            slow_session, owner_client.user.id, UUID(slow_folder["id"]), request
+        )
+        # This write is in another tree, so only the crew member's counter orders the two.
+        fast_write = await run_until_blocked(session_factory, create_folder(crew_client, "Fast"))
+        first_page = await pull_changes(crew_client)
+    fast_folder = await fast_write
+    second_page = await pull_changes(crew_client, first_page["nextSince"])
+
+    received_ids = get_ids(first_page["folders"] + second_page["folders"])
+    assert received_ids == get_ids([folder, slow_folder, fast_folder])
+
+
+async def test_photo_uploaded_while_a_member_joins_reaches_that_member(
+    owner_client, stranger_client, folder, session_factory
+):
+    record = await create_photo_record(owner_client, folder)
+
+    async with session_factory.begin() as session:
+        access = await lock_folder_access(session, owner_client.user.id, UUID(folder["id"]))
+        session.add(build_membership(folder, stranger_client.user))
+        await record_membership_change(session, access.folder, stranger_client.user.id)
+        upload = await run_until_blocked(session_factory, upload_file(owner_client, record))
+    await upload
+
+    assert get_ids((await pull_changes(stranger_client))["photos"]) == {record["id"]}
+
+
+async def test_edit_of_a_photo_that_moves_to_another_tree_meanwhile_returns_503(
+    owner_client, crew_client, folder, session_factory, settings
+):
+    photo = await create_photo(crew_client, folder)
+    move = build_edit(photo, None, {"folderId": (await create_folder(crew_client))["id"]})
+
+    async with session_factory.begin() as session:
+        await photo_service.put_photo(
+            session, settings, crew_client.user, UUID(photo["id"]), PhotoRequest(**move)
+        )
+        edit = await run_until_blocked(session_factory, edit_photo(owner_client, photo, note="x"))
+
+    assert get_error(await edit) == (503, "concurrent_move")
+
+
+async def test_concurrent_moves_between_two_trees_do_not_deadlock(
+    owner_client, crew_client, folder, session_factory
+):
+    crew_folder = await create_folder(crew_client)
+    await add_crew(session_factory, crew_folder, owner_client)
+    moves = []
+    for _ in range(5):
+        owner_photo = await create_photo(owner_client, folder)
+        crew_photo = await create_photo(crew_client, crew_folder)
+        moves.append(edit_photo(owner_client, owner_photo, folderId=crew_folder["id"]))
+        moves.append(edit_photo(crew_client, crew_photo, folderId=folder["id"]))
+
+    responses = await asyncio.gather(*moves)
+
+    assert {response.status_code for response in responses} == {200}
