@@ -1,0 +1,52 @@
+import axios from 'axios';
+import { delay } from 'es-toolkit';
+
+const MAIL_POLL_INTERVAL_MS = 100;
+const MAX_MAIL_POLL_COUNT = 300;
+
+const client = axios.create({ proxy: false });
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+/** Faults of the media store. They affect every client of the server. */
+export interface ServerFaults {
+  isFailing: boolean;
+  delayMs: number;
+}
+
+/** Resolves to the mail for `recipient`, or to all mail, newest first. */
+export async function listMails(serverUrl: string, recipient?: string): Promise<Mail[]> {
+  const url = `${serverUrl}/dev/mailbox`;
+  return (await client.get<Mail[]>(url, { params: { to: recipient } })).data;
+}
+
+/** Resolves to the newest mail once `recipient` has at least `mailCount`. */
+export async function waitForMail(
+  serverUrl: string,
+  recipient: string,
+  mailCount = 1,
+): Promise<Mail> {
+  for (let pollIndex = 0; pollIndex < MAX_MAIL_POLL_COUNT; pollIndex += 1) {
+    const mails = await listMails(serverUrl, recipient);
+    if (mails[0] !== undefined && mails.length >= mailCount) {
+      return mails[0];
+    }
+    await delay(MAIL_POLL_INTERVAL_MS);
+  }
+  throw new Error(`recipient=${recipient} did not receive mailCount=${mailCount}`);
+}
+
+/** Returns the deep link that a sign-in mail's web page opens, or null for any other mail. */
+export function getSignInDeepLink(mail: Mail): string | null {
+  const token = /\/auth\/open#token=([\w-]+)/.exec(mail.text)?.[1];
+  return token === undefined ? null : `jobroll://sign-in?token=${token}`;
+}
+
+export async function setServerFaults(serverUrl: string, faults: ServerFaults): Promise<void> {
+  await client.put(`${serverUrl}/dev/faults`, faults);
+}
