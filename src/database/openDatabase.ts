@@ -20,9 +20,9 @@ export interface Database {
 function createExecutor(execute: SqlConnection['execute']): Executor {
   return drizzle(
     async (statement, parameters) => ({ rows: await execute(statement, parameters) }),
-    {
-      casing: 'snake_case',
-    },
+    // drizzle reads `casing` from its third argument only. The second is the batch callback.
+    undefined,
+    { casing: 'snake_case' },
   );
 }
 
