@@ -1,12 +1,14 @@
 import { eq } from 'drizzle-orm';
 
 import type { Account } from '../domain/account';
+import type { FolderChoice } from '../domain/autoFolder';
 import type { Executor } from './openDatabase';
 import { appState } from './schema';
 
 /** Single values that change in the same transaction as the library. */
 interface AppStateValues {
   account: Account;
+  folderChoice: FolderChoice;
 }
 
 export async function readAppState<Key extends keyof AppStateValues>(

@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
+import { writeAppState } from '../../database/appStateQueries';
 import { insertFolder, selectFolderTree } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
 import { AppError } from '../../domain/AppError';
@@ -117,5 +118,7 @@ export function setFolderSite(
       buildSiteFields(site),
       context.platform.clock.getTime(),
     );
+    // A folder chosen by hand in the camera would otherwise override the new site.
+    await writeAppState(transaction, 'folderChoice', null);
   });
 }
