@@ -52,6 +52,17 @@ export const MIGRATIONS: string[][] = [
     )`,
     `CREATE INDEX photos_by_folder ON photos (folder_id, taken_at, id, tag, sync_state, deleted_at)
       WHERE deleted_at IS NULL`,
+    `CREATE TABLE captures (
+      id TEXT PRIMARY KEY NOT NULL,
+      folder_id TEXT,
+      user_id TEXT,
+      tag TEXT NOT NULL,
+      taken_at INTEGER NOT NULL,
+      utc_offset_minutes INTEGER NOT NULL,
+      position TEXT,
+      watermarked INTEGER NOT NULL,
+      is_processed INTEGER NOT NULL
+    )`,
     `CREATE TABLE sync_jobs (
       sequence INTEGER PRIMARY KEY AUTOINCREMENT,
       id TEXT NOT NULL UNIQUE,

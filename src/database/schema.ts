@@ -3,6 +3,7 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { ErrorCode } from '../domain/AppError';
 import type { MarkupShape } from '../domain/markup';
 import type { PhotoTag, SyncState } from '../domain/photo';
+import type { Position } from '../domain/position';
 import type { RecordChange, SyncJobKind, SyncJobState } from '../domain/syncJob';
 
 // These definitions type the queries. migrations.ts creates the tables and their indexes.
@@ -55,6 +56,19 @@ export const photos = sqliteTable('photos', {
   syncState: text().$type<SyncState>().notNull(),
   updatedAt: integer().notNull(),
   deletedAt: integer(),
+});
+
+/** Shots whose raw file has yet to become a photo. */
+export const captures = sqliteTable('captures', {
+  id: text().primaryKey(),
+  folderId: text(),
+  userId: text(),
+  tag: text().$type<PhotoTag>().notNull(),
+  takenAt: integer().notNull(),
+  utcOffsetMinutes: integer().notNull(),
+  position: text({ mode: 'json' }).$type<Position>(),
+  watermarked: integer({ mode: 'boolean' }).notNull(),
+  isProcessed: integer({ mode: 'boolean' }).notNull(),
 });
 
 export const syncJobs = sqliteTable('sync_jobs', {

@@ -1,5 +1,7 @@
 /** Each code has its words in i18n/locales/<language>/errors.json. */
 export type ErrorCode =
+  | 'capture_failed'
+  | 'capture_undecodable'
   | 'folder_cycle'
   | 'folder_name_empty'
   | 'folder_name_taken'
@@ -10,6 +12,7 @@ export type ErrorCode =
   | 'note_too_long'
   | 'owner_required'
   | 'site_invalid'
+  | 'storage_full'
   | 'uploader_required';
 
 /** An expected failure that the user can be told about. */

@@ -2,6 +2,7 @@ import { readAppState } from '../database/appStateQueries';
 import { type Database, openDatabase } from '../database/openDatabase';
 import type { Actor } from '../domain/account';
 import type { Platform } from '../platform/Platform';
+import { type CaptureStore, createCaptureStore } from '../stores/captureStore';
 import { createSessionStore, selectActor, type SessionStore } from '../stores/sessionStore';
 import { loadSettingsStore, type SettingsStore } from '../stores/settingsStore';
 import { createPhotoDirectories } from './library/photoPaths';
@@ -10,6 +11,7 @@ import { createPhotoDirectories } from './library/photoPaths';
 export interface ServiceContext {
   platform: Platform;
   database: Database;
+  captureStore: CaptureStore;
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
 }
@@ -21,6 +23,7 @@ export async function createServiceContext(platform: Platform): Promise<ServiceC
   return {
     platform,
     database,
+    captureStore: createCaptureStore(),
     sessionStore: createSessionStore(await readAppState(database.reader, 'account')),
     settingsStore: await loadSettingsStore(platform.settingsStorage),
   };

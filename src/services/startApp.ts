@@ -1,4 +1,5 @@
 import type { Platform } from '../platform/Platform';
+import { startCaptureQueue } from './capture/captureQueue';
 import { deleteObsoleteFiles } from './library/photoRemoval';
 import { createServiceContext, type ServiceContext } from './ServiceContext';
 
@@ -7,6 +8,7 @@ const startsByPlatform = new WeakMap<Platform, Promise<ServiceContext>>();
 async function startServices(platform: Platform): Promise<ServiceContext> {
   const context = await createServiceContext(platform);
   await deleteObsoleteFiles(context);
+  await startCaptureQueue(context);
   return context;
 }
 

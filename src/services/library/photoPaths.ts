@@ -1,5 +1,6 @@
 import type { FileSystem } from '../../platform/FileSystem';
 
+export const CAPTURES_DIRECTORY = 'captures';
 const ORIGINALS_DIRECTORY = 'photos';
 const THUMBNAILS_DIRECTORY = 'thumbnails';
 
@@ -17,6 +18,7 @@ export function resolvePath(files: FileSystem, relativePath: string): string {
 }
 
 export async function createPhotoDirectories(files: FileSystem): Promise<void> {
+  await files.createDirectory(resolvePath(files, CAPTURES_DIRECTORY));
   await files.createDirectory(resolvePath(files, ORIGINALS_DIRECTORY));
   await files.createDirectory(resolvePath(files, THUMBNAILS_DIRECTORY));
 }

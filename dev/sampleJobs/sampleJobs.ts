@@ -1,0 +1,88 @@
+import type { PhotoTag } from '../../src/domain/photo';
+import type { Site } from '../../src/domain/position';
+import { DEFAULT_COORDINATES, type SceneName } from '../standIns/deviceState';
+
+interface SamplePhoto {
+  scene: SceneName;
+  tag: PhotoTag;
+  daysAgo: number;
+  note?: string;
+}
+
+export interface SampleFolder {
+  name: string;
+  site?: Site;
+  photos: SamplePhoto[];
+  subfolders?: SampleFolder[];
+}
+
+/** Oldest first. The device's default position is at the last job's site. */
+export const SAMPLE_JOBS: SampleFolder[] = [
+  {
+    name: 'Mill Lane fence',
+    site: { lat: 51.45579, lng: -2.58455, radiusM: 80 },
+    photos: [
+      {
+        scene: 'fence-before',
+        tag: 'before',
+        daysAgo: 24,
+        note: 'Three posts rotten at the base.',
+      },
+      { scene: 'fence-after', tag: 'after', daysAgo: 22 },
+    ],
+  },
+  {
+    name: 'Harbour View Flat 3',
+    site: { lat: 51.44862, lng: -2.60511, radiusM: 100 },
+    photos: [
+      { scene: 'room-before', tag: 'before', daysAgo: 12, note: 'Damp patch beside the window.' },
+      { scene: 'room-after', tag: 'after', daysAgo: 5 },
+    ],
+    subfolders: [
+      {
+        name: 'Bathroom',
+        photos: [
+          { scene: 'bathroom-before', tag: 'before', daysAgo: 12 },
+          { scene: 'bathroom-after', tag: 'after', daysAgo: 3 },
+        ],
+      },
+    ],
+  },
+  {
+    name: '14 Alder Road – deck',
+    site: { lat: 51.47208, lng: -2.56143, radiusM: 150 },
+    photos: [
+      { scene: 'deck-before', tag: 'before', daysAgo: 6 },
+      { scene: 'deck-after', tag: 'after', daysAgo: 1, note: 'Sanded, with two coats of oil.' },
+    ],
+  },
+  {
+    name: 'Kitchen Refit',
+    site: { ...DEFAULT_COORDINATES, radiusM: 150 },
+    photos: [
+      { scene: 'fence-before', tag: 'none', daysAgo: 4, note: 'Side fence as found on arrival.' },
+      { scene: 'deck-before', tag: 'none', daysAgo: 4 },
+      { scene: 'room-before', tag: 'before', daysAgo: 4 },
+      { scene: 'pipes-before', tag: 'before', daysAgo: 4, note: 'Both gate valves seized.' },
+      { scene: 'kitchen-before', tag: 'before', daysAgo: 4 },
+      { scene: 'room-after', tag: 'after', daysAgo: 0 },
+      {
+        scene: 'pipes-after',
+        tag: 'after',
+        daysAgo: 0,
+        note: 'New lever valves fitted and pressure tested.',
+      },
+      { scene: 'kitchen-after', tag: 'after', daysAgo: 0 },
+    ],
+    subfolders: [
+      { name: 'Tiling', photos: [{ scene: 'bathroom-before', tag: 'before', daysAgo: 4 }] },
+      {
+        name: 'Plumbing',
+        photos: [
+          { scene: 'pipes-before', tag: 'before', daysAgo: 4 },
+          { scene: 'pipes-after', tag: 'after', daysAgo: 2 },
+        ],
+      },
+    ],
+  },
+];

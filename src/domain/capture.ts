@@ -1,0 +1,28 @@
+import { type CaptureTime, getWallClockDate } from './captureTime';
+import type { PhotoTag } from './photo';
+import type { Position } from './position';
+
+/** The facts that the shutter records. A capture becomes the photo with the same id. */
+export interface Capture extends CaptureTime {
+  id: string;
+  /** Null when only the raw file survived. */
+  folderId: string | null;
+  /** The account that the library belonged to. Null before the first sign-in. */
+  userId: string | null;
+  tag: PhotoTag;
+  position: Position | null;
+  watermarked: boolean;
+  /** True between the photo's commit and the removal of the raw file. */
+  isProcessed: boolean;
+}
+
+/** `yyyy-MM-dd HH:mm:ss` where the photo was taken, whatever the phone's locale and time zone. */
+export function formatWallClockTime(captureTime: CaptureTime): string {
+  const isoTime = getWallClockDate(captureTime).toISOString();
+  return isoTime.slice(0, 'yyyy-MM-ddTHH:mm:ss'.length).replace('T', ' ');
+}
+
+export function buildPhotoFileName(captureTime: CaptureTime, suffix: string): string {
+  const timestamp = formatWallClockTime(captureTime).replace(/[-:]/g, '').replace(' ', '_');
+  return `JOB_${timestamp}_${suffix}.jpg`;
+}
