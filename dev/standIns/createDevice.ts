@@ -43,11 +43,14 @@ export interface Device {
   readFile: (relativePath: string) => Uint8Array;
 }
 
-export function createDevice(
-  host: DeviceHost,
-  storage: DeviceStorage,
-  initialState: DeviceState,
-): Device {
+interface DeviceOptions extends Pick<LaunchOptions, 'initialUrl'> {
+  host: DeviceHost;
+  storage: DeviceStorage;
+  initialState: DeviceState;
+}
+
+export function createDevice(options: DeviceOptions): Device {
+  const { host, storage, initialState } = options;
   const state = createStore(() => initialState);
   const records = createDeviceRecords();
   let database: Promise<Database> | undefined;
@@ -67,7 +70,7 @@ export function createDevice(
     };
   }
 
-  let context = createContext(DEFAULT_STORAGE_ROOT, null);
+  let context = createContext(DEFAULT_STORAGE_ROOT, options.initialUrl ?? null);
   let platform = createPlatform(context);
 
   function killApp(): void {

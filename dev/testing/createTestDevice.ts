@@ -33,10 +33,14 @@ export function createTestDevice(stateOverrides: Partial<DeviceState> = {}): Dev
     Image: TestImage,
   };
 
-  return createDevice(host, createMemoryStorage(), {
-    ...DEFAULT_DEVICE_STATE,
-    cameraScene: readBytes('small-scene.jpg'),
-    ...stateOverrides,
+  return createDevice({
+    host,
+    storage: createMemoryStorage(),
+    initialState: {
+      ...DEFAULT_DEVICE_STATE,
+      cameraScene: readBytes('small-scene.jpg'),
+      ...stateOverrides,
+    },
   });
 }
 

@@ -1,0 +1,9 @@
+/// <reference types="vite/client" />
+
+interface ImportMetaEnv {
+  readonly SERVER_URL: string;
+}
+
+declare module '@shopify/react-native-skia/lib/commonjs/skia/web' {
+  export { JsiSkApi } from '@shopify/react-native-skia/lib/typescript/src/skia/web';
+}

@@ -1,0 +1,68 @@
+import { createDevice } from '../../standIns/createDevice';
+import { DEFAULT_DEVICE_STATE, type DeviceState } from '../../standIns/deviceState';
+import type { FileEntry } from '../../standIns/deviceStorage';
+import { consumeLaunchParameters, SAMPLE_DEVICE_NAME } from '../launchParameters';
+import type { Permissions, PreviewDevice } from '../previewDevice';
+import { browserHost } from './browserHost';
+import { openIndexedDbTable } from './indexedDbTable';
+
+const STATE_KEY = 'current';
+const FRESH_INSTALL_PERMISSIONS: Permissions = {
+  cameraPermission: 'undetermined',
+  locationAccess: 'undetermined',
+};
+
+export async function openPreviewDevice(deviceName: string): Promise<PreviewDevice> {
+  const tables = await Promise.all([
+    openIndexedDbTable<DeviceState>(deviceName, 'state'),
+    openIndexedDbTable<FileEntry>(deviceName, 'files'),
+    openIndexedDbTable<string>(deviceName, 'settings'),
+    openIndexedDbTable<string>(deviceName, 'keystore'),
+    openIndexedDbTable<Uint8Array>(deviceName, 'databases'),
+  ]);
+  const [stateTable, files, settings, keystore, databases] = tables;
+  const launchParameters = consumeLaunchParameters();
+
+  const device = createDevice({
+    host: browserHost,
+    storage: { files, settings, keystore, databases },
+    initialUrl: launchParameters.initialUrl,
+    initialState: {
+      ...DEFAULT_DEVICE_STATE,
+      ...(deviceName === SAMPLE_DEVICE_NAME ? {} : FRESH_INSTALL_PERMISSIONS),
+      utcOffsetMinutes: 0 - new Date().getTimezoneOffset(),
+      ...stateTable.entries.get(STATE_KEY),
+      isInForeground: true,
+      ...launchParameters.state,
+    },
+  });
+
+  function saveState(): Promise<void> {
+    return stateTable.applyChanges([[STATE_KEY, device.state.getState()]]);
+  }
+
+  await saveState();
+  device.state.subscribe(() => void saveState());
+
+  return Object.assign(device, {
+    saveState,
+    setPermissions: (changes: Partial<Permissions>) => {
+      device.state.setState({ isInForeground: false });
+      device.state.setState(changes);
+      device.state.setState({ isInForeground: true });
+    },
+    restartApp: async () => {
+      device.killApp();
+      await saveState();
+      window.location.reload();
+    },
+    resetDevice: async () => {
+      device.killApp();
+      for (const table of tables) {
+        const keys = [...table.entries.keys()];
+        await table.applyChanges(keys.map((key): [string, undefined] => [key, undefined]));
+      }
+      window.location.reload();
+    },
+  });
+}

@@ -1,0 +1,56 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { SAMPLE_DEVICE_NAME } from '../../dev/preview/launchParameters';
+import type { DeviceState } from '../../dev/standIns/deviceState';
+import { SERVER_URL } from './environment';
+import { Phone } from './Phone';
+
+interface Fixtures {
+  /** Opens a device that has granted every permission, unless `state` says otherwise. */
+  openPhone: (deviceName: string, state?: Partial<DeviceState>) => Promise<Phone>;
+  /** A fresh install. */
+  phone: Phone;
+  /** The preview's default device. */
+  samplePhone: Phone;
+  /** Any entry fails the test. */
+  consoleErrors: string[];
+}
+
+export const test = baseTest.extend<Fixtures>({
+  openPhone: async ({ context }, provide) => {
+    await provide(async (deviceName, state) => {
+      const phone = new Phone(await context.newPage(), deviceName);
+      await phone.launchApp({
+        state: { cameraPermission: 'granted', locationAccess: 'granted', ...state },
+      });
+      return phone;
+    });
+  },
+
+  phone: async ({ openPhone }, provide) => provide(await openPhone('fresh')),
+
+  samplePhone: async ({ openPhone }, provide) => provide(await openPhone(SAMPLE_DEVICE_NAME)),
+
+  consoleErrors: [
+    async ({ context }, provide) => {
+      const errors: string[] = [];
+      context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
+      context.on('console', (message) => {
+        // Chromium logs each 4xx and 5xx response, also those that the app handles.
+        const isServerResponse =
+          message.text().startsWith('Failed to load resource') &&
+          message.location().url.startsWith(SERVER_URL);
+        if (message.type() === 'error' && !isServerResponse) {
+          errors.push(message.text());
+        }
+      });
+
+      await provide(errors);
+
+      expect(errors, 'console errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };

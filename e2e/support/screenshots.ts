@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+
+import type { Phone } from './Phone';
+
+const MAX_ATTEMPT_COUNT = 6;
+
+/** Saves the current screen as screenshots/NAME-dark.png and screenshots/NAME-light.png. */
+export async function saveScreenshots(phone: Phone, name: string): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await phone.setState({ colorScheme });
+    await saveStableScreenshot(phone.page, `screenshots/${name}-${colorScheme}.png`);
+  }
+}
+
+/** Repeats until two captures are equal. A screen with a spinner keeps its last capture. */
+async function saveStableScreenshot(page: Page, path: string): Promise<void> {
+  let previousImage = await page.screenshot({ animations: 'disabled' });
+  for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
+    const image = await page.screenshot({ animations: 'disabled', path });
+    if (image.equals(previousImage)) {
+      return;
+    }
+    previousImage = image;
+  }
+}
