@@ -1,6 +1,6 @@
 export interface Clock {
   /** Epoch milliseconds. */
   getTime: () => number;
-  /** The device's current offset, positive east of Greenwich. */
-  getUtcOffsetMinutes: () => number;
+  /** The offset of the device's time zone at `time` (default: now), positive east of Greenwich. */
+  getUtcOffsetMinutes: (time?: number) => number;
 }

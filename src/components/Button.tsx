@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { MIN_TARGET_SIZE, RADII } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const VARIANT_COLORS = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  soft: { foreground: 'primary', background: 'primarySoft' },
+  neutral: { foreground: 'text', background: 'inset' },
+  danger: { foreground: 'onDanger', background: 'danger' },
+  link: { foreground: 'primary', background: null },
+  dangerLink: { foreground: 'danger', background: null },
+} as const satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
+
+interface ButtonProps extends Pick<TouchableProps, 'aria-label' | 'style'> {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANT_COLORS;
+  icon?: LucideIcon;
+  isCompact?: boolean;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact = false,
+  isDisabled = false,
+  isLoading = false,
+  style,
+  'aria-label': accessibilityLabel,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANT_COLORS[variant];
+
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        background === null ? styles.link : { backgroundColor: colors[background] },
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {!isLoading && icon && <Icon icon={icon} color={foreground} />}
+      <Text
+        variant={isCompact || background === null ? 'bodyStrong' : 'rowStrong'}
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 20,
+    paddingVertical: 6,
+    borderRadius: RADII.button,
+  },
+  compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 16, borderRadius: RADII.field },
+  link: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 4 },
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+});

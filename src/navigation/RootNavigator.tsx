@@ -1,0 +1,16 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+
+import type { RootParamList } from './routes';
+import { STACK_OPTIONS } from './screenOptions';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootParamList>();
+
+export function RootNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+
+import type { TagFilter } from '../domain/photo';
+
+export type TabParamList = {
+  Jobs: undefined;
+  Sync: undefined;
+  Settings: undefined;
+};
+
+export type RootParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Camera: { folderId?: string } | undefined;
+  Export: { folderId: string; photoIds?: string[] };
+  FolderDetail: { folderId: string };
+  PhotoViewer: { photoId: string; folderId: string; tagFilter: TagFilter };
+  SignIn: undefined;
+  SiteLocation: { folderId: string };
+  Team: { folderId: string };
+};
+
+export type ScreenProps<Route extends keyof RootParamList> = StackScreenProps<RootParamList, Route>;
+
+export function useAppNavigation(): StackNavigationProp<RootParamList> {
+  return useNavigation<StackNavigationProp<RootParamList>>();
+}

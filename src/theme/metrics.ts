@@ -1,0 +1,20 @@
+/** Between the screen's edge and its content. */
+export const GUTTER = 16;
+/** Between cards, and between the parts of a row. */
+export const GAP = 12;
+export const MIN_TARGET_SIZE = 44;
+/** The height of the tab bar, the action bar and the camera button. */
+export const FLOATING_BAR_HEIGHT = 68;
+
+export const RADII = {
+  photo: 10,
+  tile: 12,
+  field: 14,
+  button: 16,
+  card: 18,
+  bar: 24,
+  sheet: 28,
+  pill: 999,
+};
+
+export const TRANSITION = { duration: 180 };
