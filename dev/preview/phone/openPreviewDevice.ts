@@ -1,9 +1,11 @@
+import { createSampleJobs } from '../../sampleJobs/createSampleJobs';
 import { createDevice } from '../../standIns/createDevice';
 import { DEFAULT_DEVICE_STATE, type DeviceState } from '../../standIns/deviceState';
 import type { FileEntry } from '../../standIns/deviceStorage';
 import { consumeLaunchParameters, SAMPLE_DEVICE_NAME } from '../launchParameters';
 import type { Permissions, PreviewDevice } from '../previewDevice';
 import { browserHost } from './browserHost';
+import { acquireDeviceLock } from './deviceLock';
 import { openIndexedDbTable } from './indexedDbTable';
 
 const STATE_KEY = 'current';
@@ -21,6 +23,7 @@ export async function openPreviewDevice(deviceName: string): Promise<PreviewDevi
     openIndexedDbTable<Uint8Array>(deviceName, 'databases'),
   ]);
   const [stateTable, files, settings, keystore, databases] = tables;
+  const savedState = stateTable.entries.get(STATE_KEY);
   const launchParameters = consumeLaunchParameters();
 
   const device = createDevice({
@@ -29,18 +32,34 @@ export async function openPreviewDevice(deviceName: string): Promise<PreviewDevi
     initialUrl: launchParameters.initialUrl,
     initialState: {
       ...DEFAULT_DEVICE_STATE,
-      ...(deviceName === SAMPLE_DEVICE_NAME ? {} : FRESH_INSTALL_PERMISSIONS),
       utcOffsetMinutes: 0 - new Date().getTimezoneOffset(),
-      ...stateTable.entries.get(STATE_KEY),
+      ...savedState,
       isInForeground: true,
-      ...launchParameters.state,
     },
   });
+  acquireDeviceLock(deviceName, device.killApp);
 
   function saveState(): Promise<void> {
     return stateTable.applyChanges([[STATE_KEY, device.state.getState()]]);
   }
 
+  async function clearTables(): Promise<void> {
+    for (const table of tables) {
+      const keys = [...table.entries.keys()];
+      await table.applyChanges(keys.map((key): [string, undefined] => [key, undefined]));
+    }
+  }
+
+  // The state is first saved after the set-up, so an interrupted set-up starts again.
+  if (savedState === undefined) {
+    await clearTables();
+    if (deviceName === SAMPLE_DEVICE_NAME) {
+      await createSampleJobs(device);
+    } else {
+      device.state.setState(FRESH_INSTALL_PERMISSIONS);
+    }
+  }
+  device.state.setState(launchParameters.state);
   await saveState();
   device.state.subscribe(() => void saveState());
 
@@ -58,10 +77,7 @@ export async function openPreviewDevice(deviceName: string): Promise<PreviewDevi
     },
     resetDevice: async () => {
       device.killApp();
-      for (const table of tables) {
-        const keys = [...table.entries.keys()];
-        await table.applyChanges(keys.map((key): [string, undefined] => [key, undefined]));
-      }
+      await clearTables();
       window.location.reload();
     },
   });

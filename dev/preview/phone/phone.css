@@ -99,3 +99,12 @@ body {
     flex: 1;
   }
 }
+
+#root:empty::after {
+  content: 'Preparing the device…';
+  display: grid;
+  place-items: center;
+  height: 100%;
+  color: var(--muted-text);
+  font: 15px Geist-Regular;
+}
