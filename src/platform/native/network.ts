@@ -1,4 +1,5 @@
 import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
+import axios from 'axios';
 
 import type { ConnectionType, Network, WebSocketConnection, WebSocketListeners } from '../Network';
 
@@ -28,5 +29,6 @@ export function createNetwork(): Network {
     subscribe: (listener) =>
       NetInfo.addEventListener((state) => listener(convertToConnectionType(state))),
     openWebSocket,
+    httpAdapter: axios.getAdapter('xhr'),
   };
 }

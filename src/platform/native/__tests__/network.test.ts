@@ -7,6 +7,8 @@ jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   fetch: jest.fn(),
 }));
+// Node has no XMLHttpRequest.
+jest.mock('axios', () => ({ getAdapter: jest.fn() }));
 
 it.each([
   ['wifi', { type: 'wifi', isConnected: true }],

@@ -1,0 +1,19 @@
+import './src/platform/native/polyfills';
+
+import { registerRootComponent } from 'expo';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { App } from './src/App';
+import { createNativePlatform } from './src/platform/native/createNativePlatform';
+
+const platform = createNativePlatform();
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App platform={platform} />
+    </SafeAreaProvider>
+  );
+}
+
+registerRootComponent(Root);
