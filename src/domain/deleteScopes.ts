@@ -1,13 +1,14 @@
 import type { Actor } from './account';
+import type { Folder } from './folder';
 import { type FolderTree, getFolder } from './folderTree';
-import { canRemovePhoto } from './permissions';
+import { canEditFolder, canRemovePhoto } from './permissions';
 import { isStoredOnServer, type Photo } from './photo';
 
 export const DELETE_SCOPES = ['device', 'cloud', 'both'] as const;
 export type DeleteScope = (typeof DELETE_SCOPES)[number];
 
 export type DeleteRestriction =
-  'notUploader' | 'notUploaded' | 'notOnDevice' | 'onlyCopy' | 'signedOut';
+  'notOwner' | 'notUploader' | 'notUploaded' | 'notOnDevice' | 'onlyCopy' | 'signedOut';
 
 export interface DeletePlan {
   /** The photos that allow the scope. The rest stay as they are. */
@@ -52,4 +53,36 @@ export function planDelete(
     plan.restriction ??= restriction;
   }
   return plan;
+}
+
+export type DeletePlans = Record<DeleteScope, DeletePlan>;
+
+export function planPhotoDeletes(photos: Photo[], tree: FolderTree, actor: Actor): DeletePlans {
+  // `photos` and `tree` can have been read on either side of a commit.
+  const knownPhotos = photos.filter(({ folderId }) => tree.foldersById.has(folderId));
+  return {
+    device: planDelete('device', knownPhotos, tree, actor),
+    cloud: planDelete('cloud', knownPhotos, tree, actor),
+    both: planDelete('both', knownPhotos, tree, actor),
+  };
+}
+
+/** `photos` are those of the folder's subtree. */
+export function planFolderDeletes(
+  folder: Folder,
+  photos: Photo[],
+  tree: FolderTree,
+  actor: Actor,
+): DeletePlans {
+  const plans = planPhotoDeletes(photos, tree, actor);
+  const refusal: DeletePlan = { photos: [], restriction: 'notOwner' };
+  return canEditFolder(actor, folder) ? plans : { ...plans, cloud: refusal, both: refusal };
+}
+
+/** The scope that loses nothing, else the only one that applies, else none. */
+export function selectDefaultScope(plans: DeletePlans): DeleteScope | null {
+  const [firstScope = null, ...otherScopes] = DELETE_SCOPES.filter(
+    (scope) => plans[scope].photos.length > 0,
+  );
+  return firstScope === 'device' || otherScopes.length === 0 ? firstScope : null;
 }

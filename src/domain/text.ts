@@ -9,10 +9,35 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Folds case and accents. SQLite's own LIKE folds ASCII letters only. */
+// Letters that Unicode does not decompose, and the punctuation that phone keyboards substitute.
+const SEARCH_EQUIVALENTS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  þ: 'th',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  '“': '"',
+  '”': '"',
+  '–': '-',
+  '—': '-',
+};
+
+/** Folds case, accents and white space. SQLite's own LIKE folds ASCII letters only. */
 export function getSearchKey(text: string): string {
   return text
+    .replace(UNSTORABLE_CHARACTERS, '')
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[^ -~]/g, (character) => SEARCH_EQUIVALENTS[character] ?? character)
+    .replace(/\s+/g, ' ')
+    .trim();
 }

@@ -22,7 +22,7 @@ export function createQueryClient(context: ServiceContext): QueryClient {
     // Most queries read the phone's database, and the others report a missing connection.
     defaultOptions: {
       queries: { networkMode: 'always', retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 500 },
     },
     queryCache: new QueryCache({ onError: (error) => logUnexpectedError(context, error) }),
     mutationCache: new MutationCache({

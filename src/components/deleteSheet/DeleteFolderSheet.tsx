@@ -1,0 +1,85 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type DeleteScope, planFolderDeletes } from '../../domain/deleteScopes';
+import type { Folder } from '../../domain/folder';
+import type { FolderTree } from '../../domain/folderTree';
+import { getIds } from '../../domain/records';
+import { useSubtreePhotos } from '../../hooks/usePhotos';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useActor } from '../../hooks/useSession';
+import { useShowToast } from '../../hooks/useShowToast';
+import { deleteFolder, type FolderDeletion } from '../../services/library/deleteFolder';
+import { ErrorState } from '../ErrorState';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { Sheet } from '../sheets/Sheet';
+import { DeleteSheet } from './DeleteSheet';
+
+interface DeleteFolderSheetProps {
+  tree: FolderTree;
+  folder: Folder;
+  /** Called as a deletion starts that removes the folder itself, so that its screen can close. */
+  onRemove: () => void;
+  onClose: () => void;
+}
+
+export function DeleteFolderSheet({
+  tree,
+  folder,
+  onRemove,
+  onClose,
+}: DeleteFolderSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const context = useServiceContext();
+  const actor = useActor();
+  const showToast = useShowToast();
+  const { data: photos = [], error, isPending, refetch } = useSubtreePhotos(folder.id);
+  const deletion = useMutation({
+    mutationFn: (request: FolderDeletion) => deleteFolder(context, request),
+    onSuccess: (_result, { scope }) => showToast(t(`deleteSheet.${scope}.folderDone`)),
+  });
+  const title = t('deleteSheet.folderTitle', { name: folder.name });
+
+  function confirmScope(scope: DeleteScope): void {
+    deletion.mutate({ folderId: folder.id, scope, confirmedPhotoIds: getIds(photos) });
+    onClose();
+    if (scope !== 'device') {
+      onRemove();
+    }
+  }
+
+  if (isPending) {
+    return null;
+  }
+  if (error !== null) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <ErrorState error={error} onRetry={refetch} />
+      </Sheet>
+    );
+  }
+  if (photos.length === 0) {
+    return (
+      <ConfirmSheet
+        title={title}
+        message={t('deleteSheet.emptyFolder')}
+        confirmLabel={t('deleteSheet.emptyFolderConfirm')}
+        isDestructive
+        onConfirm={() => confirmScope('both')}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <DeleteSheet
+      title={title}
+      subtitle={t('deleteSheet.folderSubtitle', { count: photos.length })}
+      target="folder"
+      photos={photos}
+      plans={planFolderDeletes(folder, photos, tree, actor)}
+      onConfirm={confirmScope}
+      onClose={onClose}
+    />
+  );
+}

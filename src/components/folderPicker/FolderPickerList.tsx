@@ -1,0 +1,98 @@
+import FolderSearch from 'lucide-react-native/icons/folder-search';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FlatList } from 'react-native-actions-sheet';
+
+import { getUnarchivedChildren } from '../../domain/folderArchive';
+import { type FolderRow, listFolderRows } from '../../domain/folderRows';
+import { searchFolders } from '../../domain/folderSearch';
+import type { FolderSummary } from '../../domain/folderSummary';
+import { type FolderTree, getFolderPath } from '../../domain/folderTree';
+import { getIds, toggleId } from '../../domain/records';
+import { EmptyState } from '../EmptyState';
+import { SearchField } from '../SearchField';
+import { FolderPickerRow } from './FolderPickerRow';
+
+export interface FolderPickerOptions {
+  selectedFolderId?: string | null;
+  /** Shown above the folders while nothing is searched. */
+  header?: ReactNode;
+  /** Returns why the folder cannot be chosen, or null when it can. */
+  getDisabledReason?: (folder: FolderSummary, tree: FolderTree) => string | null;
+  onSelect: (folderId: string) => void;
+}
+
+interface FolderPickerListProps extends FolderPickerOptions {
+  tree: FolderTree<FolderSummary>;
+}
+
+function listPickerRows(
+  tree: FolderTree<FolderSummary>,
+  query: string,
+  expandedIds: ReadonlySet<string>,
+): FolderRow<FolderSummary>[] {
+  if (query === '') {
+    return getUnarchivedChildren(tree, null).flatMap((root) =>
+      listFolderRows(tree, root, expandedIds),
+    );
+  }
+  return searchFolders(tree, query).map((folder) => ({
+    folder,
+    level: 0,
+    isExpandable: false,
+    isExpanded: false,
+  }));
+}
+
+export function FolderPickerList({
+  tree,
+  selectedFolderId,
+  header,
+  getDisabledReason,
+  onSelect,
+}: FolderPickerListProps): ReactElement {
+  const { t } = useTranslation();
+  const [input, setInput] = useState('');
+  const [expandedIds, setExpandedIds] = useState<ReadonlySet<string>>(() =>
+    selectedFolderId && tree.foldersById.has(selectedFolderId)
+      ? new Set(getIds(getFolderPath(tree, selectedFolderId)))
+      : new Set(),
+  );
+  const query = input.trim();
+  const rows = useMemo(() => listPickerRows(tree, query, expandedIds), [tree, query, expandedIds]);
+
+  return (
+    <>
+      <SearchField label={t('folders.picker.search')} query={input} onChange={setInput} />
+      <FlatList
+        data={rows}
+        keyExtractor={({ folder }) => folder.id}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={query === '' ? <>{header}</> : null}
+        ListEmptyComponent={
+          <EmptyState
+            icon={FolderSearch}
+            title={t(query === '' ? 'folders.picker.empty' : 'folders.picker.noMatches')}
+            message={t('folders.picker.emptyHint')}
+          />
+        }
+        renderItem={({ item: row }) => (
+          <FolderPickerRow
+            tree={tree}
+            row={row}
+            isSelected={row.folder.id === selectedFolderId}
+            disabledReason={getDisabledReason?.(row.folder, tree) ?? null}
+            onSelect={onSelect}
+            onToggle={(folderId) => setExpandedIds((ids) => toggleId(ids, folderId))}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: 8 },
+});

@@ -1,0 +1,64 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Folder } from '../../domain/folder';
+import { isFolderOwner, isUploader } from '../../domain/permissions';
+import { usePhotos } from '../../hooks/usePhotos';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useActor } from '../../hooks/useSession';
+import { useShowToast } from '../../hooks/useShowToast';
+import { movePhotos } from '../../services/library/editPhotos';
+import { FolderPicker } from './FolderPicker';
+
+interface MovePhotosSheetProps {
+  /** Photos of one folder. */
+  photoIds: string[];
+  onMoved?: () => void;
+  /** Also called after the move. */
+  onClose: () => void;
+}
+
+export function MovePhotosSheet({
+  photoIds,
+  onMoved,
+  onClose,
+}: MovePhotosSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const context = useServiceContext();
+  const actor = useActor();
+  const showToast = useShowToast();
+  const { data: photos = [], isPending } = usePhotos(photoIds);
+  const move = useMutation({
+    mutationFn: (folderId: string) => movePhotos(context, photoIds, folderId),
+    onSuccess: () => {
+      showToast(t('folders.movePhotos.done', { count: photoIds.length }));
+      onClose();
+      onMoved?.();
+    },
+  });
+  const sourceFolderId = photos[0]?.folderId;
+  const hasOtherUploader = photos.some((photo) => !isUploader(actor, photo));
+
+  function getDisabledReason(folder: Folder): string | null {
+    if (folder.id === sourceFolderId) {
+      return t('folders.picker.alreadyHere');
+    }
+    return hasOtherUploader && !isFolderOwner(actor, folder)
+      ? t('folders.movePhotos.ownPhotosOnly')
+      : null;
+  }
+
+  if (isPending) {
+    return null;
+  }
+  return (
+    <FolderPicker
+      title={t('folders.movePhotos.title', { count: photoIds.length })}
+      selectedFolderId={sourceFolderId}
+      getDisabledReason={getDisabledReason}
+      onSelect={move.mutate}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { Folder } from './folder';
+import { type FolderTree, getFolderPath } from './folderTree';
+import { getSearchKey } from './text';
+
+// Unicode normalization is a native call on Hermes, too slow to repeat for every keystroke.
+const searchKeysByFolder = new WeakMap<Folder, string>();
+
+function getFolderSearchKey(folder: Folder): string {
+  const searchKey = searchKeysByFolder.get(folder) ?? getSearchKey(folder.name);
+  searchKeysByFolder.set(folder, searchKey);
+  return searchKey;
+}
+
+/** The folders, archived ones included, whose name contains `query`. */
+export function searchFolders<Node extends Folder>(tree: FolderTree<Node>, query: string): Node[] {
+  const queryKey = getSearchKey(query);
+  return [...tree.foldersById.values()].filter((folder) =>
+    getFolderSearchKey(folder).includes(queryKey),
+  );
+}
+
+/** Tells apart folders of the same name: "Kitchen Refit › Plumbing". */
+export function formatFolderPath(tree: FolderTree, folderId: string): string {
+  return getFolderPath(tree, folderId)
+    .map(({ name }) => name)
+    .join(' › ');
+}
