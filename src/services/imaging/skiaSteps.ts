@@ -106,10 +106,14 @@ export function renderImage(
   return addResource(scope, surface.makeImageSnapshot());
 }
 
-function drawScaledImage(scope: SkiaScope, canvas: SkCanvas, image: SkImage, target: SkRect): void {
+function drawScaledImage(canvas: SkCanvas, image: SkImage, target: SkRect): void {
   'worklet';
-  const source = scope.skia.XYWHRect(0, 0, image.width(), image.height());
-  canvas.drawImageRectOptions(image, source, target, LINEAR_FILTER, NEAREST_MIPMAP);
+  // drawImageRectOptions ignores its mipmap mode, so fine detail would alias.
+  canvas.save();
+  canvas.translate(target.x, target.y);
+  canvas.scale(target.width / image.width(), target.height / image.height());
+  canvas.drawImageOptions(image, 0, 0, LINEAR_FILTER, NEAREST_MIPMAP);
+  canvas.restore();
 }
 
 export function encodeThumbnail(scope: SkiaScope, image: SkImage): Uint8Array {
@@ -118,7 +122,7 @@ export function encodeThumbnail(scope: SkiaScope, image: SkImage): Uint8Array {
   const width = Math.max(1, Math.round(image.width() * scale));
   const height = Math.max(1, Math.round(image.height() * scale));
   const thumbnail = renderImage(scope, { width, height }, (canvas) =>
-    drawScaledImage(scope, canvas, image, scope.skia.XYWHRect(0, 0, width, height)),
+    drawScaledImage(canvas, image, { x: 0, y: 0, width, height }),
   );
   return encodeJpeg(thumbnail, THUMBNAIL_QUALITY);
 }
