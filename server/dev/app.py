@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.mailbox import Mailbox, ReceivedMail
+from dev.media_store import FaultInjectingMediaStore, Faults
 from jobroll.app import create_app
 from jobroll.config import Settings
 
@@ -11,7 +12,8 @@ LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 
 
 def create_dev_app(settings: Settings, mailbox: Mailbox) -> FastAPI:
-    app = create_app(settings)
+    media_store = FaultInjectingMediaStore(settings.media_directory)
+    app = create_app(settings, media_store)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,
@@ -23,5 +25,10 @@ def create_dev_app(settings: Settings, mailbox: Mailbox) -> FastAPI:
     @app.get("/dev/mailbox")
     async def list_mails(to: str | None = None) -> list[ReceivedMail]:
         return mailbox.list_mails(to)
+
+    @app.put("/dev/faults")
+    async def set_faults(faults: Faults) -> Faults:
+        media_store.faults = faults
+        return faults
 
     return app
