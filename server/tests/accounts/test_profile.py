@@ -1,5 +1,7 @@
 import pytest
 
+from tests.library import get_cursor, pull_changes
+
 BUSINESS_DETAILS = {
     "businessName": "Reyes Kitchens",
     "businessPhone": "+44 117 496 0000",
@@ -17,6 +19,15 @@ async def test_display_name_length_counts_code_points(owner_client):
     response = await owner_client.patch("/me", json={"displayName": "👍" * 80})
 
     assert response.status_code == 200
+
+
+async def test_new_display_name_reaches_crew(owner_client, crew_client, photo):
+    cursor = await get_cursor(crew_client)
+
+    await owner_client.patch("/me", json={"displayName": "Olivia Reyes"})
+
+    [pulled_photo] = (await pull_changes(crew_client, cursor))["photos"]
+    assert pulled_photo["uploaderName"] == "Olivia Reyes"
 
 
 async def test_absent_fields_are_unchanged(owner_client):

@@ -18,6 +18,17 @@ class User(Base):
     business_name: Mapped[str] = mapped_column(server_default="")
     business_phone: Mapped[str] = mapped_column(server_default="")
     business_email: Mapped[str] = mapped_column(server_default="")
+    logo_sha256: Mapped[str | None]
+
+
+class Logo(Base):
+    __tablename__ = "logos"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    media_type: Mapped[str]
+    content: Mapped[bytes]
 
 
 class SignInToken(Base):

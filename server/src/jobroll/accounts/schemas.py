@@ -39,8 +39,17 @@ class UserResponse(Schema):
     business_name: str
     business_phone: str
     business_email: str
+    logo_sha256: str | None
 
 
 class SessionResponse(Schema):
     session_token: str
     user: UserResponse
+
+
+class UsageResponse(Schema):
+    folder_count: int
+    photo_count: int
+    crew_photo_count: int = Field(description="The part of `photoCount` that others uploaded.")
+    bytes: int
+    quota_bytes: int
