@@ -16,6 +16,7 @@ from jobroll.links.router import router as links_router
 from jobroll.pages.rendering import RevalidatedStaticFiles
 from jobroll.photos.router import router as photos_router
 from jobroll.sync.router import router as sync_router
+from jobroll.teams.router import router as teams_router
 
 ROUTERS = [
     health_router,
@@ -25,6 +26,7 @@ ROUTERS = [
     photos_router,
     sync_router,
     links_router,
+    teams_router,
 ]
 
 

@@ -17,5 +17,5 @@
 {% endmacro %}
 
 {% macro render_inset() %}
-  <div class="inset text" style="margin-top: 12px; padding: 16px; border-radius: 14px; background: #eaf1f9; color: #15191f;">{{ caller() }}</div>
+  <div class="inset text" style="margin-top: 16px; padding: 16px; border-radius: 14px; background: #eaf1f9; color: #15191f;">{{ caller() }}</div>
 {% endmacro %}

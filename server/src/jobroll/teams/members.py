@@ -1,0 +1,91 @@
+"""The member list, and the end of a membership."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from jobroll.access import CAN_SEE_FOLDER, find_folder_access, get_folder_access, require_owner
+from jobroll.accounts.models import User
+from jobroll.errors import NotFoundError
+from jobroll.folders.models import Folder
+from jobroll.sync.change_log import record_membership_change
+from jobroll.sync.locks import lock_trees
+from jobroll.teams.models import Membership
+from jobroll.teams.schemas import MemberResponse
+
+
+class MembershipNotFoundError(NotFoundError):
+    def __init__(self, membership_id: UUID) -> None:
+        super().__init__("membership_not_found", f"membership_id={membership_id} does not exist")
+
+
+def build_owner_response(folder: Folder, owner: User) -> MemberResponse:
+    return MemberResponse(
+        id=None,
+        folder_id=folder.id,
+        user_id=owner.id,
+        email=owner.email,
+        display_name=owner.display_name,
+        role="owner",
+        status="active",
+        created_at=folder.created_at,
+        joined_at=folder.created_at,
+    )
+
+
+def build_crew_response(membership: Membership, member: User | None) -> MemberResponse:
+    return MemberResponse(
+        id=membership.id,
+        folder_id=membership.folder_id,
+        user_id=membership.user_id,
+        email=membership.invited_email,
+        display_name=member.display_name if member else None,
+        role="crew",
+        status=membership.status,
+        created_at=membership.created_at,
+        joined_at=membership.joined_at,
+    )
+
+
+async def list_members(
+    session: AsyncSession, user_id: UUID, folder_id: UUID
+) -> list[MemberResponse]:
+    folder = (await get_folder_access(session, user_id, folder_id)).folder
+    owner = await session.get_one(User, folder.owner_id)
+    rows = await session.execute(
+        select(Membership, User)
+        .join(Folder, Folder.id == Membership.folder_id)
+        .outerjoin(User, User.id == Membership.user_id)
+        .where(Folder.id.in_(folder.path), CAN_SEE_FOLDER)
+        .order_by(Membership.joined_at.nulls_last(), Membership.created_at),
+        {"caller_id": user_id},
+    )
+    crew = [build_crew_response(membership, member) for membership, member in rows]
+    return [build_owner_response(folder, owner), *crew]
+
+
+async def lock_membership(session: AsyncSession, membership_id: UUID) -> tuple[Membership, Folder]:
+    """Lock the membership's tree, then read it. The caller checks who may change it."""
+    owner_ids = await session.scalars(
+        select(Folder.owner_id).join(Membership).where(Membership.id == membership_id)
+    )
+    await lock_trees(session, owner_ids)
+    membership = await session.get(Membership, membership_id)
+    if membership is None:
+        raise MembershipNotFoundError(membership_id)
+    return membership, await session.get_one(Folder, membership.folder_id)
+
+
+async def delete_membership(session: AsyncSession, user: User, membership_id: UUID) -> None:
+    """Decline or leave as the invitee; cancel or remove as the owner."""
+    membership, folder = await lock_membership(session, membership_id)
+    if membership.invited_email != user.email:
+        access = await find_folder_access(session, user.id, folder.id)
+        if access is None:
+            raise MembershipNotFoundError(membership_id)
+        require_owner(access)
+
+    await session.delete(membership)
+    if membership.user_id is not None:
+        await record_membership_change(session, folder, membership.user_id)
