@@ -13,7 +13,7 @@ export async function saveScreenshots(phone: Phone, name: string): Promise<void>
 }
 
 /** Repeats until two captures are equal. A screen with a spinner keeps its last capture. */
-async function saveStableScreenshot(page: Page, path: string): Promise<void> {
+export async function saveStableScreenshot(page: Page, path: string): Promise<void> {
   let previousImage = await page.screenshot({ animations: 'disabled' });
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
     const image = await page.screenshot({ animations: 'disabled', path });
