@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createElement, type ReactElement } from 'react';
@@ -8,11 +9,24 @@ import { createDevice, type Device } from '../standIns/createDevice';
 import type { DeviceHost, HostImageProps, SystemUi } from '../standIns/DeviceHost';
 import { DEFAULT_DEVICE_STATE, type DeviceState } from '../standIns/deviceState';
 import { createMemoryStorage } from '../standIns/deviceStorage';
+import { addSystemFonts } from '../standIns/systemFonts';
 
 // Jest's `require` starts afresh in each test file. Node's own compiles the WebAssembly modules
 // once for each worker, and only when a test first uses them.
 const requireWithNode = process.getBuiltinModule('node:module').createRequire(__filename);
 const wasmModules: Pick<DeviceHost, 'loadSqlJs' | 'loadSkia'> = requireWithNode('./wasmModules');
+
+const SYSTEM_FONT_MODULES = [
+  '@fontsource/noto-color-emoji/files/noto-color-emoji-emoji-400-normal.woff2',
+  '@fontsource/noto-sans-sc/files/noto-sans-sc-chinese-simplified-400-normal.woff2',
+  'dejavu-fonts-ttf/ttf/DejaVuSans.ttf',
+];
+
+const loadSkia = once(async () =>
+  addSystemFonts(await wasmModules.loadSkia(), () =>
+    SYSTEM_FONT_MODULES.map((name) => readFileSync(requireWithNode.resolve(name))),
+  ),
+);
 
 /**
  * Creates a fresh install on a phone that is online, has a GPS position and has granted every
@@ -20,7 +34,8 @@ const wasmModules: Pick<DeviceHost, 'loadSqlJs' | 'loadSkia'> = requireWithNode(
  */
 export function createTestDevice(stateOverrides: Partial<DeviceState> = {}): Device {
   const host: DeviceHost = {
-    ...wasmModules,
+    loadSqlJs: wasmModules.loadSqlJs,
+    loadSkia,
     buildConfig: {
       appVersion: version,
       defaultServerUrl: process.env.JOBROLL_TEST_SERVER_URL ?? null,

@@ -2,12 +2,14 @@ import { eq } from 'drizzle-orm';
 
 import type { Account } from '../domain/account';
 import type { FolderChoice } from '../domain/autoFolder';
+import type { BusinessRecord } from '../domain/businessRecord';
 import type { Executor } from './openDatabase';
 import { appState } from './schema';
 
 /** Single values that change in the same transaction as the library. */
 interface AppStateValues {
   account: Account;
+  business: BusinessRecord;
   folderChoice: FolderChoice;
 }
 

@@ -2,6 +2,10 @@
 export type ErrorCode =
   | 'capture_failed'
   | 'capture_undecodable'
+  | 'email_invalid'
+  | 'export_empty'
+  | 'export_photos_unavailable'
+  | 'export_storage_full'
   | 'folder_cycle'
   | 'folder_name_empty'
   | 'folder_name_taken'
@@ -9,10 +13,14 @@ export type ErrorCode =
   | 'folder_not_found'
   | 'folder_owner_mismatch'
   | 'folder_too_deep'
+  | 'logo_too_large'
+  | 'logo_unreadable'
   | 'note_too_long'
   | 'owner_required'
+  | 'report_too_large'
   | 'site_invalid'
   | 'storage_full'
+  | 'text_too_long'
   | 'uploader_required';
 
 /** An expected failure that the user can be told about. */

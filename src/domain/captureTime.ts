@@ -11,3 +11,10 @@ export function getWallClockDate({ takenAt, utcOffsetMinutes }: CaptureTime): Da
 export function getCaptureDay(captureTime: CaptureTime): string {
   return getWallClockDate(captureTime).toISOString().slice(0, 'yyyy-MM-dd'.length);
 }
+
+/** As in `-07:00`. */
+export function formatUtcOffset(utcOffsetMinutes: number): string {
+  const hours = String(Math.floor(Math.abs(utcOffsetMinutes) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(utcOffsetMinutes) % 60).padStart(2, '0');
+  return `${utcOffsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
+}

@@ -1,4 +1,5 @@
 import { type Capture, formatWallClockTime } from './capture';
+import { formatUtcOffset } from './captureTime';
 import type { Coordinates } from './position';
 
 // Writes the few fields that a photo carries, as big-endian TIFF inside an APP1 segment (Exif 2.32).
@@ -64,12 +65,6 @@ function buildAngleField(tag: number, angle: number): Field {
   ];
   const bytes = rationals.flat().flatMap(encodeUint32);
   return { tag, type: FIELD_TYPES.rational, count: rationals.length, bytes };
-}
-
-function formatUtcOffset(utcOffsetMinutes: number): string {
-  const hours = String(Math.floor(Math.abs(utcOffsetMinutes) / 60)).padStart(2, '0');
-  const minutes = String(Math.abs(utcOffsetMinutes) % 60).padStart(2, '0');
-  return `${utcOffsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
 }
 
 function buildTimeFields(capture: Capture): Field[] {

@@ -1,3 +1,4 @@
+import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from './export/exportOptions';
 import type { PhotoTag } from './photo';
 
 export interface Settings {
@@ -5,6 +6,7 @@ export interface Settings {
   watermarkDefault: boolean;
   defaultTag: PhotoTag;
   uploadOnWifiOnly: boolean;
+  exportOptions: ExportOptions;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -12,4 +14,5 @@ export const DEFAULT_SETTINGS: Settings = {
   watermarkDefault: true,
   defaultTag: 'none',
   uploadOnWifiOnly: false,
+  exportOptions: DEFAULT_EXPORT_OPTIONS,
 };

@@ -4,6 +4,7 @@ import type { PhotoList } from '../database/photoListQueries';
 export const DATABASE_KEY = 'database';
 
 export const queryKeys = {
+  businessDetails: [DATABASE_KEY, 'businessDetails'],
   folderSummaries: [DATABASE_KEY, 'folderSummaries'],
   photoIds: (list: PhotoList) => [DATABASE_KEY, 'photoIds', list] as const,
   photoPages: (list: PhotoList) => [DATABASE_KEY, 'photoPages', list] as const,

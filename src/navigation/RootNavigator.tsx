@@ -1,6 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
+import { BusinessDetailsScreen } from '../screens/businessDetails/BusinessDetailsScreen';
+import { ExportScreen } from '../screens/export/ExportScreen';
 import type { RootParamList } from './routes';
 import { STACK_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
@@ -11,6 +13,8 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="BusinessDetails" component={BusinessDetailsScreen} />
     </Stack.Navigator>
   );
 }

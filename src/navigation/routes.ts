@@ -11,6 +11,7 @@ export type TabParamList = {
 
 export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  BusinessDetails: undefined;
   Camera: { folderId?: string } | undefined;
   Export: { folderId: string; photoIds?: string[] };
   FolderDetail: { folderId: string };

@@ -1,5 +1,6 @@
 import type { Platform } from '../platform/Platform';
 import { startCaptureQueue } from './capture/captureQueue';
+import { deleteOldExports } from './export/exportFiles';
 import { deleteObsoleteFiles } from './library/photoRemoval';
 import { createServiceContext, type ServiceContext } from './ServiceContext';
 
@@ -8,6 +9,7 @@ const startsByPlatform = new WeakMap<Platform, Promise<ServiceContext>>();
 async function startServices(platform: Platform): Promise<ServiceContext> {
   const context = await createServiceContext(platform);
   await deleteObsoleteFiles(context);
+  await deleteOldExports(platform);
   await startCaptureQueue(context);
   return context;
 }

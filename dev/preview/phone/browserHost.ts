@@ -6,6 +6,7 @@ import { version } from '../../../package.json';
 import type { DeviceHost } from '../../standIns/DeviceHost';
 import { getSceneUrl } from '../sceneUrls';
 import { BrowserImage } from './BrowserImage';
+import { fetchBytes } from './fetchBytes';
 import { systemUi } from './systemUi';
 
 export const browserHost: DeviceHost = {
@@ -23,11 +24,3 @@ export const browserHost: DeviceHost = {
   printWarning: console.warn,
   Image: BrowserImage,
 };
-
-async function fetchBytes(url: string | URL): Promise<Uint8Array> {
-  const response = await fetch(url);
-  if (!response.ok) {
-    throw new Error(`GET ${url} returned status=${response.status}`);
-  }
-  return new Uint8Array(await response.arrayBuffer());
-}

@@ -8,6 +8,7 @@ import type {
   SkPaint,
   SkRect,
   SkSize,
+  SkTypeface,
 } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../../platform/ImageProcessor';
@@ -42,7 +43,7 @@ export function runInSkiaScope<Result>(skia: SkiaApi, work: (scope: SkiaScope) =
   }
 }
 
-function addResource<Resource extends SkiaResource>(
+export function addResource<Resource extends SkiaResource>(
   scope: SkiaScope,
   resource: Resource,
 ): Resource {
@@ -69,14 +70,19 @@ export function encodeJpeg(image: SkImage, quality: number): Uint8Array {
   return bytes;
 }
 
-export function createFont(scope: SkiaScope, fontBytes: Uint8Array, fontSize: number): SkFont {
+export function createTypeface(scope: SkiaScope, fontBytes: Uint8Array): SkTypeface {
   'worklet';
   const data = addResource(scope, scope.skia.Data.fromBytes(fontBytes));
   const typeface = scope.skia.Typeface.MakeFreeTypeFaceFromData(data);
   if (typeface === null) {
     throw new Error(`Cannot read a typeface of byteCount=${fontBytes.length}`);
   }
-  return addResource(scope, scope.skia.Font(addResource(scope, typeface), fontSize));
+  return addResource(scope, typeface);
+}
+
+export function createFont(scope: SkiaScope, fontBytes: Uint8Array, fontSize: number): SkFont {
+  'worklet';
+  return addResource(scope, scope.skia.Font(createTypeface(scope, fontBytes), fontSize));
 }
 
 export function measureTextWidth(font: SkFont, text: string): number {
@@ -106,7 +112,7 @@ export function renderImage(
   return addResource(scope, surface.makeImageSnapshot());
 }
 
-function drawScaledImage(canvas: SkCanvas, image: SkImage, target: SkRect): void {
+export function drawScaledImage(canvas: SkCanvas, image: SkImage, target: SkRect): void {
   'worklet';
   // drawImageRectOptions ignores its mipmap mode, so fine detail would alias.
   canvas.save();

@@ -1,0 +1,40 @@
+import { AppError } from './AppError';
+import { parseEmailAddress } from './emailAddress';
+import type { Size } from './geometry';
+import { countCodePoints, normalizeText } from './text';
+
+export const BUSINESS_TEXT_FIELDS = ['name', 'phone', 'email'] as const;
+export type BusinessTextField = (typeof BUSINESS_TEXT_FIELDS)[number];
+
+/** An empty string is a value that the user has not given. */
+export type BusinessText = Record<BusinessTextField, string>;
+
+const MAX_LENGTHS = { name: 80, phone: 40 };
+
+export interface Logo extends Size {
+  /** A PNG, relative to the document directory. */
+  path: string;
+}
+
+export interface BusinessDetails extends BusinessText {
+  logo: Logo | null;
+}
+
+/** Returns the value to store: one trimmed line, which can be empty. */
+export function parseBusinessField(field: BusinessTextField, input: string): string {
+  // A number copied from the phone's contacts is wrapped in invisible direction marks.
+  const value = normalizeText(input.replace(/[\u202A-\u202E]/g, '')).replace(/\s+/g, ' ');
+  if (field === 'email') {
+    return value === '' ? value : parseEmailAddress(value);
+  }
+  const length = countCodePoints(value);
+  const maxLength = MAX_LENGTHS[field];
+  if (length > maxLength) {
+    throw new AppError(
+      'text_too_long',
+      `length=${length} of field=${field} exceeds maxLength=${maxLength}`,
+      { maxLength },
+    );
+  }
+  return value;
+}

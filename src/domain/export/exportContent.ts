@@ -1,0 +1,38 @@
+import type { Folder } from '../folder';
+import { buildFolderTree, type FolderTree, getDescendants, getFolder } from '../folderTree';
+import type { Photo } from '../photo';
+
+/** A whole folder or, with `photoIds`, a selection of its photos. */
+export interface ExportSource {
+  folderId: string;
+  photoIds?: string[];
+}
+
+export interface ExportContent<Item extends Photo = Photo> {
+  root: Folder;
+  /** Holds `root`, as its only root folder, and the included subfolders in name order. */
+  tree: FolderTree;
+  /** Oldest first. */
+  photos: Item[];
+}
+
+// "Flat 2" sorts before "Flat 10".
+const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
+
+/** The exported folder's ancestors are left out, so that their names reach no recipient. */
+export function selectExportContent(
+  library: { tree: FolderTree; photos: Photo[] },
+  { folderId, photoIds }: ExportSource,
+  includesSubfolders: boolean,
+): ExportContent {
+  const selectedIds = photoIds === undefined ? null : new Set(photoIds);
+  const root = { ...getFolder(library.tree, folderId), parentId: null };
+  const subfolders =
+    includesSubfolders && selectedIds === null ? getDescendants(library.tree, folderId) : [];
+  subfolders.sort((a, b) => NAME_COLLATOR.compare(a.name, b.name));
+  const tree = buildFolderTree([root, ...subfolders]);
+  const photos = library.photos.filter(
+    (photo) => tree.foldersById.has(photo.folderId) && (selectedIds?.has(photo.id) ?? true),
+  );
+  return { root, tree, photos };
+}

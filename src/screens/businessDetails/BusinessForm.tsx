@@ -1,0 +1,108 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { attempt } from 'es-toolkit';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import { type ComponentProps, type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { DiscardSheet } from '../../components/sheets/DiscardSheet';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import {
+  BUSINESS_TEXT_FIELDS,
+  type BusinessDetails,
+  type BusinessText,
+  type BusinessTextField,
+  parseBusinessField,
+} from '../../domain/business';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useActor } from '../../hooks/useSession';
+import { useShowToast } from '../../hooks/useShowToast';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { useAppNavigation } from '../../navigation/routes';
+import { saveBusinessText } from '../../services/business/businessDetails';
+import { LetterheadCard } from './LetterheadCard';
+
+const INPUT_PROPS: Record<BusinessTextField, Partial<ComponentProps<typeof TextField>>> = {
+  name: { icon: BriefcaseBusiness, autoComplete: 'organization', autoCapitalize: 'words' },
+  phone: { icon: Phone, autoComplete: 'tel', inputMode: 'tel' },
+  email: { icon: Mail, autoComplete: 'email', inputMode: 'email', autoCapitalize: 'none' },
+};
+
+interface BusinessFormProps {
+  details: BusinessDetails;
+}
+
+export function BusinessForm({ details }: BusinessFormProps): ReactElement {
+  const { t } = useTranslation();
+  const context = useServiceContext();
+  const navigation = useAppNavigation();
+  const showToast = useShowToast();
+  const { isSignedIn } = useActor();
+  // Holds only the edited fields, so the others follow a change that arrives from the server.
+  const [edits, setEdits] = useState<Partial<BusinessText>>({});
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const values = { ...details, ...edits };
+
+  const saving = useMutation({
+    mutationFn: () => saveBusinessText(context, edits),
+    onSuccess: () => showToast(t('businessDetails.saved')),
+  });
+  const hasChanges = BUSINESS_TEXT_FIELDS.some((field) => values[field] !== details[field]);
+  usePreventRemove(hasChanges && !saving.isSuccess, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (saving.isSuccess) {
+      navigation.goBack();
+    }
+  }, [saving.isSuccess, navigation]);
+
+  function findErrorMessage(field: BusinessTextField): string | null {
+    const [error] = attempt(() => parseBusinessField(field, values[field]));
+    return error === null ? null : getErrorMessage(t, error);
+  }
+
+  function submitForm(): void {
+    setIsSubmitted(true);
+    if (BUSINESS_TEXT_FIELDS.every((field) => findErrorMessage(field) === null)) {
+      saving.mutate();
+    }
+  }
+
+  return (
+    <ScreenScrollView
+      footer={<Button label={t('common.save')} isLoading={saving.isPending} onPress={submitForm} />}
+    >
+      <LetterheadCard details={values} />
+      {BUSINESS_TEXT_FIELDS.map((field) => (
+        <TextField
+          key={field}
+          {...INPUT_PROPS[field]}
+          label={t(`businessDetails.fields.${field}`)}
+          value={values[field]}
+          error={isSubmitted ? findErrorMessage(field) : null}
+          autoCorrect={false}
+          onChangeText={(text) => setEdits((current) => ({ ...current, [field]: text }))}
+        />
+      ))}
+      <Text variant="caption" color="textMuted" style={styles.explanation}>
+        {t(`businessDetails.explanation.${isSignedIn ? 'signedIn' : 'signedOut'}`)}
+      </Text>
+      {blockedAction && (
+        <DiscardSheet
+          onDiscard={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { paddingHorizontal: 4 },
+});

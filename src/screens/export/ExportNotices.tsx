@@ -1,0 +1,44 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Info from 'lucide-react-native/icons/info';
+import Stamp from 'lucide-react-native/icons/stamp';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import type { ExportOptions } from '../../domain/export/exportOptions';
+import type { Photo } from '../../domain/photo';
+
+interface ExportNoticesProps {
+  photos: Photo[];
+  options: ExportOptions;
+}
+
+export function ExportNotices({ photos, options }: ExportNoticesProps): ReactElement {
+  const { t } = useTranslation();
+  const isPdf = options.format === 'pdf';
+  const cloudOnlyCount = photos.filter(({ localPath }) => localPath === null).length;
+  const watermarkCount = photos.filter(
+    ({ watermarked, lat }) => watermarked && lat !== null,
+  ).length;
+
+  return (
+    <>
+      {isPdf && !options.includesCoordinates && watermarkCount > 0 && (
+        <Banner
+          icon={Stamp}
+          tone="warning"
+          message={t('export.notices.watermarks', { count: watermarkCount })}
+        />
+      )}
+      {!isPdf && options.includesEvidenceList && (
+        <Banner icon={Info} tone="neutral" message={t('export.evidenceList.notice')} />
+      )}
+      {cloudOnlyCount > 0 && (
+        <Banner
+          icon={CloudDownload}
+          message={t('export.notices.download', { count: cloudOnlyCount })}
+        />
+      )}
+    </>
+  );
+}

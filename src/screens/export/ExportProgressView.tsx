@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ProgressBar } from '../../components/ProgressBar';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import type { ExportFormat } from '../../domain/export/exportOptions';
+import type { Photo } from '../../domain/photo';
+import type { ExportProgress } from '../../services/export/ExportRun';
+import { PhotoStack } from './PhotoStack';
+
+interface ExportProgressViewProps {
+  format: ExportFormat;
+  photos: Photo[];
+  progress: ExportProgress | null;
+  onCancel: () => void;
+}
+
+export function ExportProgressView({
+  format,
+  photos,
+  progress,
+  onCancel,
+}: ExportProgressViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { stage = 'preparing', completedCount = 0, totalCount = photos.length } = progress ?? {};
+  const title = t(`export.${format}.creating`);
+  useAnnouncement(title);
+
+  return (
+    <ScreenScrollView
+      footer={<Button variant="neutral" label={t('common.cancel')} onPress={onCancel} />}
+    >
+      <EmptyState
+        illustration={<PhotoStack photos={photos} />}
+        title={title}
+        message={t('export.progress.keepOpen')}
+      >
+        <ProgressBar
+          key={stage}
+          label={title}
+          fraction={completedCount / totalCount}
+          height={8}
+          trackColor="border"
+        />
+        <Text variant="caption" color="textMuted" align="center">
+          {t(`export.progress.${stage}`, { completedCount, totalCount })}
+        </Text>
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}

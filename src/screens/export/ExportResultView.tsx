@@ -1,0 +1,79 @@
+import { useMutation } from '@tanstack/react-query';
+import Eye from 'lucide-react-native/icons/eye';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import type { Photo } from '../../domain/photo';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import type { ExportResult } from '../../services/export/createExport';
+import { shareExport, viewReport } from '../../services/export/shareExport';
+import { PhotoStack } from './PhotoStack';
+import { SkippedPhotoList } from './SkippedPhotoList';
+
+interface ExportResultViewProps {
+  result: ExportResult;
+  photos: Photo[];
+  onReset: () => void;
+}
+
+export function ExportResultView({ result, photos, onReset }: ExportResultViewProps): ReactElement {
+  const { t } = useTranslation();
+  const context = useServiceContext();
+  const { formatBytes } = useFormatters();
+  const sharing = useMutation({ mutationFn: () => shareExport(context, result) });
+  const viewing = useMutation({ mutationFn: () => viewReport(context, result) });
+  const { format, fileName, photoCount, bytes, skippedPhotos } = result;
+
+  return (
+    <ScreenScrollView
+      footer={
+        <View style={styles.buttons}>
+          {format === 'pdf' && (
+            <Button
+              variant="soft"
+              icon={Eye}
+              label={t('export.result.view')}
+              style={styles.button}
+              onPress={viewing.mutate}
+            />
+          )}
+          <Button
+            icon={Share}
+            label={t('export.result.shareAgain')}
+            style={styles.button}
+            onPress={sharing.mutate}
+          />
+        </View>
+      }
+    >
+      <EmptyState illustration={<PhotoStack photos={photos} />} title={t(`export.${format}.ready`)}>
+        <ListCard style={styles.file}>
+          <ListRow
+            icon={format === 'pdf' ? FileCheck : FileArchive}
+            tone="success"
+            title={fileName}
+            subtitle={`${t('common.photoCount', { count: photoCount })} · ${formatBytes(bytes)}`}
+          />
+        </ListCard>
+        <Button variant="link" label={t('export.result.changeOptions')} onPress={onReset} />
+      </EmptyState>
+      {skippedPhotos.length > 0 && <SkippedPhotoList skippedPhotos={skippedPhotos} />}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1 },
+  file: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,76 @@
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import FolderTreeIcon from 'lucide-react-native/icons/folder-tree';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '../../components/Card';
+import { SwitchRow } from '../../components/SwitchRow';
+import type { ExportOptions } from '../../domain/export/exportOptions';
+import { findReportPairs } from '../../domain/export/reportPairs';
+import type { Folder } from '../../domain/folder';
+import type { Photo } from '../../domain/photo';
+
+const MAX_NAMED_SUBFOLDER_COUNT = 3;
+
+interface OptionListProps {
+  photos: Photo[];
+  subfolders: Folder[];
+  options: ExportOptions;
+  onChange: (changes: Partial<ExportOptions>) => void;
+}
+
+export function OptionList({
+  photos,
+  subfolders,
+  options,
+  onChange,
+}: OptionListProps): ReactElement {
+  const { t } = useTranslation();
+  const isPdf = options.format === 'pdf';
+  const subfolderText =
+    subfolders.length > MAX_NAMED_SUBFOLDER_COUNT
+      ? t('export.subfolderCount', { count: subfolders.length })
+      : subfolders.map(({ name }) => name).join(', ');
+
+  return (
+    <ListCard>
+      {isPdf && (
+        <SwitchRow
+          icon={Columns2}
+          title={t('export.pairPhotos')}
+          subtitle={t('export.pairCount', { count: findReportPairs(photos).length })}
+          isOn={options.pairsPhotos}
+          onChange={(pairsPhotos) => onChange({ pairsPhotos })}
+        />
+      )}
+      {isPdf && (
+        <SwitchRow
+          icon={MapPin}
+          title={t('export.includeCoordinates')}
+          isOn={options.includesCoordinates}
+          onChange={(includesCoordinates) => onChange({ includesCoordinates })}
+        />
+      )}
+      {subfolders.length > 0 && (
+        <SwitchRow
+          icon={FolderTreeIcon}
+          title={t('export.includeSubfolders')}
+          subtitle={subfolderText}
+          isOn={options.includesSubfolders}
+          onChange={(includesSubfolders) => onChange({ includesSubfolders })}
+        />
+      )}
+      {!isPdf && (
+        <SwitchRow
+          icon={ListChecks}
+          title={t('export.evidenceList.title')}
+          subtitle={t('export.evidenceList.subtitle')}
+          isOn={options.includesEvidenceList}
+          onChange={(includesEvidenceList) => onChange({ includesEvidenceList })}
+        />
+      )}
+    </ListCard>
+  );
+}
