@@ -33,6 +33,12 @@ CAN_SEE_FOLDER = and_(Folder.deleted_at.is_(None), IS_OWNER_OR_CREW)
 CAN_SEE_PHOTO = and_(CAN_SEE_FOLDER, or_(IS_UPLOADED, Photo.uploader_id == CALLER_ID))
 IS_SHARED_ROOT = and_(Folder.owner_id != CALLER_ID, ~ANCESTOR_IDS.overlap(CREW_FOLDER_IDS))
 
+# The recipient of a link sees its folder's subtree. Executed with {"link_root_id": …}.
+LINK_COVERS_FOLDER = and_(
+    Folder.deleted_at.is_(None), bindparam("link_root_id", type_=Uuid) == any_(Folder.path)
+)
+LINK_COVERS_PHOTO = and_(LINK_COVERS_FOLDER, IS_UPLOADED)
+
 SELECT_FOLDER_ACCESS = select(Folder, IS_SHARED_ROOT).where(
     Folder.id == bindparam("folder_id"), CAN_SEE_FOLDER
 )

@@ -12,7 +12,10 @@ from jobroll.accounts.router import router as account_router
 from jobroll.error_handlers import ErrorResponse, register_error_handlers
 from jobroll.folders.router import router as folders_router
 from jobroll.health import router as health_router
+from jobroll.links.public_router import router as share_page_router
 from jobroll.links.router import router as links_router
+from jobroll.links.scope import LinkUnavailableError
+from jobroll.links.share_page import handle_link_unavailable
 from jobroll.pages.rendering import RevalidatedStaticFiles
 from jobroll.photos.router import router as photos_router
 from jobroll.sync.router import router as sync_router
@@ -27,6 +30,7 @@ ROUTERS = [
     sync_router,
     links_router,
     teams_router,
+    share_page_router,
 ]
 
 
@@ -42,6 +46,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
     register_error_handlers(api)
+    api.exception_handler(LinkUnavailableError)(handle_link_unavailable)
     for router in ROUTERS:
         api.include_router(router)
     api.mount("/static", RevalidatedStaticFiles(packages=[("jobroll.pages", "static")]))

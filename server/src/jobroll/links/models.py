@@ -1,3 +1,4 @@
+import re
 from datetime import datetime
 from uuid import UUID
 
@@ -5,6 +6,9 @@ from sqlalchemy import ForeignKey, and_, func, or_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from jobroll.database import Base
+
+LINK_ID_BYTE_COUNT = 16
+LINK_ID_PATTERN = re.compile(r"[A-Za-z0-9_-]{22}")
 
 
 class ShareLink(Base):

@@ -1,6 +1,5 @@
 """The owner's side of share links: create, list and revoke."""
 
-import re
 import secrets
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
@@ -17,10 +16,7 @@ from jobroll.access import (
 )
 from jobroll.database import SessionFactory
 from jobroll.errors import NotFoundError
-from jobroll.links.models import IS_LINK_ACTIVE, ShareLink
-
-LINK_ID_BYTE_COUNT = 16
-LINK_ID_PATTERN = re.compile(r"[A-Za-z0-9_-]{22}")
+from jobroll.links.models import IS_LINK_ACTIVE, LINK_ID_BYTE_COUNT, LINK_ID_PATTERN, ShareLink
 
 
 async def create_link(

@@ -1,6 +1,7 @@
 """HTTP responses for stored files, with ETag and Range."""
 
 from typing import NamedTuple
+from urllib.parse import quote
 
 from fastapi import Request, Response
 from fastapi.responses import FileResponse
@@ -21,6 +22,10 @@ class StoredFile(NamedTuple):
 
 class JpegFileResponse(FileResponse):
     chunk_size = DOWNLOAD_CHUNK_BYTES
+
+
+def build_attachment_header(file_name: str) -> str:
+    return f"attachment; filename*=UTF-8''{quote(file_name, safe='')}"
 
 
 async def build_file_response(

@@ -1,0 +1,86 @@
+"""The routes under a share link. They need no session: the link's id is the credential."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Request, Response
+
+from jobroll.accounts.logos import get_logo
+from jobroll.dependencies import SessionDep, SessionFactoryDep
+from jobroll.i18n.translator import TranslatorDep
+from jobroll.links.archive import build_archive_response
+from jobroll.links.location import PageLocation, TagFilter
+from jobroll.links.scope import get_covered_photo, get_link_scope
+from jobroll.links.share_page import render_share_page
+from jobroll.media.cloud_paths import build_cloud_path
+from jobroll.media.dependencies import MediaStoreDep
+from jobroll.media.renditions import RenditionSize
+from jobroll.media.responses import (
+    JPEG_CONTENT,
+    StoredFile,
+    build_attachment_header,
+    build_file_response,
+)
+from jobroll.pages.rendering import PAGE_HEADERS
+
+MAX_PAGE_NUMBER = 1_000_000
+
+router = APIRouter(
+    prefix="/s/{link_id}",
+    tags=["share page"],
+    default_response_class=Response,
+    responses={410: {"description": "The link is unavailable", "content": {"text/html": {}}}},
+)
+
+FolderParameter = Annotated[UUID | None, Query(alias="folder")]
+
+
+@router.get("", responses={200: {"content": {"text/html": {}}}})
+async def get_share_page(
+    link_id: str,
+    session: SessionDep,
+    translator: TranslatorDep,
+    folder_id: FolderParameter = None,
+    tag: TagFilter | None = None,
+    page: Annotated[int, Query(ge=1, le=MAX_PAGE_NUMBER)] = 1,
+    photo_id: Annotated[UUID | None, Query(alias="photo")] = None,
+) -> Response:
+    location = PageLocation(link_id, folder_id, tag, page)
+    return await render_share_page(session, translator, location, photo_id)
+
+
+@router.get("/photos/{photo_id}", responses={200: {"content": JPEG_CONTENT}})
+async def download_shared_photo(
+    link_id: str,
+    photo_id: UUID,
+    request: Request,
+    session_factory: SessionFactoryDep,
+    media_store: MediaStoreDep,
+    size: RenditionSize | None = None,
+) -> Response:
+    async with session_factory.begin() as session:
+        photo = await get_covered_photo(session, link_id, photo_id)
+    file = StoredFile(build_cloud_path(photo.id, photo.sha256), photo.sha256)
+    response = await build_file_response(request, media_store, file, size)
+    response.headers.update(PAGE_HEADERS)
+    if size is None:
+        response.headers["Content-Disposition"] = build_attachment_header(photo.file_name)
+    return response
+
+
+@router.get("/download", responses={200: {"content": {"application/zip": {}}}})
+async def download_shared_folder(
+    link_id: str,
+    session_factory: SessionFactoryDep,
+    media_store: MediaStoreDep,
+    folder_id: FolderParameter = None,
+) -> Response:
+    """Streams the originals of the folder and its subfolders as a ZIP."""
+    return await build_archive_response(session_factory, media_store, link_id, folder_id)
+
+
+@router.get("/logo", responses={200: {"content": {"image/png": {}, "image/jpeg": {}}}})
+async def download_shared_logo(link_id: str, session: SessionDep) -> Response:
+    scope = await get_link_scope(session, link_id)
+    logo = await get_logo(session, scope.root.owner_id)
+    return Response(logo.content, media_type=logo.media_type, headers=PAGE_HEADERS)
