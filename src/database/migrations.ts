@@ -86,4 +86,8 @@ export const MIGRATIONS: string[][] = [
     "ALTER TABLE photos ADD COLUMN markup TEXT NOT NULL DEFAULT '[]'",
     'ALTER TABLE folders ADD COLUMN archived_at INTEGER',
   ],
+  [
+    `CREATE INDEX photos_with_note ON photos (taken_at, id, note_search_key, deleted_at)
+      WHERE note_search_key <> '' AND deleted_at IS NULL`,
+  ],
 ];

@@ -2,6 +2,7 @@ import { and, count, desc, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
 
 import type { PhotoTotals } from '../domain/folderSummary';
 import { PENDING_UPLOAD_STATES, type Photo, type TagFilter } from '../domain/photo';
+import { getSearchKey } from '../domain/text';
 import type { Executor } from './openDatabase';
 import { IS_PHOTO_VISIBLE, PHOTO_COLUMNS } from './photoQueries';
 import { photos } from './schema';
@@ -22,9 +23,9 @@ function isInList({ folderId, tagFilter }: PhotoList): SQL | undefined {
   return and(eq(photos.folderId, folderId), hasTag, IS_PHOTO_VISIBLE);
 }
 
-export async function selectPhotoPage(
+async function selectNewestPhotos(
   executor: Executor,
-  list: PhotoList,
+  condition: SQL | undefined,
   cursor: PhotoCursor | null,
   pageSize: number,
 ): Promise<Photo[]> {
@@ -35,9 +36,31 @@ export async function selectPhotoPage(
   return executor
     .select(PHOTO_COLUMNS)
     .from(photos)
-    .where(and(isInList(list), isAfterCursor))
+    .where(and(condition, isAfterCursor))
     .orderBy(...NEWEST_FIRST)
     .limit(pageSize);
+}
+
+export function selectPhotoPage(
+  executor: Executor,
+  list: PhotoList,
+  cursor: PhotoCursor | null,
+  pageSize: number,
+): Promise<Photo[]> {
+  return selectNewestPhotos(executor, isInList(list), cursor, pageSize);
+}
+
+/** The photos of every folder whose note contains `query`, newest first. */
+export function selectPhotosByNote(
+  executor: Executor,
+  query: string,
+  cursor: PhotoCursor | null,
+  pageSize: number,
+): Promise<Photo[]> {
+  // The literal '' lets SQLite use the partial index. Unlike LIKE, instr has no wildcards.
+  const { noteSearchKey } = photos;
+  const hasMatch = sql`${noteSearchKey} <> '' AND instr(${noteSearchKey}, ${getSearchKey(query)}) > 0`;
+  return selectNewestPhotos(executor, and(hasMatch, IS_PHOTO_VISIBLE), cursor, pageSize);
 }
 
 export async function selectPhotoIds(executor: Executor, list: PhotoList): Promise<string[]> {

@@ -6,6 +6,7 @@ export const DATABASE_KEY = 'database';
 export const queryKeys = {
   businessDetails: [DATABASE_KEY, 'businessDetails'],
   folderSummaries: [DATABASE_KEY, 'folderSummaries'],
+  noteSearch: (query: string) => [DATABASE_KEY, 'noteSearch', query] as const,
   photoIds: (list: PhotoList) => [DATABASE_KEY, 'photoIds', list] as const,
   photoPages: (list: PhotoList) => [DATABASE_KEY, 'photoPages', list] as const,
   photos: (photoIds: string[]) => [DATABASE_KEY, 'photos', photoIds] as const,

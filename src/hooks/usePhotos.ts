@@ -23,14 +23,18 @@ function flattenPages({ pages }: InfiniteData<PhotoPage>): Photo[] {
   return pages.flatMap(({ photos }) => photos);
 }
 
+export const PHOTO_PAGING = {
+  initialPageParam: null as PhotoCursor | null,
+  getNextPageParam: ({ nextCursor }: PhotoPage) => nextCursor,
+  select: flattenPages,
+};
+
 export function usePhotoPages(list: PhotoList): UseInfiniteQueryResult<Photo[]> {
   const context = useServiceContext();
   return useInfiniteQuery({
+    ...PHOTO_PAGING,
     queryKey: queryKeys.photoPages(list),
     queryFn: ({ pageParam }) => getPhotoPage(context, list, pageParam),
-    initialPageParam: null as PhotoCursor | null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: flattenPages,
   });
 }
 

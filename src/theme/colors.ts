@@ -12,6 +12,7 @@ const FIXED_COLORS = {
   onMedia: '#FFFFFF',
   mediaControl: 'rgba(255, 255, 255, 0.14)',
   mediaOverlay: 'rgba(16, 20, 27, 0.78)',
+  mediaTint: 'rgba(16, 20, 27, 0.25)',
   backdrop: '#0B1220',
   thumb: '#FFFFFF',
 };

@@ -12,7 +12,7 @@ export interface Theme {
   colors: Colors;
   pageGradient: GradientStop[];
   /** Values for the `boxShadow` style. */
-  shadows: { card: string; floating: string; primary: string; control: string };
+  shadows: { card: string; smallCard: string; floating: string; primary: string; control: string };
 }
 
 const LIGHT_THEME: Theme = {
@@ -26,6 +26,7 @@ const LIGHT_THEME: Theme = {
   ],
   shadows: {
     card: '0 8px 26px rgba(66, 94, 138, 0.1)',
+    smallCard: '0 3px 9px rgba(66, 94, 138, 0.08)',
     floating: '0 10px 30px rgba(42, 62, 96, 0.22)',
     primary: '0 10px 24px rgba(18, 105, 201, 0.3)',
     control: '0 1px 4px rgba(42, 62, 96, 0.16)',
@@ -42,6 +43,7 @@ const DARK_THEME: Theme = {
   ],
   shadows: {
     card: '0 0 0 1px #222C3A',
+    smallCard: '0 0 0 1px #222C3A',
     floating: '0 0 0 1px #293446, 0 10px 30px rgba(0, 0, 0, 0.5)',
     primary: '0 10px 24px rgba(18, 105, 201, 0.3)',
     control: '0 1px 4px rgba(0, 0, 0, 0.4)',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Folder } from '../../domain/folder';
+import type { FolderTree } from '../../domain/folderTree';
 import { isFolderOwner, isUploader } from '../../domain/permissions';
 import { usePhotos } from '../../hooks/usePhotos';
 import { useServiceContext } from '../../hooks/useServiceContext';
@@ -40,13 +41,13 @@ export function MovePhotosSheet({
   const sourceFolderId = photos[0]?.folderId;
   const hasOtherUploader = photos.some((photo) => !isUploader(actor, photo));
 
-  function getDisabledReason(folder: Folder): string | null {
-    if (folder.id === sourceFolderId) {
+  function getDisabledReason(target: Folder, tree: FolderTree): string | null {
+    if (target.id === sourceFolderId) {
       return t('folders.picker.alreadyHere');
     }
-    return hasOtherUploader && !isFolderOwner(actor, folder)
-      ? t('folders.movePhotos.ownPhotosOnly')
-      : null;
+    const source = tree.foldersById.get(sourceFolderId ?? target.id) ?? target;
+    const ownsBothFolders = isFolderOwner(actor, source) && isFolderOwner(actor, target);
+    return hasOtherUploader && !ownsBothFolders ? t('folders.movePhotos.ownPhotosOnly') : null;
   }
 
   if (isPending) {

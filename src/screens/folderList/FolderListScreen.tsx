@@ -1,32 +1,71 @@
-import type { ReactElement } from 'react';
+import { sumBy } from 'es-toolkit';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ListCard } from '../../components/Card';
+import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
-import { ListRow } from '../../components/ListRow';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { getChildren } from '../../domain/folderTree';
+import { SearchField } from '../../components/SearchField';
+import { NewFolderSheet } from '../../components/sheets/NewFolderSheet';
+import { Skeleton } from '../../components/Skeleton';
+import { getUnarchivedChildren } from '../../domain/folderArchive';
 import { useFolderTree } from '../../hooks/useFolderTree';
+import { useAppNavigation } from '../../navigation/routes';
+import { GUTTER } from '../../theme/metrics';
+import { JobList } from './JobList';
+import { SearchResults } from './SearchResults';
 
 export function FolderListScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: tree } = useFolderTree();
+  const navigation = useAppNavigation();
+  const { data: tree, error, isPending, isLoadingError, refetch } = useFolderTree();
+  const [input, setInput] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const query = useDeferredValue(input.trim());
+
+  const hasFolders = tree !== undefined && tree.foldersById.size > 0;
+  const isSearching = hasFolders && query !== '';
+  const jobs = tree === undefined ? [] : getUnarchivedChildren(tree, null);
+  const totals = [
+    t('folderList.jobCount', { count: jobs.length }),
+    t('common.photoCount', { count: sumBy(jobs, ({ photoCount }) => photoCount) }),
+  ];
+
+  function openNewFolder(folderId: string): void {
+    setInput('');
+    navigation.navigate('FolderDetail', { folderId });
+  }
+
   return (
     <Screen>
-      <Header title={t('folderList.title')} />
-      <ScreenScrollView hasTabBar>
-        <ListCard>
-          {tree &&
-            getChildren(tree, null).map(({ id, name, photoCount }) => (
-              <ListRow
-                key={id}
-                title={name}
-                subtitle={t('common.photoCount', { count: photoCount })}
-              />
-            ))}
-        </ListCard>
-      </ScreenScrollView>
+      <Header title={t('folderList.title')} subtitle={hasFolders ? totals.join(' · ') : undefined}>
+        <IconButton
+          icon={FolderPlus}
+          label={t('folderList.newFolder')}
+          onPress={() => setIsCreating(true)}
+        />
+      </Header>
+      {isPending && <Skeleton rowCount={5} rowHeight={88} style={styles.skeleton} />}
+      {isLoadingError && <ErrorState error={error} onRetry={refetch} />}
+      {hasFolders && (
+        <SearchField label={t('folderList.search.label')} query={input} onChange={setInput} />
+      )}
+      {isSearching && <SearchResults tree={tree} query={query} />}
+      {tree && !isSearching && <JobList tree={tree} onCreate={() => setIsCreating(true)} />}
+      {isCreating && (
+        <NewFolderSheet
+          parentId={null}
+          onCreated={openNewFolder}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { marginHorizontal: GUTTER },
+});

@@ -5,6 +5,7 @@ import {
   type PhotoList,
   selectPhotoIds,
   selectPhotoPage,
+  selectPhotosByNote,
   selectPhotoTotalsByFolder,
 } from '../../database/photoListQueries';
 import { selectPhotosByIds, selectPhotosInFolders } from '../../database/photoQueries';
@@ -22,6 +23,10 @@ export interface PhotoPage {
   nextCursor: PhotoCursor | null;
 }
 
+function buildPhotoPage(photos: Photo[]): PhotoPage {
+  return { photos, nextCursor: photos[PHOTO_PAGE_SIZE - 1] ?? null };
+}
+
 export async function listFolderSummaries({ database }: ServiceContext): Promise<FolderSummary[]> {
   const folders = await selectFolders(database.reader);
   return summarizeFolders(folders, await selectPhotoTotalsByFolder(database.reader));
@@ -32,8 +37,15 @@ export async function getPhotoPage(
   list: PhotoList,
   cursor: PhotoCursor | null,
 ): Promise<PhotoPage> {
-  const photos = await selectPhotoPage(database.reader, list, cursor, PHOTO_PAGE_SIZE);
-  return { photos, nextCursor: photos[PHOTO_PAGE_SIZE - 1] ?? null };
+  return buildPhotoPage(await selectPhotoPage(database.reader, list, cursor, PHOTO_PAGE_SIZE));
+}
+
+export async function searchNotes(
+  { database }: ServiceContext,
+  query: string,
+  cursor: PhotoCursor | null,
+): Promise<PhotoPage> {
+  return buildPhotoPage(await selectPhotosByNote(database.reader, query, cursor, PHOTO_PAGE_SIZE));
 }
 
 export function listPhotoIds({ database }: ServiceContext, list: PhotoList): Promise<string[]> {

@@ -1,0 +1,96 @@
+import { expect, test } from '../support/fixtures';
+import {
+  chooseFolderOption,
+  createJob,
+  createSubfolder,
+  getPhotoTiles,
+  openFolder,
+  returnToJobs,
+  selectPhotos,
+  submitFolderName,
+} from '../support/folders';
+import { saveScreenshots } from '../support/screenshots';
+
+const LONG_NAME = 'St Bartholomew’s Primary School, east wing roof and gutter replacement';
+
+test('first job', async ({ phone }) => {
+  const { page } = phone;
+  await page.getByText('Create your first job folder').waitFor();
+  await saveScreenshots(phone, 'folder-list-empty');
+
+  await page.getByRole('button', { name: 'New job folder' }).click();
+  await submitFolderName(page, ' ');
+  await page.getByRole('alert').waitFor();
+  await saveScreenshots(phone, 'folder-name-error');
+
+  await submitFolderName(page, 'Kitchen Refit');
+  await page.getByText('No photos yet – tap the camera').waitFor();
+  await saveScreenshots(phone, 'folder-detail-empty');
+});
+
+test('folder list', async ({ samplePhone }) => {
+  const { page } = samplePhone;
+  await page.getByRole('button', { name: 'Subfolders of Kitchen Refit' }).click();
+  await page.getByText("You're on site").waitFor();
+  await saveScreenshots(samplePhone, 'folder-list');
+
+  await page.getByRole('searchbox').fill('fence');
+  await page.getByRole('heading', { name: 'Notes' }).waitFor();
+  await saveScreenshots(samplePhone, 'folder-search');
+
+  await page.getByRole('searchbox').fill('chimney');
+  await page.getByText('Nothing matches').waitFor();
+  await saveScreenshots(samplePhone, 'folder-search-empty');
+
+  await page.getByRole('button', { name: 'Clear search' }).click();
+  await openFolder(page, 'Mill Lane fence');
+  await chooseFolderOption(page, 'Archive');
+  await page.getByText('Archived on this phone').waitFor();
+  await saveScreenshots(samplePhone, 'folder-detail-archived');
+
+  await returnToJobs(page);
+  await page.getByRole('button', { name: 'Archived (1)' }).click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await saveScreenshots(samplePhone, 'folder-list-archive');
+});
+
+test('folder detail', async ({ samplePhone }) => {
+  const { page } = samplePhone;
+  await openFolder(page, 'Kitchen Refit');
+  await getPhotoTiles(page).first().waitFor();
+  await saveScreenshots(samplePhone, 'folder-detail');
+
+  await page.getByRole('button', { name: 'Folder options' }).click();
+  await saveScreenshots(samplePhone, 'folder-options');
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await saveScreenshots(samplePhone, 'folder-delete');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await selectPhotos(page, 3);
+  await saveScreenshots(samplePhone, 'folder-selection');
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await saveScreenshots(samplePhone, 'folder-selection-delete');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Move' }).click();
+  await saveScreenshots(samplePhone, 'folder-picker');
+});
+
+test('small phone', async ({ samplePhone }) => {
+  const { page } = samplePhone;
+  await page.setViewportSize({ width: 320, height: 568 });
+  await createJob(page, LONG_NAME);
+  await createSubfolder(page, LONG_NAME);
+  await saveScreenshots(samplePhone, 'folder-detail-long-name-320');
+
+  await returnToJobs(page);
+  await saveScreenshots(samplePhone, 'folder-list-320');
+
+  await openFolder(page, 'Kitchen Refit');
+  await saveScreenshots(samplePhone, 'folder-detail-320');
+
+  await chooseFolderOption(page, 'Delete');
+  await saveScreenshots(samplePhone, 'folder-delete-320');
+});

@@ -1,0 +1,66 @@
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar, ActionButton } from '../../components/ActionBar';
+import { DeletePhotosSheet } from '../../components/deleteSheet/DeletePhotosSheet';
+import { MovePhotosSheet } from '../../components/folderPicker/MovePhotosSheet';
+import type { Folder } from '../../domain/folder';
+import { TagPhotosSheet } from './TagPhotosSheet';
+
+interface SelectionActionsProps {
+  folder: Folder;
+  photoIds: string[];
+  /** Ends the selection. */
+  onDone: () => void;
+}
+
+/** A sheet keeps the photos that were selected when it opened. */
+interface OpenSheet {
+  action: 'tag' | 'move' | 'delete';
+  photoIds: string[];
+}
+
+export function SelectionActions({ photoIds, onDone }: SelectionActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const isEmpty = photoIds.length === 0;
+  const closeSheet = (): void => setSheet(null);
+
+  return (
+    <>
+      <ActionBar variant="floating">
+        <ActionButton
+          icon={Tag}
+          label={t('common.tag')}
+          isDisabled={isEmpty}
+          onPress={() => setSheet({ action: 'tag', photoIds })}
+        />
+        <ActionButton
+          icon={FolderInput}
+          label={t('common.move')}
+          isDisabled={isEmpty}
+          onPress={() => setSheet({ action: 'move', photoIds })}
+        />
+        <ActionButton
+          icon={Trash}
+          label={t('common.delete')}
+          color="danger"
+          isDisabled={isEmpty}
+          onPress={() => setSheet({ action: 'delete', photoIds })}
+        />
+      </ActionBar>
+      {sheet?.action === 'tag' && (
+        <TagPhotosSheet photoIds={sheet.photoIds} onTagged={onDone} onClose={closeSheet} />
+      )}
+      {sheet?.action === 'move' && (
+        <MovePhotosSheet photoIds={sheet.photoIds} onMoved={onDone} onClose={closeSheet} />
+      )}
+      {sheet?.action === 'delete' && (
+        <DeletePhotosSheet photoIds={sheet.photoIds} onDeleted={onDone} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { chunk, groupBy } from 'es-toolkit';
+
+import { type CaptureTime, getCaptureDay } from '../../domain/captureTime';
+import type { Photo } from '../../domain/photo';
+
+export type GridItem =
+  | { type: 'day'; key: string; captureTime: CaptureTime }
+  | { type: 'row'; key: string; photos: Photo[] };
+
+/** Groups `photos` by the day where each was taken. Days and photos keep their order. */
+export function listGridItems(photos: Photo[], columnCount: number): GridItem[] {
+  return Object.entries(groupBy(photos, getCaptureDay)).flatMap(([day, dayPhotos]): GridItem[] => [
+    { type: 'day', key: day, captureTime: { takenAt: Date.parse(day), utcOffsetMinutes: 0 } },
+    ...chunk(dayPhotos, columnCount).map((rowPhotos, rowIndex): GridItem => ({
+      type: 'row',
+      key: `${day}/${rowIndex}`,
+      photos: rowPhotos,
+    })),
+  ]);
+}
