@@ -4,7 +4,9 @@ import { registerRootComponent } from 'expo';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from './src/App';
+import { registerHeadlessTask } from './src/platform/native/backgroundTasks';
 import { createNativePlatform } from './src/platform/native/createNativePlatform';
+import { runBackgroundSync } from './src/services/sync/runBackgroundSync';
 
 const platform = createNativePlatform();
 
@@ -17,3 +19,4 @@ function Root() {
 }
 
 registerRootComponent(Root);
+registerHeadlessTask((signal) => runBackgroundSync(platform, signal));

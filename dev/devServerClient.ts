@@ -47,6 +47,10 @@ export function getSignInDeepLink(mail: Mail): string | null {
   return token === undefined ? null : `jobroll://sign-in?token=${token}`;
 }
 
+export function getSignInCode(mail: Mail): string | null {
+  return /^\w{4}-\w{4}(?=\r?$)/m.exec(mail.text)?.[0] ?? null;
+}
+
 export async function setServerFaults(serverUrl: string, faults: ServerFaults): Promise<void> {
   await client.put(`${serverUrl}/dev/faults`, faults);
 }

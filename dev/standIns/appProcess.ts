@@ -1,3 +1,4 @@
+import type { Clock } from '../../src/platform/Clock';
 import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 import type { DeviceState, DeviceStateStore } from './deviceState';
 
@@ -9,15 +10,36 @@ export interface AppProcess {
   runCall: <Result>(operation: () => Result | Promise<Result>) => Promise<Result>;
   /** Calls `listener` when one of `keys` changes, until the process is killed. */
   watchState: (keys: (keyof DeviceState)[], listener: (state: DeviceState) => void) => Unsubscribe;
+  /** A kill cancels the timer. */
+  startTimer: Clock['startTimer'];
 }
 
 export function createAppProcess(state: DeviceStateStore): AppProcess {
   const killController = new AbortController();
   const killSignal = killController.signal;
+  const timerCancellations = new Set<Unsubscribe>();
 
   return {
     killSignal,
-    kill: () => killController.abort(),
+    kill: () => {
+      killController.abort();
+      timerCancellations.forEach((cancelTimer) => cancelTimer());
+    },
+    startTimer: (callback, delayMs) => {
+      if (killSignal.aborted) {
+        return () => undefined;
+      }
+      const timeoutId = setTimeout(() => {
+        cancelTimer();
+        callback();
+      }, delayMs);
+      function cancelTimer(): void {
+        clearTimeout(timeoutId);
+        timerCancellations.delete(cancelTimer);
+      }
+      timerCancellations.add(cancelTimer);
+      return cancelTimer;
+    },
     runCall: async (operation) => {
       if (killSignal.aborted) {
         return createPendingPromise();

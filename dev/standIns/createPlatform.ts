@@ -43,6 +43,7 @@ export function createPlatform(context: StandInContext): Platform {
     },
     clock: {
       getTime: () => getDeviceTime(state.getState()),
+      startTimer: context.startTimer,
       getUtcOffsetMinutes: () => state.getState().utcOffsetMinutes,
     },
     documentPicker: createDocumentPicker(context),

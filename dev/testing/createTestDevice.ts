@@ -10,6 +10,7 @@ import type { DeviceHost, HostImageProps, SystemUi } from '../standIns/DeviceHos
 import { DEFAULT_DEVICE_STATE, type DeviceState } from '../standIns/deviceState';
 import { createMemoryStorage } from '../standIns/deviceStorage';
 import { addSystemFonts } from '../standIns/systemFonts';
+import { runningDevices } from './runningDevices';
 
 // Jest's `require` starts afresh in each test file. Node's own compiles the WebAssembly modules
 // once for each worker, and only when a test first uses them.
@@ -48,7 +49,7 @@ export function createTestDevice(stateOverrides: Partial<DeviceState> = {}): Dev
     Image: TestImage,
   };
 
-  return createDevice({
+  const device = createDevice({
     host,
     storage: createMemoryStorage(),
     initialState: {
@@ -57,6 +58,8 @@ export function createTestDevice(stateOverrides: Partial<DeviceState> = {}): Dev
       ...stateOverrides,
     },
   });
+  runningDevices.push(device);
+  return device;
 }
 
 function readBytes(relativePath: string): Uint8Array {

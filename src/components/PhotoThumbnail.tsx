@@ -1,10 +1,11 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Photo } from '../domain/photo';
-import { usePlatform } from '../hooks/useServiceContext';
+import { useServiceContext } from '../hooks/useServiceContext';
 import { resolvePath } from '../services/library/photoPaths';
+import { requestThumbnail } from '../services/sync/thumbnails';
 import { createStyles } from '../theme/createStyles';
 import { RADII } from '../theme/metrics';
 import { Icon } from './Icon';
@@ -22,15 +23,22 @@ interface PhotoThumbnailProps {
 
 /** A square thumbnail, or a placeholder while its file is not on the phone. */
 export function PhotoThumbnail({
-  photo: { thumbnailPath },
+  photo: { id, thumbnailPath },
   size,
   label,
   style,
   children,
 }: PhotoThumbnailProps): ReactElement {
   const styles = useStyles();
-  const { ImageView, files } = usePlatform();
+  const context = useServiceContext();
+  const { ImageView, files } = context.platform;
   const [failedPath, setFailedPath] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (thumbnailPath === null) {
+      return requestThumbnail(context, id);
+    }
+  }, [context, id, thumbnailPath]);
 
   return (
     <View style={[styles.frame, { width: size ?? '100%', height: size }, style]}>

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { Account } from '../domain/account';
+import type { Account, SessionStatus, SignInRequest } from '../domain/account';
 import type { FolderChoice } from '../domain/autoFolder';
 import type { BusinessRecord } from '../domain/businessRecord';
 import type { Executor } from './openDatabase';
@@ -11,6 +11,10 @@ interface AppStateValues {
   account: Account;
   business: BusinessRecord;
   folderChoice: FolderChoice;
+  recoveryFolderId: string;
+  sessionStatus: SessionStatus;
+  signInRequest: SignInRequest;
+  syncCursor: string;
 }
 
 export async function readAppState<Key extends keyof AppStateValues>(

@@ -1,4 +1,9 @@
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import { type Column, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { chunk } from 'es-toolkit';
+
+import type { Executor } from './openDatabase';
 
 // SQLite binds at most 32,766 parameters to one statement.
 export const MAX_ROWS_PER_INSERT = 500;
@@ -6,4 +11,24 @@ export const MAX_ROWS_PER_INSERT = 500;
 /** Like `inArray`, but binds one JSON parameter, so `values` can have any length. */
 export function isOneOf(column: Column, values: string[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/**
+ * Inserts `rows`, replacing those with the same primary key. Each batch is one JSON parameter,
+ * which is several times faster than binding every value.
+ */
+export async function replaceRows<Table extends SQLiteTable>(
+  executor: Executor,
+  table: Table,
+  rows: Table['$inferSelect'][],
+): Promise<void> {
+  const keys = Object.keys(getTableColumns(table));
+  const columnNames = sql.raw(keys.map(toSnakeCase).join(', '));
+  const columnValues = sql.raw(keys.map((_, index) => `value ->> ${index}`).join(', '));
+  for (const batch of chunk(rows, MAX_ROWS_PER_INSERT)) {
+    const json = JSON.stringify(batch.map((row) => keys.map((key) => row[key])));
+    await executor.run(
+      sql`REPLACE INTO ${table} (${columnNames}) SELECT ${columnValues} FROM json_each(${json})`,
+    );
+  }
 }

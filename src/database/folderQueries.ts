@@ -1,8 +1,8 @@
-import { eq, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { EditableFolderFields, Folder } from '../domain/folder';
 import { buildFolderTree, type FolderTree } from '../domain/folderTree';
-import { isOneOf } from './bulk';
+import { isOneOf, replaceRows } from './bulk';
 import { getEditTime } from './editTime';
 import type { Executor } from './openDatabase';
 import { folders } from './schema';
@@ -45,4 +45,29 @@ export async function applyFolderEdit(
     .set({ ...changes, updatedAt: getEditTime(folders.updatedAt, now) })
     .where(eq(folders.id, folderId))
     .returning();
+}
+
+/** Includes the folders whose deletion waits for the server. */
+export async function selectFolderRows(executor: Executor, folderIds: string[]): Promise<Folder[]> {
+  return executor.select().from(folders).where(isOneOf(folders.id, folderIds));
+}
+
+export async function selectRemovedFolders(executor: Executor): Promise<Folder[]> {
+  return executor.select().from(folders).where(eq(folders.isRemovedOnServer, true));
+}
+
+/** Inserts or replaces whole rows. */
+export function saveFolders(executor: Executor, rows: Folder[]): Promise<void> {
+  return replaceRows(executor, folders, rows);
+}
+
+export async function deleteFolderRows(executor: Executor, folderIds: string[]): Promise<void> {
+  await executor.delete(folders).where(isOneOf(folders.id, folderIds));
+}
+
+/** No pull confirms the deletion of a local-only folder. */
+export async function deleteDiscardedFolders(executor: Executor): Promise<void> {
+  await executor
+    .delete(folders)
+    .where(and(eq(folders.isLocalOnly, true), isNotNull(folders.deletedAt)));
 }

@@ -52,6 +52,9 @@ export const MIGRATIONS: string[][] = [
     )`,
     `CREATE INDEX photos_by_folder ON photos (folder_id, taken_at, id, tag, sync_state, deleted_at)
       WHERE deleted_at IS NULL`,
+    `CREATE INDEX photos_without_thumbnail ON photos (taken_at) WHERE thumbnail_path IS NULL`,
+    `CREATE INDEX photos_awaiting_release ON photos (id)
+      WHERE sync_state = 'cloudOnly' AND local_path IS NOT NULL`,
     `CREATE TABLE captures (
       id TEXT PRIMARY KEY NOT NULL,
       folder_id TEXT,
@@ -78,11 +81,22 @@ export const MIGRATIONS: string[][] = [
     )`,
     'CREATE INDEX sync_jobs_by_photo ON sync_jobs (photo_id)',
     'CREATE INDEX sync_jobs_by_state ON sync_jobs (state, kind)',
+    'CREATE INDEX sync_jobs_by_retry_time ON sync_jobs (next_attempt_at)',
+    `CREATE INDEX sync_jobs_record_queue ON sync_jobs (sequence)
+      WHERE kind != 'upload' AND state != 'done'`,
+    `CREATE TABLE sync_notices (
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+      kind TEXT NOT NULL,
+      reason TEXT,
+      name TEXT,
+      count INTEGER NOT NULL
+    )`,
     'CREATE TABLE obsolete_files (path TEXT PRIMARY KEY NOT NULL)',
     'CREATE TABLE app_state (key TEXT PRIMARY KEY NOT NULL, value TEXT)',
   ],
   [
     'ALTER TABLE photos ADD COLUMN paired_photo_id TEXT',
+    'CREATE INDEX photos_by_pair ON photos (paired_photo_id) WHERE paired_photo_id IS NOT NULL',
     "ALTER TABLE photos ADD COLUMN markup TEXT NOT NULL DEFAULT '[]'",
     'ALTER TABLE folders ADD COLUMN archived_at INTEGER',
   ],

@@ -3,7 +3,7 @@ import { chunk, omit } from 'es-toolkit';
 
 import type { EditablePhotoFields, Photo } from '../domain/photo';
 import { getSearchKey } from '../domain/text';
-import { isOneOf, MAX_ROWS_PER_INSERT } from './bulk';
+import { isOneOf, MAX_ROWS_PER_INSERT, replaceRows } from './bulk';
 import { getEditTime } from './editTime';
 import type { Executor } from './openDatabase';
 import { photos } from './schema';
@@ -30,11 +30,27 @@ export function selectPhotosInFolders(executor: Executor, folderIds: string[]): 
   return selectVisiblePhotos(executor, isOneOf(photos.folderId, folderIds));
 }
 
+export function selectPhotosPairedWith(executor: Executor, photoIds: string[]): Promise<Photo[]> {
+  return selectVisiblePhotos(executor, isOneOf(photos.pairedPhotoId, photoIds));
+}
+
+/** Includes the photos whose deletion waits for the server. */
+export async function selectPhotoRows(executor: Executor, photoIds: string[]): Promise<Photo[]> {
+  return executor.select(PHOTO_COLUMNS).from(photos).where(isOneOf(photos.id, photoIds));
+}
+
+function buildPhotoRow(photo: Photo): typeof photos.$inferSelect {
+  return { ...photo, noteSearchKey: getSearchKey(photo.note) };
+}
+
+/** Inserts or replaces whole rows. */
+export function savePhotos(executor: Executor, rows: Photo[]): Promise<void> {
+  return replaceRows(executor, photos, rows.map(buildPhotoRow));
+}
+
 export async function insertPhotos(executor: Executor, newPhotos: Photo[]): Promise<void> {
   for (const batch of chunk(newPhotos, MAX_ROWS_PER_INSERT)) {
-    await executor
-      .insert(photos)
-      .values(batch.map((photo) => ({ ...photo, noteSearchKey: getSearchKey(photo.note) })));
+    await executor.insert(photos).values(batch.map(buildPhotoRow));
   }
 }
 

@@ -5,6 +5,7 @@ import type { MarkupShape } from '../domain/markup';
 import type { PhotoTag, SyncState } from '../domain/photo';
 import type { Position } from '../domain/position';
 import type { RecordChange, SyncJobKind, SyncJobState } from '../domain/syncJob';
+import type { SyncNotice } from '../domain/syncNotice';
 
 // These definitions type the queries. migrations.ts creates the tables and their indexes.
 
@@ -83,6 +84,14 @@ export const syncJobs = sqliteTable('sync_jobs', {
   lastError: text().$type<ErrorCode>(),
   nextAttemptAt: integer().notNull().default(0),
   finishedAt: integer(),
+});
+
+export const syncNotices = sqliteTable('sync_notices', {
+  sequence: integer().primaryKey({ autoIncrement: true }),
+  kind: text().$type<SyncNotice['kind']>().notNull(),
+  reason: text().$type<ErrorCode>(),
+  name: text(),
+  count: integer().notNull(),
 });
 
 /** Files that no row refers to any more. The list survives a kill between commit and unlink. */

@@ -1,11 +1,21 @@
-import { and, ne } from 'drizzle-orm';
+import { and, desc, eq, lt, ne, notInArray, or } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 
-import type { SyncJob } from '../domain/syncJob';
+import type { SyncState } from '../domain/photo';
+import { getIds } from '../domain/records';
+import { getUploadPhotoIds, type SyncJob, type SyncJobState } from '../domain/syncJob';
 import { isOneOf, MAX_ROWS_PER_INSERT } from './bulk';
 import type { Executor } from './openDatabase';
+import { updatePhotos } from './photoQueries';
 import { syncJobs } from './schema';
+
+const SYNC_STATES_BY_UPLOAD_STATE: Record<SyncJobState, SyncState> = {
+  queued: 'queued',
+  running: 'uploading',
+  done: 'synced',
+  failed: 'failed',
+};
 
 export type NewSyncJob = Pick<SyncJob, 'kind' | 'photoId' | 'folderId' | 'change'>;
 
@@ -21,4 +31,40 @@ export async function deletePhotoJobs(executor: Executor, photoIds: string[]): P
   await executor
     .delete(syncJobs)
     .where(and(isOneOf(syncJobs.photoId, photoIds), ne(syncJobs.kind, 'deleteCloud')));
+}
+
+/** Keeps the `syncState` of each upload job's photo in step with the job. */
+export async function updateJobs(
+  executor: Executor,
+  jobs: SyncJob[],
+  values: Partial<SyncJob> & Pick<SyncJob, 'state'>,
+): Promise<void> {
+  if (jobs.length > 0) {
+    const syncState = SYNC_STATES_BY_UPLOAD_STATE[values.state];
+    await executor
+      .update(syncJobs)
+      .set(values)
+      .where(isOneOf(syncJobs.id, getIds(jobs)));
+    await updatePhotos(executor, getUploadPhotoIds(jobs), { syncState });
+  }
+}
+
+export async function deleteJob(executor: Executor, jobId: string): Promise<void> {
+  await executor.delete(syncJobs).where(eq(syncJobs.id, jobId));
+}
+
+export async function deleteOldDoneJobs(
+  executor: Executor,
+  finishedBefore: number,
+  keptJobCount: number,
+): Promise<void> {
+  const isDone = eq(syncJobs.state, 'done');
+  const latestJobIds = executor
+    .select({ id: syncJobs.id })
+    .from(syncJobs)
+    .where(isDone)
+    .orderBy(desc(syncJobs.finishedAt))
+    .limit(keptJobCount);
+  const isOld = or(lt(syncJobs.finishedAt, finishedBefore), notInArray(syncJobs.id, latestJobIds));
+  await executor.delete(syncJobs).where(and(isDone, isOld));
 }

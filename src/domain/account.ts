@@ -1,3 +1,8 @@
+import { AppError } from './AppError';
+import { countCodePoints, normalizeText } from './text';
+
+export const MAX_DISPLAY_NAME_LENGTH = 80;
+
 export interface User {
   id: string;
   email: string;
@@ -17,4 +22,50 @@ export interface Actor {
   /** Null until the first sign-in. */
   userId: string | null;
   isSignedIn: boolean;
+}
+
+export interface Session {
+  account: Account;
+  sessionToken: string;
+}
+
+/** A 401 makes a session `expired`. */
+export type SessionStatus = 'active' | 'expired' | 'signedOut';
+
+export interface SignInRequest {
+  serverUrl: string;
+  email: string;
+}
+
+export interface AccountUsage {
+  folderCount: number;
+  photoCount: number;
+  /** The part of `photoCount` that other people uploaded. */
+  crewPhotoCount: number;
+  bytes: number;
+  quotaBytes: number;
+}
+
+export function isSameAccount(a: Account, b: Account): boolean {
+  return a.serverUrl === b.serverUrl && a.user.id === b.user.id;
+}
+
+export function isSamePerson(a: Account, b: Account): boolean {
+  return a.serverUrl === b.serverUrl && a.user.email === b.user.email;
+}
+
+export function parseDisplayName(input: string): string {
+  const name = normalizeText(input).replace(/\s+/g, ' ');
+  const length = countCodePoints(name);
+  if (length === 0) {
+    throw new AppError('name_empty', 'displayName is empty after trimming');
+  }
+  if (length > MAX_DISPLAY_NAME_LENGTH) {
+    throw new AppError(
+      'text_too_long',
+      `length=${length} exceeds MAX_DISPLAY_NAME_LENGTH=${MAX_DISPLAY_NAME_LENGTH}`,
+      { maxLength: MAX_DISPLAY_NAME_LENGTH },
+    );
+  }
+  return name;
 }

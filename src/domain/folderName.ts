@@ -30,3 +30,12 @@ export function findFolderByName(folders: Folder[], name: string): Folder | unde
   const nameKey = getFolderNameKey(name);
   return folders.find((folder) => getFolderNameKey(folder.name) === nameKey);
 }
+
+/** Returns `name`, or the first `name (n)` that no sibling has. */
+export function getUnusedFolderName(siblings: Folder[], name: string): string {
+  let candidate = name;
+  for (let suffix = 2; findFolderByName(siblings, candidate) !== undefined; suffix += 1) {
+    candidate = `${name} (${suffix})`;
+  }
+  return candidate;
+}

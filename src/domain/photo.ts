@@ -68,3 +68,7 @@ export function parseNote(input: string): string {
 export function isStoredOnServer({ syncState }: Pick<Photo, 'syncState'>): boolean {
   return syncState === 'synced' || syncState === 'cloudOnly';
 }
+
+export function isPendingUpload({ syncState }: Pick<Photo, 'syncState'>): boolean {
+  return PENDING_UPLOAD_STATES.includes(syncState);
+}

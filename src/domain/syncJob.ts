@@ -9,9 +9,19 @@ export type SyncJobState = 'queued' | 'running' | 'done' | 'failed';
  * A record as it was when it changed, so that the server replays the phone's history in order.
  * An empty `changedFields` creates the record.
  */
-export type RecordChange =
-  | { recordType: 'folder'; folder: Folder; changedFields: (keyof EditableFolderFields)[] }
-  | { recordType: 'photo'; photo: Photo; changedFields: (keyof EditablePhotoFields)[] };
+export type RecordChange = FolderChange | PhotoChange;
+
+export interface FolderChange {
+  recordType: 'folder';
+  folder: Folder;
+  changedFields: (keyof EditableFolderFields)[];
+}
+
+export interface PhotoChange {
+  recordType: 'photo';
+  photo: Photo;
+  changedFields: (keyof EditablePhotoFields)[];
+}
 
 export interface SyncJob {
   /** The position in the queue. */
@@ -29,4 +39,10 @@ export interface SyncJob {
   lastError: ErrorCode | null;
   nextAttemptAt: number;
   finishedAt: number | null;
+}
+
+export function getUploadPhotoIds(jobs: SyncJob[]): string[] {
+  return jobs.flatMap(({ kind, photoId }) =>
+    kind === 'upload' && photoId !== null ? photoId : [],
+  );
 }

@@ -7,6 +7,7 @@ import folderDetail from './locales/en/folderDetail.json';
 import folderList from './locales/en/folderList.json';
 import folders from './locales/en/folders.json';
 import report from './locales/en/report.json';
+import syncNotices from './locales/en/syncNotices.json';
 
 /** A key starts with the name of its file: `t('common.cancel')`. */
 export const ENGLISH_MESSAGES = {
@@ -19,4 +20,5 @@ export const ENGLISH_MESSAGES = {
   folderList,
   folders,
   report,
+  syncNotices,
 };

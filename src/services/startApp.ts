@@ -1,16 +1,22 @@
 import type { Platform } from '../platform/Platform';
+import { restoreSession } from './account/session';
+import { startSignInLinkListener } from './account/signInLinks';
 import { startCaptureQueue } from './capture/captureQueue';
 import { deleteOldExports } from './export/exportFiles';
 import { deleteObsoleteFiles } from './library/photoRemoval';
 import { createServiceContext, type ServiceContext } from './ServiceContext';
+import { startSync } from './sync/startSync';
 
 const startsByPlatform = new WeakMap<Platform, Promise<ServiceContext>>();
 
 async function startServices(platform: Platform): Promise<ServiceContext> {
   const context = await createServiceContext(platform);
+  await restoreSession(context);
+  await startSignInLinkListener(context);
   await deleteObsoleteFiles(context);
   await deleteOldExports(platform);
   await startCaptureQueue(context);
+  await startSync(context);
   return context;
 }
 

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Account, Actor } from '../domain/account';
@@ -6,12 +7,22 @@ export interface SessionState {
   account: Account | null;
   /** Null while signed out. */
   sessionToken: string | null;
+  /** True when the session ended without the user signing out. */
+  isSessionExpired: boolean;
 }
 
-export type SessionStore = StoreApi<SessionState>;
+export interface SessionStore extends StoreApi<SessionState> {
+  /** Held for each change, which writes the keystore, the database and this store. */
+  mutex: Mutex;
+}
 
 export function createSessionStore(account: Account | null): SessionStore {
-  return createStore<SessionState>(() => ({ account, sessionToken: null }));
+  const store = createStore<SessionState>(() => ({
+    account,
+    sessionToken: null,
+    isSessionExpired: false,
+  }));
+  return { ...store, mutex: new Mutex() };
 }
 
 export function selectActor({ account, sessionToken }: SessionState): Actor {

@@ -8,7 +8,7 @@ import { isStoredOnServer, type Photo } from '../../domain/photo';
 import { getIds } from '../../domain/records';
 import { getActor, type ServiceContext } from '../ServiceContext';
 import { queueCloudDeletion } from './photoChanges';
-import { deleteObsoleteFiles, removeOriginals, removePhotos } from './photoRemoval';
+import { deleteObsoleteFiles, removePhotos } from './photoRemoval';
 
 async function deleteFromCloud(transaction: Executor, photos: Photo[]): Promise<void> {
   await queueCloudDeletion(transaction, photos);
@@ -45,7 +45,8 @@ export function recordPhotoDeletion(
 ): Promise<void> {
   switch (scope) {
     case 'device':
-      return removeOriginals(transaction, photos);
+      // releaseOriginals removes the files once the server has confirmed its copies.
+      return updatePhotos(transaction, getIds(photos), { syncState: 'cloudOnly' });
     case 'cloud':
       return deleteFromCloud(transaction, photos);
     case 'both':

@@ -2,8 +2,14 @@ import { uniq } from 'es-toolkit';
 
 import type { Executor } from '../../database/openDatabase';
 import { applyPhotoEdit, insertPhotos } from '../../database/photoQueries';
-import { deletePhotoJobs, insertSyncJobs, type NewSyncJob } from '../../database/syncJobQueries';
-import type { EditablePhotoFields, Photo } from '../../domain/photo';
+import {
+  deletePhotoJobs,
+  insertSyncJobs,
+  type NewSyncJob,
+  updateJobs,
+} from '../../database/syncJobQueries';
+import { selectPendingPhotoJobs } from '../../database/syncQueueQueries';
+import { type EditablePhotoFields, isPendingUpload, type Photo } from '../../domain/photo';
 import { getIds } from '../../domain/records';
 import { queueFolderCreation } from './folderChanges';
 
@@ -22,16 +28,35 @@ function buildFileJob(photo: Photo, kind: 'upload' | 'deleteCloud'): NewSyncJob 
   return { kind, photoId: photo.id, folderId: photo.folderId, change: null };
 }
 
+export function queuePhotoCreation(transaction: Executor, photos: Photo[]): Promise<void> {
+  return insertSyncJobs(
+    transaction,
+    photos.map((photo) => buildMetadataJob(photo, [])),
+  );
+}
+
+export async function queuePhotoUpload(transaction: Executor, photos: Photo[]): Promise<void> {
+  await queuePhotoCreation(transaction, photos);
+  await insertSyncJobs(
+    transaction,
+    photos.map((photo) => buildFileJob(photo, 'upload')),
+  );
+}
+
+/** A running upload would publish the photo in the folder that it has just left. */
+async function restartRunningUploads(transaction: Executor, photoIds: string[]): Promise<void> {
+  const jobs = await selectPendingPhotoJobs(transaction, photoIds);
+  const runningJobs = jobs.filter(({ state }) => state === 'running');
+  await updateJobs(transaction, runningJobs, { state: 'queued' });
+}
+
 /** Inserts `queued` photos with the jobs that create their folders, records and files. */
 export async function recordNewPhotos(transaction: Executor, photos: Photo[]): Promise<void> {
   for (const folderId of uniq(photos.map((photo) => photo.folderId))) {
     await queueFolderCreation(transaction, folderId);
   }
   await insertPhotos(transaction, photos);
-  await insertSyncJobs(
-    transaction,
-    photos.flatMap((photo) => [buildMetadataJob(photo, []), buildFileJob(photo, 'upload')]),
-  );
+  await queuePhotoUpload(transaction, photos);
 }
 
 /** Writes the edit and a sync job for each photo that is not `local`. */
@@ -48,15 +73,17 @@ export async function recordPhotoEdit(
     .map((photo) => buildMetadataJob(photo, changedFields));
   if (changes.folderId !== undefined && jobs.length > 0) {
     await queueFolderCreation(transaction, changes.folderId);
+    await restartRunningUploads(transaction, photoIds);
   }
   await insertSyncJobs(transaction, jobs);
 }
 
-/** Replaces the jobs of each photo that is not `local` with one that deletes it on the server. */
+/** Cancels the uploads, and queues a server delete for each photo that is not `local`. */
 export async function queueCloudDeletion(transaction: Executor, photos: Photo[]): Promise<void> {
   const jobs = photos
     .filter((photo) => photo.syncState !== 'local')
     .map((photo) => buildFileJob(photo, 'deleteCloud'));
-  await deletePhotoJobs(transaction, getIds(photos));
+  // An uploaded photo's edits stay: a queued folder deletion can depend on its move.
+  await deletePhotoJobs(transaction, getIds(photos.filter(isPendingUpload)));
   await insertSyncJobs(transaction, jobs);
 }

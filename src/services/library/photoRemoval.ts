@@ -24,10 +24,10 @@ export async function removePhotos(transaction: Executor, photos: Photo[]): Prom
   await deletePhotoRows(transaction, getIds(photos));
 }
 
-/** Makes `synced` photos `cloudOnly`. Their thumbnails stay. */
+/** Removes the originals of `cloudOnly` photos. Their thumbnails stay. */
 export async function removeOriginals(transaction: Executor, photos: Photo[]): Promise<void> {
   await insertObsoletePaths(transaction, compact(photos.map(({ localPath }) => localPath)));
-  await updatePhotos(transaction, getIds(photos), { localPath: null, syncState: 'cloudOnly' });
+  await updatePhotos(transaction, getIds(photos), { localPath: null });
 }
 
 /** Never rejects: the next call tries the remaining files again. */

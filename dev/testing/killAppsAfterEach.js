@@ -1,0 +1,12 @@
+/* global afterEach, beforeEach */
+const { runningDevices } = require('./runningDevices');
+
+// A device from `beforeAll` is shared by several tests.
+beforeEach(() => {
+  runningDevices.length = 0;
+});
+
+// A signed-in app holds timers and a WebSocket, which would keep Jest from exiting.
+afterEach(() => {
+  runningDevices.splice(0).forEach((device) => device.killApp());
+});

@@ -1,0 +1,113 @@
+import {
+  and,
+  count,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  lt,
+  not,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+
+import { PENDING_UPLOAD_STATES, type Photo } from '../domain/photo';
+import { getIds } from '../domain/records';
+import { isOneOf } from './bulk';
+import type { Executor } from './openDatabase';
+import { IS_PHOTO_VISIBLE, PHOTO_COLUMNS } from './photoQueries';
+import { photos } from './schema';
+
+export interface PhotoVolume {
+  photoCount: number;
+  bytes: number;
+}
+
+export interface StorageTotals {
+  /** Every original on the phone. */
+  onDevice: PhotoVolume;
+  /** Queued, uploading or failed. */
+  pendingUpload: PhotoVolume;
+  /** On the phone only, until the user chooses "Back up". */
+  local: PhotoVolume;
+  cloudOnly: PhotoVolume;
+}
+
+// Literals, because SQLite matches the partial index photos_awaiting_release by its text.
+const IS_AWAITING_RELEASE = sql`${photos.syncState} = 'cloudOnly' AND ${photos.localPath} IS NOT NULL`;
+const NEEDS_THUMBNAIL = and(
+  isNull(photos.thumbnailPath),
+  isNotNull(photos.uploadedAt),
+  IS_PHOTO_VISIBLE,
+);
+
+function isReleasable(takenBefore: number): SQL | undefined {
+  return and(eq(photos.syncState, 'synced'), lt(photos.takenAt, takenBefore), IS_PHOTO_VISIBLE);
+}
+
+async function measurePhotos(executor: Executor, condition: SQL | undefined): Promise<PhotoVolume> {
+  const [volume] = await executor
+    .select({ photoCount: count(), bytes: sql<number>`total(${photos.bytes})` })
+    .from(photos)
+    .where(and(condition, IS_PHOTO_VISIBLE));
+  return volume ?? { photoCount: 0, bytes: 0 };
+}
+
+export function measurePendingUploads(executor: Executor): Promise<PhotoVolume> {
+  return measurePhotos(executor, inArray(photos.syncState, PENDING_UPLOAD_STATES));
+}
+
+export async function selectStorageTotals(executor: Executor): Promise<StorageTotals> {
+  return {
+    onDevice: await measurePhotos(executor, isNotNull(photos.localPath)),
+    pendingUpload: await measurePendingUploads(executor),
+    local: await measurePhotos(executor, eq(photos.syncState, 'local')),
+    cloudOnly: await measurePhotos(executor, eq(photos.syncState, 'cloudOnly')),
+  };
+}
+
+export async function selectLocalPhotoIds(executor: Executor): Promise<string[]> {
+  const isLocal = eq(photos.syncState, 'local');
+  return getIds(await executor.select({ id: photos.id }).from(photos).where(isLocal));
+}
+
+export function measureReleasablePhotos(
+  executor: Executor,
+  takenBefore: number,
+): Promise<PhotoVolume> {
+  return measurePhotos(executor, isReleasable(takenBefore));
+}
+
+export async function markReleasablePhotos(executor: Executor, takenBefore: number): Promise<void> {
+  await executor.update(photos).set({ syncState: 'cloudOnly' }).where(isReleasable(takenBefore));
+}
+
+/** The `cloudOnly` photos whose original stays on the phone until the server confirms its copy. */
+export async function selectPhotosAwaitingRelease(
+  executor: Executor,
+  limit: number,
+): Promise<Photo[]> {
+  return executor
+    .select(PHOTO_COLUMNS)
+    .from(photos)
+    .where(and(IS_AWAITING_RELEASE, IS_PHOTO_VISIBLE))
+    .limit(limit);
+}
+
+/** Newest first. A null `candidateIds` searches the whole library. */
+export async function selectPhotoIdsWithoutThumbnail(
+  executor: Executor,
+  candidateIds: string[] | null,
+  excludedIds: string[],
+  limit: number,
+): Promise<string[]> {
+  const isCandidate = candidateIds === null ? undefined : isOneOf(photos.id, candidateIds);
+  const rows = await executor
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(NEEDS_THUMBNAIL, isCandidate, not(isOneOf(photos.id, excludedIds))))
+    .orderBy(desc(photos.takenAt))
+    .limit(limit);
+  return getIds(rows);
+}

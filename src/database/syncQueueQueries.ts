@@ -1,0 +1,112 @@
+import {
+  and,
+  asc,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  lte,
+  min,
+  ne,
+  not,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+
+import { MAX_RETRY_DELAY_MS, TRANSIENT_ERROR_CODES } from '../domain/retryPolicy';
+import type { SyncJob } from '../domain/syncJob';
+import { isOneOf } from './bulk';
+import type { Executor } from './openDatabase';
+import { syncJobs } from './schema';
+
+// Literals, because SQLite matches the partial index sync_jobs_record_queue by its text.
+const IS_IN_RECORD_QUEUE = sql`${syncJobs.kind} != 'upload' AND ${syncJobs.state} != 'done'`;
+
+function isDue(now: number): SQL | undefined {
+  // A retry time that is further away than the longest delay means that the clock was set back.
+  return or(lte(syncJobs.nextAttemptAt, now), gt(syncJobs.nextAttemptAt, now + MAX_RETRY_DELAY_MS));
+}
+
+async function findFirstJob(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<SyncJob | null> {
+  const [job] = await executor
+    .select()
+    .from(syncJobs)
+    .where(condition)
+    .orderBy(asc(syncJobs.sequence))
+    .limit(1);
+  return job ?? null;
+}
+
+export function findJob(executor: Executor, jobId: string): Promise<SyncJob | null> {
+  return findFirstJob(executor, eq(syncJobs.id, jobId));
+}
+
+/** The record queue is the FIFO queue of `metadata` and `deleteCloud` jobs. */
+export function findRecordQueueHead(executor: Executor): Promise<SyncJob | null> {
+  return findFirstJob(executor, IS_IN_RECORD_QUEUE);
+}
+
+/** Resolves to the head of the record queue, unless it has failed or waits for its retry time. */
+export async function findDueRecordJob(executor: Executor, now: number): Promise<SyncJob | null> {
+  const head = await findRecordQueueHead(executor);
+  if (head === null) {
+    return null;
+  }
+  const isQueued = eq(syncJobs.state, 'queued');
+  return findFirstJob(executor, and(eq(syncJobs.id, head.id), isQueued, isDue(now)));
+}
+
+export function findDueUploadJob(
+  executor: Executor,
+  now: number,
+  excludedJobIds: string[],
+): Promise<SyncJob | null> {
+  const isQueuedUpload = and(eq(syncJobs.state, 'queued'), eq(syncJobs.kind, 'upload'));
+  const isExcluded = isOneOf(syncJobs.id, excludedJobIds);
+  return findFirstJob(executor, and(isQueuedUpload, isDue(now), not(isExcluded)));
+}
+
+export async function findNextRetryTime(executor: Executor, now: number): Promise<number | null> {
+  const [row] = await executor
+    .select({ time: min(syncJobs.nextAttemptAt) })
+    .from(syncJobs)
+    .where(gt(syncJobs.nextAttemptAt, now));
+  return row?.time ?? null;
+}
+
+export async function selectPendingFolderJobs(
+  executor: Executor,
+  folderIds: string[],
+): Promise<SyncJob[]> {
+  const isFolderJob = and(isNull(syncJobs.photoId), isOneOf(syncJobs.folderId, folderIds));
+  return executor.select().from(syncJobs).where(isFolderJob);
+}
+
+export async function selectPendingPhotoJobs(
+  executor: Executor,
+  photoIds: string[],
+): Promise<SyncJob[]> {
+  return executor
+    .select()
+    .from(syncJobs)
+    .where(and(isOneOf(syncJobs.photoId, photoIds), ne(syncJobs.state, 'done')));
+}
+
+export async function selectRunningJobs(executor: Executor): Promise<SyncJob[]> {
+  return executor.select().from(syncJobs).where(eq(syncJobs.state, 'running'));
+}
+
+/** The jobs that have failed or wait for their retry time. */
+export async function selectRetryableJobs(
+  executor: Executor,
+  errorKind: 'any' | 'transient',
+): Promise<SyncJob[]> {
+  const isWaiting = or(eq(syncJobs.state, 'failed'), gt(syncJobs.nextAttemptAt, 0));
+  const hasErrorKind =
+    errorKind === 'any' ? undefined : inArray(syncJobs.lastError, TRANSIENT_ERROR_CODES);
+  return executor.select().from(syncJobs).where(and(isWaiting, hasErrorKind));
+}

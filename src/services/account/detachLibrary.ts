@@ -1,0 +1,91 @@
+import { partition } from 'es-toolkit';
+
+import { deleteLibraryRows, selectAllPhotoRows } from '../../database/accountQueries';
+import { writeAppState } from '../../database/appStateQueries';
+import { saveFolders, selectFolderTree } from '../../database/folderQueries';
+import type { Executor } from '../../database/openDatabase';
+import { savePhotos } from '../../database/photoQueries';
+import type { Folder } from '../../domain/folder';
+import { getDescendants, getSubtree } from '../../domain/folderTree';
+import { isFolderOwner, isUploader } from '../../domain/permissions';
+import { isStoredOnServer, type Photo } from '../../domain/photo';
+import { findOrCreateDefaultFolder } from '../library/defaultFolders';
+import { assignNewPhotoId, createNewIds, type NewIds } from '../library/newIds';
+import { removePhotos } from '../library/photoRemoval';
+import { getActor, type ServiceContext } from '../ServiceContext';
+
+function buildLocalFolder(folder: Folder, newIds: NewIds): Folder {
+  return {
+    ...folder,
+    id: newIds.get(folder.id) ?? folder.id,
+    parentId: newIds.get(folder.parentId) ?? null,
+    ownerId: null,
+    isShared: false,
+    crewCount: 0,
+    hiddenAncestorCount: 0,
+    isLocalOnly: true,
+    isRemovedOnServer: false,
+  };
+}
+
+function buildLocalPhoto(photo: Photo, newIds: NewIds): Photo {
+  return {
+    ...assignNewPhotoId(photo, newIds),
+    folderId: newIds.get(photo.folderId) ?? photo.folderId,
+    uploaderId: null,
+    uploaderName: null,
+    syncState: 'local',
+  };
+}
+
+/** An unfinished pull can leave a photo outside the tree, and no later pull will bring it back. */
+async function adoptOrphans(
+  context: ServiceContext,
+  transaction: Executor,
+  photos: Photo[],
+): Promise<Photo[]> {
+  const { foldersById } = await selectFolderTree(transaction);
+  if (photos.every((photo) => foldersById.has(photo.folderId))) {
+    return photos;
+  }
+  const folderId = await findOrCreateDefaultFolder(context, transaction, 'recovered');
+  return photos.map((photo) => (foldersById.has(photo.folderId) ? photo : { ...photo, folderId }));
+}
+
+/**
+ * Separates the library from its account. Each kept photo becomes `local`, in a copy of its
+ * folder. Jobs, `cloudOnly` records and the pull cursor are dropped.
+ */
+export async function detachLibrary(
+  context: ServiceContext,
+  transaction: Executor,
+  keptUploaders: 'own' | 'all',
+): Promise<void> {
+  const actor = getActor(context);
+  const [keptPhotos, droppedPhotos] = partition(await selectAllPhotoRows(transaction), (photo) => {
+    const isDownloadedCopy = isStoredOnServer(photo) && !isUploader(actor, photo);
+    const hasFile = photo.localPath !== null && photo.deletedAt === null;
+    return hasFile && (keptUploaders === 'all' || !isDownloadedCopy);
+  });
+  const photos = await adoptOrphans(context, transaction, keptPhotos);
+  const tree = await selectFolderTree(transaction);
+  const usedFolderIds = new Set(photos.map(({ folderId }) => folderId));
+  const folders = getDescendants(tree, null).filter(
+    (folder) =>
+      isFolderOwner(actor, folder) ||
+      getSubtree(tree, folder.id).some(({ id }) => usedFolderIds.has(id)),
+  );
+  const newIds = createNewIds([...folders, ...photos]);
+
+  await removePhotos(transaction, droppedPhotos);
+  await deleteLibraryRows(transaction);
+  await saveFolders(
+    transaction,
+    folders.map((folder) => buildLocalFolder(folder, newIds)),
+  );
+  await savePhotos(
+    transaction,
+    photos.map((photo) => buildLocalPhoto(photo, newIds)),
+  );
+  await writeAppState(transaction, 'syncCursor', null);
+}

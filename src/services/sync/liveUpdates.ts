@@ -1,0 +1,68 @@
+import { openEventSocket } from '../../api/eventSocket';
+import type { Session } from '../../domain/account';
+import type { Unsubscribe } from '../../platform/Unsubscribe';
+import { findSession } from '../account/session';
+import type { ServiceContext } from '../ServiceContext';
+import { canCallServer, subscribeToSyncBlocker } from './syncConditions';
+
+const BASE_RECONNECT_DELAY_MS = 1000;
+const MAX_RECONNECT_DELAY_MS = 60_000;
+
+interface LiveUpdateListeners {
+  /** The server may have changes to pull. */
+  onChange: () => void;
+  /** The server answers again after the connection was lost. */
+  onReconnect: () => void;
+}
+
+function keepSocketOpen(
+  { platform }: ServiceContext,
+  session: Session,
+  { onChange, onReconnect }: LiveUpdateListeners,
+): Unsubscribe {
+  let failureCount = 0;
+  let stop: Unsubscribe;
+
+  function handleChange(): void {
+    if (failureCount > 0) {
+      failureCount = 0;
+      onReconnect();
+    }
+    onChange();
+  }
+
+  function handleClose(): void {
+    const delayMs = Math.min(BASE_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+    failureCount += 1;
+    stop = platform.clock.startTimer(connect, delayMs);
+    // The pull finds a revoked session, and stands in for events behind a proxy that blocks them.
+    onChange();
+  }
+
+  function connect(): void {
+    stop = openEventSocket(platform, session, { onChange: handleChange, onClose: handleClose });
+  }
+
+  connect();
+  return () => stop();
+}
+
+/** Holds a WebSocket while the app is in the foreground, signed in and online. */
+export function startLiveUpdates(context: ServiceContext, listeners: LiveUpdateListeners): void {
+  const { appLifecycle } = context.platform;
+  let closeSocket: Unsubscribe | null = null;
+
+  function updateSocket(): void {
+    const session = findSession(context);
+    if (session !== null && canCallServer(context) && appLifecycle.isInForeground()) {
+      closeSocket ??= keepSocketOpen(context, session, listeners);
+    } else {
+      closeSocket?.();
+      closeSocket = null;
+    }
+  }
+
+  appLifecycle.subscribe(updateSocket);
+  subscribeToSyncBlocker(context, updateSocket);
+  updateSocket();
+}

@@ -1,0 +1,43 @@
+import { fetchSyncPage } from '../../api/recordApi';
+import { readAppState, writeAppState } from '../../database/appStateQueries';
+import { selectRemovedFolders, updateFolders } from '../../database/folderQueries';
+import { selectPhotoRows } from '../../database/photoQueries';
+import { isPendingUpload, isStoredOnServer } from '../../domain/photo';
+import type { SyncPage } from '../../domain/serverRecords';
+import { getApiClient } from '../account/session';
+import { deleteObsoleteFiles, removePhotos } from '../library/photoRemoval';
+import type { ServiceContext } from '../ServiceContext';
+import { applyServerRecords } from './applyRecords';
+import { recoverPhotos } from './recovery';
+import { deleteRemovedFolders } from './removedFolders';
+
+function applyPage(context: ServiceContext, page: SyncPage): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    await applyServerRecords(context, transaction, page);
+    await updateFolders(transaction, page.removedFolderIds, { isRemovedOnServer: true });
+    const removedPhotos = await selectPhotoRows(transaction, page.removedPhotoIds);
+    await removePhotos(transaction, removedPhotos.filter(isStoredOnServer));
+    // Otherwise the late reply to such a photo's upload would mark it as synced.
+    await recoverPhotos(context, transaction, removedPhotos.filter(isPendingUpload));
+    await writeAppState(transaction, 'syncCursor', page.nextSince);
+  });
+}
+
+/** Applies the server's changes since the stored cursor. Needs `recordMutex`. */
+export async function pullChanges(context: ServiceContext): Promise<void> {
+  const { database } = context;
+  let page: SyncPage;
+  do {
+    const since = await readAppState(database.reader, 'syncCursor');
+    page = await fetchSyncPage(getApiClient(context), since);
+    if (page.nextSince !== since) {
+      await applyPage(context, page);
+    }
+  } while (page.hasMore);
+
+  // A later page can move a record out of a removed folder, so this waits for the last one.
+  if ((await selectRemovedFolders(database.reader)).length > 0) {
+    await database.runTransaction((transaction) => deleteRemovedFolders(context, transaction));
+  }
+  await deleteObsoleteFiles(context);
+}

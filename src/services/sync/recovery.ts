@@ -1,0 +1,90 @@
+import { partition } from 'es-toolkit';
+
+import type { ApiError } from '../../api/ApiError';
+import { readAppState, writeAppState } from '../../database/appStateQueries';
+import { selectFolderTree } from '../../database/folderQueries';
+import type { Executor } from '../../database/openDatabase';
+import { updatePhotos } from '../../database/photoQueries';
+import { deletePhotoJobs } from '../../database/syncJobQueries';
+import { insertSyncNotice } from '../../database/syncNoticeQueries';
+import { selectPendingPhotoJobs } from '../../database/syncQueueQueries';
+import type { Folder } from '../../domain/folder';
+import { getUnusedFolderName } from '../../domain/folderName';
+import { getChildren } from '../../domain/folderTree';
+import { isPendingUpload, type Photo } from '../../domain/photo';
+import { getIds } from '../../domain/records';
+import { queueUnderNewIds } from '../library/backUpPhotos';
+import { DEFAULT_FOLDER_NAMES } from '../library/defaultFolders';
+import { recordNewFolder } from '../library/editFolders';
+import type { ServiceContext } from '../ServiceContext';
+import { recordFailedAttempt } from './jobStates';
+
+const RECOVERY_FOLDER_REUSE_MS = 10 * 60_000;
+
+/**
+ * Photos upload into this folder without the user's choice, so it must be private. The phone does
+ * not know an older folder's links and invites, so each incident gets a new one.
+ */
+async function findOrCreateRecoveryFolder(
+  context: ServiceContext,
+  transaction: Executor,
+): Promise<Pick<Folder, 'id' | 'name'>> {
+  const roots = getChildren(await selectFolderTree(transaction), null);
+  const previousId = await readAppState(transaction, 'recoveryFolderId');
+  const folder = roots.find(({ id }) => id === previousId);
+  if (folder !== undefined && !folder.isShared && !folder.isRemovedOnServer) {
+    const ageMs = Math.abs(context.platform.clock.getTime() - folder.createdAt);
+    if (ageMs < RECOVERY_FOLDER_REUSE_MS) {
+      return folder;
+    }
+  }
+  const name = getUnusedFolderName(roots, DEFAULT_FOLDER_NAMES.recovered);
+  const id = await recordNewFolder(context, transaction, { parentId: null, name });
+  await writeAppState(transaction, 'recoveryFolderId', id);
+  return { id, name };
+}
+
+/** Moves photos that the server does not hold to a private folder. A `local` one stays `local`. */
+export async function recoverPhotos(
+  context: ServiceContext,
+  transaction: Executor,
+  photos: Photo[],
+): Promise<void> {
+  if (photos.length === 0) {
+    return;
+  }
+  const { id: folderId, name } = await findOrCreateRecoveryFolder(context, transaction);
+  const [pendingPhotos, localPhotos] = partition(photos, isPendingUpload);
+  await updatePhotos(transaction, getIds(localPhotos), { folderId });
+  await deletePhotoJobs(transaction, getIds(pendingPhotos));
+  await queueUnderNewIds(
+    context,
+    transaction,
+    pendingPhotos.map((photo) => ({ ...photo, folderId })),
+  );
+  await insertSyncNotice(transaction, {
+    kind: 'photoRecovered',
+    reason: null,
+    name,
+    count: photos.length,
+  });
+}
+
+/** Handles the refusal of a new photo's record or file. */
+export async function handleRefusedPhoto(
+  context: ServiceContext,
+  transaction: Executor,
+  photo: Photo,
+  error: ApiError,
+): Promise<void> {
+  const isPhotoInvalid = error.status === 413 || error.status === 422;
+  const isSecondRefusal = photo.folderId === (await readAppState(transaction, 'recoveryFolderId'));
+  if (!isPhotoInvalid && !isSecondRefusal) {
+    return recoverPhotos(context, transaction, [photo]);
+  }
+  const jobs = await selectPendingPhotoJobs(transaction, [photo.id]);
+  const uploadJob = jobs.find(({ kind }) => kind === 'upload');
+  if (uploadJob !== undefined) {
+    await recordFailedAttempt(context, transaction, uploadJob, error.code);
+  }
+}

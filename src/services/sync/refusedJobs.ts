@@ -1,0 +1,96 @@
+import { ApiError } from '../../api/ApiError';
+import { fetchFolder, fetchPhoto } from '../../api/recordApi';
+import { updateFolders } from '../../database/folderQueries';
+import type { Executor } from '../../database/openDatabase';
+import { selectPhotosByIds } from '../../database/photoQueries';
+import { deleteJob, deletePhotoJobs } from '../../database/syncJobQueries';
+import { insertSyncNotice } from '../../database/syncNoticeQueries';
+import { isPendingUpload, type Photo } from '../../domain/photo';
+import type { ServerRecords } from '../../domain/serverRecords';
+import type { PhotoChange, SyncJob } from '../../domain/syncJob';
+import { getApiClient } from '../account/session';
+import { queueUnderNewIds } from '../library/backUpPhotos';
+import { queueCloudDeletion } from '../library/photoChanges';
+import type { ServiceContext } from '../ServiceContext';
+import { applyServerRecords } from './applyRecords';
+import { handleRefusedPhoto } from './recovery';
+
+/** Resolves to null when the user cannot see the job's record. The next pull then decides. */
+async function findServerRecord(
+  context: ServiceContext,
+  job: SyncJob,
+): Promise<ServerRecords | null> {
+  const client = getApiClient(context);
+  try {
+    return await (job.photoId === null
+      ? fetchFolder(client, job.folderId)
+      : fetchPhoto(client, job.photoId));
+  } catch (error) {
+    if (error instanceof ApiError && error.status === 404) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+async function rollBackRecord(
+  context: ServiceContext,
+  transaction: Executor,
+  records: ServerRecords,
+  error: ApiError,
+): Promise<void> {
+  await applyServerRecords(context, transaction, records);
+  const name = records.folders[0]?.name ?? records.photos[0]?.fileName ?? null;
+  await insertSyncNotice(transaction, { kind: 'changeUndone', reason: error.code, name, count: 1 });
+}
+
+/** Handles a refused creation or move of a photo whose file the server does not have yet. */
+async function handleRefusedPlacement(
+  context: ServiceContext,
+  transaction: Executor,
+  photo: Photo,
+  change: PhotoChange,
+  error: ApiError,
+): Promise<void> {
+  if (change.changedFields.includes('folderId')) {
+    // A rollback would upload the file into the folder that the user took it out of.
+    await queueCloudDeletion(transaction, [photo]);
+    await queueUnderNewIds(context, transaction, [photo]);
+  } else if (change.photo.folderId === photo.folderId) {
+    await handleRefusedPhoto(context, transaction, photo, error);
+  } else {
+    // The user has since moved the photo to a folder that the server may accept.
+    await deletePhotoJobs(transaction, [photo.id]);
+    await queueUnderNewIds(context, transaction, [photo]);
+  }
+}
+
+function isPlacement({ changedFields }: PhotoChange): boolean {
+  return changedFields.length === 0 || changedFields.includes('folderId');
+}
+
+/** Takes a refused job out of the record queue and repairs the library. */
+export async function handleRefusedJob(
+  context: ServiceContext,
+  job: SyncJob,
+  error: ApiError,
+): Promise<void> {
+  const { change } = job;
+  const isCreation = change?.changedFields.length === 0;
+  const serverRecord = isCreation ? null : await findServerRecord(context, job);
+
+  await context.database.runTransaction(async (transaction) => {
+    await deleteJob(transaction, job.id);
+    if (change?.recordType === 'photo' && isPlacement(change)) {
+      const [photo] = await selectPhotosByIds(transaction, [change.photo.id]);
+      if (photo !== undefined && isPendingUpload(photo)) {
+        return handleRefusedPlacement(context, transaction, photo, change, error);
+      }
+    }
+    if (change?.recordType === 'folder' && isCreation) {
+      await updateFolders(transaction, [job.folderId], { isLocalOnly: true });
+    } else if (serverRecord !== null) {
+      await rollBackRecord(context, transaction, serverRecord, error);
+    }
+  });
+}

@@ -1,0 +1,42 @@
+import { measurePendingUploads, type PhotoVolume } from '../../database/photoStorageQueries';
+import {
+  countSyncActivityItems,
+  countUnfinishedJobs,
+  selectSyncActivityPage,
+  type SyncActivityFilter,
+  type SyncActivityItem,
+} from '../../database/syncActivityQueries';
+import type { ServiceContext } from '../ServiceContext';
+
+const PAGE_SIZE = 50;
+
+export interface SyncActivityPage {
+  items: SyncActivityItem[];
+  /** Null on the last page. */
+  nextOffset: number | null;
+}
+
+export interface SyncSummary {
+  itemCounts: Record<SyncActivityFilter, number>;
+  /** The photos that are queued, uploading or failed. */
+  pendingUpload: PhotoVolume;
+  /** Also counts the edits that the list leaves out. */
+  unfinishedJobCount: number;
+}
+
+export async function getSyncActivityPage(
+  { database }: ServiceContext,
+  filter: SyncActivityFilter,
+  offset: number,
+): Promise<SyncActivityPage> {
+  const items = await selectSyncActivityPage(database.reader, filter, offset, PAGE_SIZE);
+  return { items, nextOffset: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
+}
+
+export async function getSyncSummary({ database }: ServiceContext): Promise<SyncSummary> {
+  return {
+    itemCounts: await countSyncActivityItems(database.reader),
+    pendingUpload: await measurePendingUploads(database.reader),
+    unfinishedJobCount: await countUnfinishedJobs(database.reader),
+  };
+}

@@ -1,0 +1,48 @@
+import { deleteSyncNotices, selectSyncNoticeTotals } from '../../database/syncNoticeQueries';
+import { MAX_FOLDER_DEPTH } from '../../domain/folderPlacement';
+import type { SyncNotice } from '../../domain/syncNotice';
+import type { ToastStore } from '../../stores/toastStore';
+import type { ServiceContext } from '../ServiceContext';
+
+function formatNotice(
+  { i18n: { t } }: ServiceContext,
+  { kind, reason, name, count }: SyncNotice,
+): string {
+  const reasonText = reason && t(`errors.${reason}`, { replace: { maxDepth: MAX_FOLDER_DEPTH } });
+  return t(`syncNotices.${kind}`, { count, name, reason: reasonText });
+}
+
+function waitForNoToasts(toastStore: ToastStore): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = toastStore.subscribe(({ toasts }) => {
+      if (toasts.length === 0) {
+        unsubscribe();
+        resolve();
+      }
+    });
+  });
+}
+
+/** Shows the stored notices, and deletes them only after they have had their time on screen. */
+export async function showSyncNotices(context: ServiceContext): Promise<void> {
+  const {
+    database,
+    platform: { appLifecycle },
+    syncRuntime,
+    toastStore,
+  } = context;
+  // One push can refuse many jobs, and their notices add up to one message.
+  await syncRuntime.recordMutex.waitForUnlock();
+  const notices = await selectSyncNoticeTotals(database.reader);
+  if (notices.length === 0 || !appLifecycle.isInForeground()) {
+    return;
+  }
+  for (const notice of notices) {
+    toastStore.showToast(formatNotice(context, notice), 'warning');
+  }
+  await waitForNoToasts(toastStore);
+  if (appLifecycle.isInForeground()) {
+    const lastSequence = Math.max(...notices.map((notice) => notice.lastSequence));
+    await database.runTransaction((transaction) => deleteSyncNotices(transaction, lastSequence));
+  }
+}

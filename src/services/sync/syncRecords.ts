@@ -1,0 +1,35 @@
+import { ApiError } from '../../api/ApiError';
+import type { ServiceContext } from '../ServiceContext';
+import { pullChanges } from './pullChanges';
+import { pushRecords } from './pushRecords';
+import { releaseOriginals } from './releaseOriginals';
+import { canCallServer } from './syncConditions';
+
+async function readServerState(context: ServiceContext): Promise<void> {
+  const { connectionStore, platform, syncRuntime } = context;
+  try {
+    if (syncRuntime.isPullRequested) {
+      // Cleared first, so that a request during this pull causes another.
+      syncRuntime.isPullRequested = false;
+      await pullChanges(context);
+      connectionStore.setState({ pullError: null, lastPulledAt: platform.clock.getTime() });
+    }
+    await releaseOriginals(context);
+  } catch (error) {
+    syncRuntime.isPullRequested = true;
+    if (!(error instanceof ApiError)) {
+      throw error;
+    }
+    connectionStore.setState({ pullError: error });
+  }
+}
+
+/** Pushes the record queue, then pulls if a pull is requested. A push requests one. */
+export function syncRecords(context: ServiceContext): Promise<void> {
+  return context.syncRuntime.recordMutex.runExclusive(async () => {
+    await pushRecords(context);
+    if (canCallServer(context)) {
+      await readServerState(context);
+    }
+  });
+}

@@ -1,0 +1,52 @@
+import { clamp, noop } from 'es-toolkit';
+
+import { findNextRetryTime } from '../../database/syncQueueQueries';
+import type { ServiceContext } from '../ServiceContext';
+import { createCoalescedTask } from './coalescedTask';
+import { canCallServer } from './syncConditions';
+import { showSyncNotices } from './syncNotices';
+import { syncRecords } from './syncRecords';
+import { downloadThumbnails } from './thumbnails';
+import { abortObsoleteUploads, runUploadWorker } from './uploadQueue';
+
+// Covers a failed pull, a failed commit and a change of the clock, none of which has a retry time.
+const MAX_IDLE_TIME_MS = 30_000;
+
+/**
+ * Returns the function that makes every worker look for work. A worker that finds none only reads,
+ * so the function can run after each commit, the workers' own included.
+ */
+export function createSyncWorkers(context: ServiceContext): () => void {
+  const {
+    database,
+    platform: { clock, logger },
+    syncRuntime,
+  } = context;
+  let cancelTimer = noop;
+  let lastWakeTime = 0;
+
+  async function scheduleNextWake(): Promise<void> {
+    const retryTime = (await findNextRetryTime(database.reader, lastWakeTime)) ?? Infinity;
+    cancelTimer();
+    if (canCallServer(context)) {
+      const delayMs = clamp(retryTime - clock.getTime(), 0, MAX_IDLE_TIME_MS);
+      cancelTimer = clock.startTimer(wakeWorkers, delayMs);
+    }
+  }
+
+  const workers = [
+    () => abortObsoleteUploads(context),
+    () => syncRecords(context),
+    ...syncRuntime.uploadMutexes.map((mutex) => () => runUploadWorker(context, mutex)),
+    () => downloadThumbnails(context),
+    () => showSyncNotices(context),
+    scheduleNextWake,
+  ].map((task) => createCoalescedTask(logger, task));
+
+  function wakeWorkers(): void {
+    lastWakeTime = clock.getTime();
+    workers.forEach((wakeWorker) => wakeWorker());
+  }
+
+  return wakeWorkers;
+}
