@@ -5,6 +5,9 @@ import type { DeviceState } from '../../dev/standIns/deviceState';
 import { SERVER_URL } from './environment';
 import { Phone } from './Phone';
 
+// react-native-actions-sheet listens for Android's back button, which a browser does not have.
+const BACK_HANDLER_ERROR = 'BackHandler is not supported on web and should not be used.';
+
 interface Fixtures {
   /** Opens a device that has granted every permission, unless `state` says otherwise. */
   openPhone: (deviceName: string, state?: Partial<DeviceState>) => Promise<Phone>;
@@ -40,7 +43,8 @@ export const test = baseTest.extend<Fixtures>({
         const isServerResponse =
           message.text().startsWith('Failed to load resource') &&
           message.location().url.startsWith(SERVER_URL);
-        if (message.type() === 'error' && !isServerResponse) {
+        const isExpected = isServerResponse || message.text() === BACK_HANDLER_ERROR;
+        if (message.type() === 'error' && !isExpected) {
           errors.push(message.text());
         }
       });

@@ -8,7 +8,7 @@ const DAY_MS = 86_400_000;
 const DAYS_PER_WEEK = 7;
 
 const DATE_STYLES = {
-  time: { hour: 'numeric', minute: '2-digit' },
+  time: { hour: '2-digit', minute: '2-digit' },
   weekday: { weekday: 'long' },
   shortDay: { day: 'numeric', month: 'short' },
   shortDate: { day: 'numeric', month: 'short', year: 'numeric' },
