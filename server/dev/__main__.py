@@ -17,18 +17,15 @@ from fastapi import FastAPI
 from dev.app import create_dev_app
 from dev.databases import DevDatabaseSettings, create_database_if_missing, create_temporary_database
 from dev.mailbox import LOOPBACK_HOST, run_mailbox
-from jobroll.cli import KEEP_ALIVE_TIMEOUT_SECONDS, load_settings_or_exit
+from jobroll.cli import KEEP_ALIVE_TIMEOUT_SECONDS
 from jobroll.config import Settings
 from jobroll.logs import configure_logging
 from jobroll.migrations.runner import migrate_database
+from jobroll.startup import StartupError, load_settings
 
 DEFAULT_PORT = 8000
 MEDIA_DIRECTORY = Path(__file__).parent.parent / ".media"
 RELAXED_SIGN_IN_MAIL_LIMIT = 100_000
-
-
-class StartupError(Exception):
-    """A cause that the developer can fix, printed without a traceback."""
 
 
 def open_server_socket() -> socket.socket:
@@ -43,7 +40,7 @@ def open_server_socket() -> socket.socket:
 
 
 async def prepare_database(stack: AsyncExitStack, is_temporary: bool) -> str:
-    database_url = load_settings_or_exit(DevDatabaseSettings).database_url
+    database_url = load_settings(DevDatabaseSettings).database_url
     try:
         if is_temporary:
             return await stack.enter_async_context(create_temporary_database())

@@ -3,23 +3,25 @@
 import argparse
 import asyncio
 import sys
-from typing import TypeVar
 
-import structlog
 import uvicorn
-from pydantic import ValidationError
 
 from jobroll.api import render_openapi
-from jobroll.config import DatabaseSettings, Settings
+from jobroll.config import KIBIBYTE, DatabaseSettings, Settings
+from jobroll.errors import DatabaseUnavailableError
 from jobroll.logs import configure_logging
 from jobroll.migrations.runner import migrate_database
+from jobroll.startup import (
+    StartupError,
+    check_media_directory,
+    check_schema_revision,
+    load_settings,
+)
 
 # Longer than the 60 s that proxies keep an idle connection, so they never reuse a closing one.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
-
-SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
-
-logger = structlog.get_logger()
+# Phones send only a session token and pings.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4 * KIBIBYTE
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -34,18 +36,11 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
-def load_settings_or_exit(settings_type: type[SettingsT]) -> SettingsT:
-    try:
-        return settings_type()
-    except ValidationError as error:
-        lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        sys.exit("\n".join(["Missing or invalid settings (environment or .env):", *lines]))
-
-
 def run_server(host: str, port: int, worker_count: int) -> None:
-    settings = load_settings_or_exit(Settings)
+    settings = load_settings(Settings)
+    check_media_directory(settings)
+    asyncio.run(check_schema_revision(settings))
     configure_logging(settings.log_level)
-    logger.info("server_starting", host=host, port=port, worker_count=worker_count)
     uvicorn.run(
         "jobroll.app:create_production_app",
         factory=True,
@@ -55,17 +50,26 @@ def run_server(host: str, port: int, worker_count: int) -> None:
         forwarded_allow_ips=settings.trusted_proxies,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=settings.shutdown_timeout_seconds,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         log_config=None,
         access_log=False,
     )
 
 
-def main() -> None:
-    arguments = parse_arguments()
+def run_command(arguments: argparse.Namespace) -> None:
     match arguments.command:
         case "migrate":
-            asyncio.run(migrate_database(load_settings_or_exit(DatabaseSettings)))
+            asyncio.run(migrate_database(load_settings(DatabaseSettings)))
         case "openapi":
             sys.stdout.write(render_openapi())
         case "serve":
             run_server(arguments.host, arguments.port, arguments.workers)
+
+
+def main() -> None:
+    try:
+        run_command(parse_arguments())
+    except StartupError as error:
+        sys.exit(str(error))
+    except DatabaseUnavailableError as error:
+        sys.exit(f"Cannot connect to DATABASE_URL: {error.__cause__!r}")

@@ -14,6 +14,10 @@ SHARED_PROCESSORS: list[Processor] = [
 ]
 
 
+def is_lifecycle_or_warning(record: logging.LogRecord) -> bool:
+    return record.module == "server" or record.levelno >= logging.WARNING
+
+
 def configure_logging(log_level: str) -> None:
     renderer = structlog.processors.JSONRenderer()
     structlog.configure(
@@ -29,3 +33,7 @@ def configure_logging(log_level: str) -> None:
     )
     # Below WARNING, libraries log URLs and WebSocket frames, which hold link ids and tokens.
     logging.basicConfig(level=logging.WARNING, handlers=[library_handler], force=True)
+    # The exception is uvicorn.server, which reports the listening address and the shutdown.
+    uvicorn_logger = logging.getLogger("uvicorn.error")
+    uvicorn_logger.setLevel(log_level)
+    uvicorn_logger.addFilter(is_lifecycle_or_warning)

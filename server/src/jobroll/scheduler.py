@@ -6,12 +6,14 @@ from datetime import UTC
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from apscheduler.triggers.cron import CronTrigger
 from sqlalchemy import delete, func
 
 from jobroll.accounts.models import SignInToken, UserSession
 from jobroll.database import SessionFactory, open_connection
 from jobroll.rate_limits import RateLimitCounter
 
+CLEANUP_TRIGGER = CronTrigger(minute=0, timezone=UTC)
 # PostgreSQL keeps two-integer advisory keys apart from the one-integer keys of the tree locks.
 CLEANUP_LOCK_KEY = (0, 1)
 
@@ -42,7 +44,7 @@ async def run_cleanup(database_url: str, tasks: Sequence[CleanupTask]) -> None:
 def schedule_cleanup(database_url: str, tasks: Sequence[CleanupTask]) -> Iterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC)
     scheduler.add_job(
-        run_cleanup, "cron", minute=0, args=[database_url, tasks], misfire_grace_time=None
+        run_cleanup, CLEANUP_TRIGGER, args=[database_url, tasks], misfire_grace_time=None
     )
     scheduler.start()
     try:

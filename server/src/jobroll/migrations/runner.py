@@ -1,9 +1,18 @@
+"""Runs Alembic, which is synchronous, on the asynchronous engine."""
+
+from collections.abc import Callable
+from typing import TypeVar
+
 from alembic import command
 from alembic.config import Config
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
 from sqlalchemy import Connection
 
 from jobroll.config import DatabaseSettings
 from jobroll.database import create_engine
+
+ResultT = TypeVar("ResultT")
 
 
 def build_alembic_config(connection: Connection) -> Config:
@@ -12,15 +21,27 @@ def build_alembic_config(connection: Connection) -> Config:
     return config
 
 
+def get_revisions(connection: Connection) -> tuple[str | None, str | None]:
+    """Return the database's revision and the newest migration's."""
+    scripts = ScriptDirectory.from_config(build_alembic_config(connection))
+    return MigrationContext.configure(connection).get_current_revision(), scripts.get_current_head()
+
+
 def upgrade_schema(connection: Connection) -> None:
     command.upgrade(build_alembic_config(connection), "head")
 
 
-async def migrate_database(settings: DatabaseSettings) -> None:
-    """Apply every pending migration in one transaction."""
+async def run_in_transaction(
+    settings: DatabaseSettings, operation: Callable[[Connection], ResultT]
+) -> ResultT:
     engine = create_engine(settings)
     try:
         async with engine.begin() as connection:
-            await connection.run_sync(upgrade_schema)
+            return await connection.run_sync(operation)
     finally:
         await engine.dispose()
+
+
+async def migrate_database(settings: DatabaseSettings) -> None:
+    """Apply every pending migration in one transaction."""
+    await run_in_transaction(settings, upgrade_schema)
