@@ -1,7 +1,8 @@
 import { maxBy, sortBy } from 'es-toolkit';
 
 import { DEFAULT_SITE_RADIUS_M, type Folder, getSite } from './folder';
-import { type FolderTree, getChildren, getFolderPath } from './folderTree';
+import { getUnarchivedChildren } from './folderArchive';
+import { type FolderTree, getFolderPath } from './folderTree';
 import {
   getDistanceM,
   isInsideSite,
@@ -31,9 +32,10 @@ function listUnarchivedFolders<Node extends Folder>(
   tree: FolderTree<Node>,
   parentId: string | null,
 ): Node[] {
-  return getChildren(tree, parentId)
-    .filter(({ archivedAt }) => archivedAt === null)
-    .flatMap((folder) => [folder, ...listUnarchivedFolders(tree, folder.id)]);
+  return getUnarchivedChildren(tree, parentId).flatMap((folder) => [
+    folder,
+    ...listUnarchivedFolders(tree, folder.id),
+  ]);
 }
 
 /** Among the sites that contain `position`: smallest radius, then nearest, then last used. */

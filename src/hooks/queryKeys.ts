@@ -5,7 +5,10 @@ export const DATABASE_KEY = 'database';
 
 export const queryKeys = {
   businessDetails: [DATABASE_KEY, 'businessDetails'],
+  cameraPermission: ['cameraPermission'],
+  folderChoice: [DATABASE_KEY, 'folderChoice'],
   folderSummaries: [DATABASE_KEY, 'folderSummaries'],
+  newestPhoto: (folderId: string | null) => [DATABASE_KEY, 'newestPhoto', folderId] as const,
   noteSearch: (query: string) => [DATABASE_KEY, 'noteSearch', query] as const,
   photoIds: (list: PhotoList) => [DATABASE_KEY, 'photoIds', list] as const,
   photoPages: (list: PhotoList) => [DATABASE_KEY, 'photoPages', list] as const,

@@ -1,24 +1,32 @@
 import businessDetails from './locales/en/businessDetails.json';
+import camera from './locales/en/camera.json';
 import common from './locales/en/common.json';
 import deleteSheet from './locales/en/deleteSheet.json';
 import errors from './locales/en/errors.json';
 import exportMessages from './locales/en/export.json';
+import failedCaptures from './locales/en/failedCaptures.json';
 import folderDetail from './locales/en/folderDetail.json';
 import folderList from './locales/en/folderList.json';
 import folders from './locales/en/folders.json';
+import location from './locales/en/location.json';
 import report from './locales/en/report.json';
+import siteLocation from './locales/en/siteLocation.json';
 import syncNotices from './locales/en/syncNotices.json';
 
 /** A key starts with the name of its file: `t('common.cancel')`. */
 export const ENGLISH_MESSAGES = {
   businessDetails,
+  camera,
   common,
   deleteSheet,
   errors,
   export: exportMessages,
+  failedCaptures,
   folderDetail,
   folderList,
   folders,
+  location,
   report,
+  siteLocation,
   syncNotices,
 };

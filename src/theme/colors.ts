@@ -13,6 +13,7 @@ const FIXED_COLORS = {
   mediaControl: 'rgba(255, 255, 255, 0.14)',
   mediaOverlay: 'rgba(16, 20, 27, 0.78)',
   mediaTint: 'rgba(16, 20, 27, 0.25)',
+  siteArea: 'rgba(66, 145, 235, 0.16)',
   backdrop: '#0B1220',
   thumb: '#FFFFFF',
 };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FailedCapturesBanner } from '../../components/FailedCapturesBanner';
 import type { FolderTree } from '../../domain/folderTree';
 import { GAP, GUTTER } from '../../theme/metrics';
 import { OnSiteCard } from './OnSiteCard';
@@ -13,6 +14,7 @@ interface JobNoticesProps {
 export function JobNotices({ tree }: JobNoticesProps): ReactElement {
   return (
     <View style={styles.notices}>
+      <FailedCapturesBanner />
       <OnSiteCard tree={tree} />
     </View>
   );

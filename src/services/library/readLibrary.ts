@@ -48,6 +48,14 @@ export async function searchNotes(
   return buildPhotoPage(await selectPhotosByNote(database.reader, query, cursor, PHOTO_PAGE_SIZE));
 }
 
+export async function findNewestPhoto(
+  { database }: ServiceContext,
+  folderId: string,
+): Promise<Photo | null> {
+  const [photo] = await selectPhotoPage(database.reader, { folderId, tagFilter: 'all' }, null, 1);
+  return photo ?? null;
+}
+
 export function listPhotoIds({ database }: ServiceContext, list: PhotoList): Promise<string[]> {
   return selectPhotoIds(database.reader, list);
 }

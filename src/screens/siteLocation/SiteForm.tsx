@@ -1,0 +1,104 @@
+import { type NavigationAction, useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { DiscardSheet } from '../../components/sheets/DiscardSheet';
+import { type Folder, getSite } from '../../domain/folder';
+import type { FolderTree } from '../../domain/folderTree';
+import type { Site } from '../../domain/position';
+import { usePosition } from '../../hooks/usePosition';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useShowToast } from '../../hooks/useShowToast';
+import { useAppNavigation } from '../../navigation/routes';
+import { setFolderSite } from '../../services/library/editFolders';
+import { CoordinatesField } from './CoordinatesField';
+import { CurrentPositionButton } from './CurrentPositionButton';
+import { RadiusCard } from './RadiusCard';
+import { SitePreview } from './SitePreview';
+import { useSiteDraft } from './useSiteDraft';
+
+interface SiteFormProps {
+  tree: FolderTree;
+  folder: Folder;
+}
+
+export function SiteForm({ tree, folder }: SiteFormProps): ReactElement {
+  const { t } = useTranslation();
+  const context = useServiceContext();
+  const navigation = useAppNavigation();
+  const showToast = useShowToast();
+  const positionState = usePosition(useIsFocused());
+  const draft = useSiteDraft(folder, positionState.position);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  const saving = useMutation({
+    mutationFn: (site: Site | null) => setFolderSite(context, folder.id, site),
+    onSuccess: (_result, site) =>
+      showToast(t(site ? 'siteLocation.saved' : 'siteLocation.removed')),
+    onSettled: () => setIsConfirmingRemoval(false),
+  });
+  usePreventRemove(draft.hasChanges && !saving.isSuccess, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+  useEffect(() => {
+    if (saving.isSuccess) {
+      navigation.goBack();
+    }
+  }, [saving.isSuccess, navigation]);
+
+  return (
+    <ScreenScrollView
+      footer={
+        <Button
+          label={t('siteLocation.save')}
+          isLoading={saving.isPending}
+          onPress={draft.site === null ? draft.revealError : () => saving.mutate(draft.site)}
+        />
+      }
+    >
+      <SitePreview
+        tree={tree}
+        folderId={folder.id}
+        site={draft.site}
+        position={positionState.position}
+        onSelectCoordinates={draft.setCoordinates}
+      />
+      <CurrentPositionButton
+        positionState={positionState}
+        isLocating={draft.isLocating}
+        onLocate={draft.startLocating}
+      />
+      <CoordinatesField draft={draft} />
+      <RadiusCard radiusM={draft.radiusM} onChange={draft.setRadiusM} />
+      {getSite(folder) && (
+        <Button
+          variant="dangerLink"
+          label={t('siteLocation.remove')}
+          onPress={() => setIsConfirmingRemoval(true)}
+        />
+      )}
+      {isConfirmingRemoval && (
+        <ConfirmSheet
+          title={t('siteLocation.removeTitle')}
+          message={t('siteLocation.removeMessage')}
+          confirmLabel={t('siteLocation.remove')}
+          isDestructive
+          isLoading={saving.isPending}
+          onConfirm={() => saving.mutate(null)}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
+      )}
+      {blockedAction && (
+        <DiscardSheet
+          onDiscard={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}
