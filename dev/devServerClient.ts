@@ -15,7 +15,7 @@ export interface Mail {
 
 /** Faults of the media store. They affect every client of the server. */
 export interface ServerFaults {
-  isFailing: boolean;
+  shouldFail: boolean;
   delayMs: number;
 }
 
@@ -49,6 +49,10 @@ export function getSignInDeepLink(mail: Mail): string | null {
 
 export function getSignInCode(mail: Mail): string | null {
   return /^\w{4}-\w{4}(?=\r?$)/m.exec(mail.text)?.[0] ?? null;
+}
+
+export async function getServerFaults(serverUrl: string): Promise<ServerFaults> {
+  return (await client.get<ServerFaults>(`${serverUrl}/dev/faults`)).data;
 }
 
 export async function setServerFaults(serverUrl: string, faults: ServerFaults): Promise<void> {

@@ -58,7 +58,8 @@ body,
     font: 16px/22px Geist-SemiBold;
   }
 
-  small {
+  small,
+  ::placeholder {
     color: var(--muted-text);
     font-size: 13px;
   }

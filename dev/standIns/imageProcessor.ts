@@ -1,12 +1,12 @@
-import type { FilterMode, ImageFormat, MipmapMode } from '@shopify/react-native-skia';
-
 import type { ImageProcessor, SkiaApi } from '../../src/platform/ImageProcessor';
+import {
+  decodeImage,
+  drawScaledImage,
+  encodeJpeg,
+  renderImage,
+  runInSkiaScope,
+} from '../../src/services/imaging/skiaSteps';
 import type { StandInContext } from './StandInContext';
-
-// Importing the enums as values would load Skia's native module.
-const JPEG_FORMAT: ImageFormat.JPEG = 3;
-const LINEAR_FILTER: FilterMode.Linear = 1;
-const LINEAR_MIPMAP: MipmapMode.Linear = 2;
 
 interface ResampleOptions {
   /** Defaults to the source's size. */
@@ -34,28 +34,17 @@ export function resampleJpeg(
   jpegBytes: Uint8Array,
   { size, scale, quality }: ResampleOptions,
 ): Uint8Array {
-  const image = skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(jpegBytes));
-  if (image === null) {
-    throw new Error(`Cannot decode an image of byteCount=${jpegBytes.length}`);
-  }
-  const { width, height } = size ?? { width: image.width(), height: image.height() };
-  const surface = skia.Surface.Make(width, height);
-  if (surface === null) {
-    throw new Error(`Cannot allocate a surface of width=${width}, height=${height}`);
-  }
-
-  const margin = (1 - scale) / 2;
-  surface
-    .getCanvas()
-    .drawImageRectOptions(
-      image,
-      skia.XYWHRect(0, 0, image.width(), image.height()),
-      skia.XYWHRect(width * margin, height * margin, width * scale, height * scale),
-      LINEAR_FILTER,
-      LINEAR_MIPMAP,
+  return runInSkiaScope(skia, (scope) => {
+    const image = decodeImage(scope, jpegBytes);
+    if (image === null) {
+      throw new Error(`Cannot decode an image of byteCount=${jpegBytes.length}`);
+    }
+    const { width, height } = size ?? { width: image.width(), height: image.height() };
+    const margin = (1 - scale) / 2;
+    const target = skia.XYWHRect(width * margin, height * margin, width * scale, height * scale);
+    const resampledImage = renderImage(scope, { width, height }, (canvas) =>
+      drawScaledImage(canvas, image, target),
     );
-  const snapshot = surface.makeImageSnapshot();
-  const resampledBytes = snapshot.encodeToBytes(JPEG_FORMAT, quality);
-  [snapshot, surface, image].forEach((resource) => resource.dispose());
-  return resampledBytes;
+    return encodeJpeg(resampledImage, quality);
+  });
 }

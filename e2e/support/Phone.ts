@@ -31,10 +31,12 @@ export class Phone {
   }
 
   setState(changes: Partial<DeviceState>): Promise<void> {
+    // Playwright transfers a Uint8Array but not a Buffer, which the clone converts.
+    const transferableChanges = structuredClone(changes);
     return this.page.evaluate((state) => {
       window.previewDevice.state.setState(state);
       return window.previewDevice.saveState();
-    }, changes);
+    }, transferableChanges);
   }
 
   /** Changes permissions as a user would: leaves the app for the system settings and returns. */

@@ -26,6 +26,10 @@ def create_dev_app(settings: Settings, mailbox: Mailbox) -> FastAPI:
     async def list_mails(to: str | None = None) -> list[ReceivedMail]:
         return mailbox.list_mails(to)
 
+    @app.get("/dev/faults")
+    async def get_faults() -> Faults:
+        return media_store.faults
+
     @app.put("/dev/faults")
     async def set_faults(faults: Faults) -> Faults:
         media_store.faults = faults
