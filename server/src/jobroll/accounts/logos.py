@@ -1,38 +1,21 @@
-"""The business logo, stored as it was uploaded."""
+"""The business logo, which reports and share pages show."""
 
 import asyncio
 import hashlib
-import io
+from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
-from PIL import Image
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from jobroll.accounts.logo_image import encode_logo
 from jobroll.accounts.models import Logo, User
 from jobroll.accounts.service import lock_user
 from jobroll.config import Settings
-from jobroll.errors import ContentTooLargeError, NotFoundError, UnprocessableError
+from jobroll.errors import ContentTooLargeError, NotFoundError
 
-MAX_LOGO_PIXELS = 50_000_000
-# Pillow reports a JPEG with an embedded second image, as phone cameras write, as MPO.
-MEDIA_TYPE_BY_FORMAT = {"PNG": "image/png", "JPEG": "image/jpeg", "MPO": "image/jpeg"}
-
-
-def validate_image(content: bytes) -> str:
-    """Check the file's structure without decoding its pixels, and return its media type."""
-    try:
-        with Image.open(io.BytesIO(content), formats=["PNG", "JPEG"]) as image:
-            image.verify()
-    except Image.DecompressionBombError as error:
-        raise ContentTooLargeError("logo_too_large", f"file: {error}") from error
-    except (OSError, SyntaxError, ValueError, IndexError) as error:
-        raise UnprocessableError("invalid_logo", "file is not a valid PNG or JPEG") from error
-    if image.width * image.height > MAX_LOGO_PIXELS:
-        raise ContentTooLargeError(
-            "logo_too_large", f"file exceeds MAX_LOGO_PIXELS={MAX_LOGO_PIXELS}"
-        )
-    return MEDIA_TYPE_BY_FORMAT[str(image.format)]
+# One thread bounds the memory that decoded logos take in one process.
+encoder_executor = ThreadPoolExecutor(1, "logo")
 
 
 async def save_logo(
@@ -42,10 +25,10 @@ async def save_logo(
         raise ContentTooLargeError(
             "logo_too_large", f"file exceeds MAX_LOGO_BYTES={settings.max_logo_bytes}"
         )
-    media_type = await asyncio.to_thread(validate_image, content)
+    image = await asyncio.get_running_loop().run_in_executor(encoder_executor, encode_logo, content)
     user = await lock_user(session, user_id)
-    user.logo_sha256 = hashlib.sha256(content).hexdigest()
-    await session.merge(Logo(user_id=user_id, media_type=media_type, content=content))
+    user.logo_sha256 = hashlib.sha256(image.content).hexdigest()
+    await session.merge(Logo(user_id=user_id, media_type=image.media_type, content=image.content))
     return user
 
 
