@@ -1,5 +1,5 @@
 import { AppError } from './AppError';
-import { countCodePoints, normalizeText } from './text';
+import { parseLine } from './text';
 
 export const MAX_DISPLAY_NAME_LENGTH = 80;
 
@@ -55,17 +55,9 @@ export function isSamePerson(a: Account, b: Account): boolean {
 }
 
 export function parseDisplayName(input: string): string {
-  const name = normalizeText(input).replace(/\s+/g, ' ');
-  const length = countCodePoints(name);
-  if (length === 0) {
+  const name = parseLine(input, MAX_DISPLAY_NAME_LENGTH);
+  if (name === '') {
     throw new AppError('name_empty', 'displayName is empty after trimming');
-  }
-  if (length > MAX_DISPLAY_NAME_LENGTH) {
-    throw new AppError(
-      'text_too_long',
-      `length=${length} exceeds MAX_DISPLAY_NAME_LENGTH=${MAX_DISPLAY_NAME_LENGTH}`,
-      { maxLength: MAX_DISPLAY_NAME_LENGTH },
-    );
   }
   return name;
 }

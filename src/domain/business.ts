@@ -1,7 +1,6 @@
-import { AppError } from './AppError';
 import { parseEmailAddress } from './emailAddress';
 import type { Size } from './geometry';
-import { countCodePoints, normalizeText } from './text';
+import { parseLine } from './text';
 
 export const BUSINESS_TEXT_FIELDS = ['name', 'phone', 'email'] as const;
 export type BusinessTextField = (typeof BUSINESS_TEXT_FIELDS)[number];
@@ -23,18 +22,9 @@ export interface BusinessDetails extends BusinessText {
 /** Returns the value to store: one trimmed line, which can be empty. */
 export function parseBusinessField(field: BusinessTextField, input: string): string {
   // A number copied from the phone's contacts is wrapped in invisible direction marks.
-  const value = normalizeText(input.replace(/[\u202A-\u202E]/g, '')).replace(/\s+/g, ' ');
+  const value = input.replace(/[\u202A-\u202E]/g, '').trim();
   if (field === 'email') {
     return value === '' ? value : parseEmailAddress(value);
   }
-  const length = countCodePoints(value);
-  const maxLength = MAX_LENGTHS[field];
-  if (length > maxLength) {
-    throw new AppError(
-      'text_too_long',
-      `length=${length} of field=${field} exceeds maxLength=${maxLength}`,
-      { maxLength },
-    );
-  }
-  return value;
+  return parseLine(value, MAX_LENGTHS[field]);
 }

@@ -1,3 +1,5 @@
+import { AppError } from './AppError';
+
 // PostgreSQL cannot store NUL or an unpaired surrogate, and pasted text can hold either.
 const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
 
@@ -7,6 +9,18 @@ export function normalizeText(text: string): string {
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
+}
+
+/** Returns one trimmed line, which can be empty. */
+export function parseLine(input: string, maxLength: number): string {
+  const line = normalizeText(input).replace(/\s+/g, ' ');
+  const length = countCodePoints(line);
+  if (length > maxLength) {
+    throw new AppError('text_too_long', `length=${length} exceeds maxLength=${maxLength}`, {
+      maxLength,
+    });
+  }
+  return line;
 }
 
 // Letters that Unicode does not decompose, and the punctuation that phone keyboards substitute.

@@ -1,5 +1,5 @@
 import { AppError } from '../AppError';
-import { countCodePoints, normalizeText } from '../text';
+import { parseLine } from '../text';
 
 const MAX_REPORT_PHOTO_COUNT = 500;
 export const LARGE_REPORT_PHOTO_COUNT = 200;
@@ -45,14 +45,5 @@ export function findPhotoCountError(format: ExportFormat, photoCount: number): A
 
 /** Returns one trimmed line, which can be empty. */
 export function parseReportTitle(input: string): string {
-  const title = normalizeText(input).replace(/\s+/g, ' ');
-  const length = countCodePoints(title);
-  if (length > MAX_REPORT_TITLE_LENGTH) {
-    throw new AppError(
-      'text_too_long',
-      `length=${length} exceeds MAX_REPORT_TITLE_LENGTH=${MAX_REPORT_TITLE_LENGTH}`,
-      { maxLength: MAX_REPORT_TITLE_LENGTH },
-    );
-  }
-  return title;
+  return parseLine(input, MAX_REPORT_TITLE_LENGTH);
 }
