@@ -12,6 +12,8 @@ export interface PreviewDevice extends Device {
   setPermissions: (changes: Partial<Permissions>) => void;
   /** Resolves when the current state is durable. Every change also starts a save. */
   saveState: () => Promise<void>;
+  /** Signs in through the real e-mail flow, and confirms a switch of account. */
+  signIn: (email: string, displayName: string) => Promise<void>;
   restartApp: () => Promise<void>;
   /** Erases the device's storage and state, then restarts the app. */
   resetDevice: () => Promise<void>;

@@ -47,6 +47,14 @@ export class Phone {
     }, changes);
   }
 
+  /** Signs in by e-mail without the sign-in screen. */
+  signIn(email: string, displayName: string): Promise<void> {
+    return this.page.evaluate(
+      (login) => window.previewDevice.signIn(login.email, login.displayName),
+      { email, displayName },
+    );
+  }
+
   /** Opens a deep link in the running app. */
   openUrl(url: string): Promise<void> {
     return this.page.evaluate((deepLink) => window.previewDevice.openUrl(deepLink), url);

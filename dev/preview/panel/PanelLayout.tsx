@@ -11,6 +11,7 @@ import { LocationSection } from './LocationSection';
 import { MailboxSection } from './MailboxSection';
 import { ServerSection } from './ServerSection';
 import { SystemSection } from './SystemSection';
+import { TestLoginSection } from './TestLoginSection';
 import './panel.css';
 
 // Every path serves this page. Browsers refuse a frame that has its parent's exact URL.
@@ -62,6 +63,7 @@ export function PanelLayout(): ReactElement {
               <SystemSection device={device} />
               <DeviceSection device={device} />
               <ServerSection />
+              <TestLoginSection device={device} />
               <MailboxSection device={device} />
             </div>
           </QueryClientProvider>

@@ -1,4 +1,8 @@
+import { setDisplayName } from '../../../src/services/account/profile';
+import { confirmAccountSwitch } from '../../../src/services/account/signIn';
+import { startApp } from '../../../src/services/startApp';
 import { createSampleJobs } from '../../sampleJobs/createSampleJobs';
+import { signInByMail } from '../../signInByMail';
 import { createDevice } from '../../standIns/createDevice';
 import { DEFAULT_DEVICE_STATE, type DeviceState } from '../../standIns/deviceState';
 import type { FileEntry } from '../../standIns/deviceStorage';
@@ -69,6 +73,12 @@ export async function openPreviewDevice(deviceName: string): Promise<PreviewDevi
       device.state.setState({ isInForeground: false });
       device.state.setState(changes);
       device.state.setState({ isInForeground: true });
+    },
+    signIn: async (email: string, displayName: string) => {
+      const context = await startApp(device.platform);
+      await signInByMail(context, import.meta.env.SERVER_URL, email);
+      await confirmAccountSwitch(context);
+      await setDisplayName(context, displayName);
     },
     restartApp: async () => {
       device.killApp();
