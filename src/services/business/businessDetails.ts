@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 
 import { readAppState, writeAppState } from '../../database/appStateQueries';
 import { insertObsoletePaths } from '../../database/obsoleteFileQueries';
+import type { Executor } from '../../database/openDatabase';
 import { type BusinessDetails, type BusinessText, parseBusinessField } from '../../domain/business';
 import {
   applyBusinessEdit,
@@ -12,8 +13,12 @@ import { deleteObsoleteFiles } from '../library/photoRemoval';
 import type { ServiceContext } from '../ServiceContext';
 import { importLogo } from './importLogo';
 
+export async function readBusinessRecord(executor: Executor): Promise<BusinessRecord> {
+  return (await readAppState(executor, 'business')) ?? EMPTY_BUSINESS_RECORD;
+}
+
 export async function getBusinessDetails({ database }: ServiceContext): Promise<BusinessDetails> {
-  return ((await readAppState(database.reader, 'business')) ?? EMPTY_BUSINESS_RECORD).details;
+  return (await readBusinessRecord(database.reader)).details;
 }
 
 /** Also deletes the file of a logo that `update` replaces. */
@@ -22,7 +27,7 @@ export async function updateBusinessRecord(
   update: (record: BusinessRecord) => BusinessRecord,
 ): Promise<BusinessRecord> {
   const updatedRecord = await context.database.runTransaction(async (transaction) => {
-    const oldRecord = (await readAppState(transaction, 'business')) ?? EMPTY_BUSINESS_RECORD;
+    const oldRecord = await readBusinessRecord(transaction);
     const newRecord = update(oldRecord);
     await writeAppState(transaction, 'business', newRecord);
     const oldLogo = oldRecord.details.logo;
@@ -39,7 +44,11 @@ async function editBusinessDetails(
   context: ServiceContext,
   changes: Partial<BusinessDetails>,
 ): Promise<void> {
-  await updateBusinessRecord(context, (record) => applyBusinessEdit(record, changes));
+  await updateBusinessRecord(context, (record) => {
+    // The commit wakes the sync workers.
+    context.syncRuntime.isBusinessSyncRequested = true;
+    return applyBusinessEdit(record, changes);
+  });
 }
 
 /** A field that is absent from `input` stays as it is. */

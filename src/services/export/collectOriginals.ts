@@ -1,31 +1,68 @@
+import { sumBy } from 'es-toolkit';
+
 import { AppError } from '../../domain/AppError';
 import type { Photo } from '../../domain/photo';
-import { getIds } from '../../domain/records';
 import { resolvePath } from '../library/photoPaths';
-import { getPhotos } from '../library/readLibrary';
 import type { ServiceContext } from '../ServiceContext';
-import { type ExportRun, type LocalPhoto } from './ExportRun';
+import { downloadOriginal } from '../sync/downloadOriginal';
+import { canCallServer } from '../sync/syncConditions';
+import { type ExportRun, type LocalPhoto, runStage } from './ExportRun';
+import { assertFreeSpace } from './freeSpace';
 
-/** Resolves to the photos whose original is on the phone. */
+// Each of these failures can cost a whole timeout, so the remaining photos are not tried.
+const MAX_CONSECUTIVE_CONNECTION_FAILURES = 2;
+
+/** Resolves to the `localPath` of each photo whose download succeeds, by its id. */
+async function downloadOriginals(
+  context: ServiceContext,
+  run: ExportRun,
+  photos: Photo[],
+): Promise<Map<string, string>> {
+  const { files, logger } = context.platform;
+  const localPathsById = new Map<string, string>();
+  let connectionFailureCount = 0;
+
+  const downloadBytes = sumBy(photos, ({ bytes }) => bytes);
+  await assertFreeSpace(files, downloadBytes);
+  await runStage(run, 'downloading', photos, async ({ id }) => {
+    if (connectionFailureCount === MAX_CONSECUTIVE_CONNECTION_FAILURES) {
+      return;
+    }
+    try {
+      localPathsById.set(id, await downloadOriginal(context, id, run.signal));
+      connectionFailureCount = 0;
+    } catch (error) {
+      run.signal.throwIfAborted();
+      logger.logWarning(`Could not download photoId=${id} for an export`, error);
+      if (error instanceof AppError && error.code === 'needs_connection') {
+        connectionFailureCount += 1;
+      }
+    }
+  });
+  return localPathsById;
+}
+
+/** Downloads the cloud-only photos, then resolves to the photos whose original is on the phone. */
 export async function collectOriginals(
   context: ServiceContext,
   run: ExportRun,
   photos: Photo[],
 ): Promise<LocalPhoto[]> {
   const { files } = context.platform;
+  const cloudOnlyPhotos = photos.filter(({ syncState }) => syncState === 'cloudOnly');
+  const downloadedPathsById = canCallServer(context)
+    ? await downloadOriginals(context, run, cloudOnlyPhotos)
+    : null;
 
-  const currentPhotos = await getPhotos(context, getIds(photos));
-  const localPathsById = new Map(currentPhotos.map(({ id, localPath }) => [id, localPath]));
   const localPhotos: LocalPhoto[] = [];
   for (const photo of photos) {
-    const localPath = localPathsById.get(photo.id) ?? null;
-    if (localPath !== null && (await files.exists(resolvePath(files, localPath)))) {
+    const localPath = downloadedPathsById?.get(photo.id) ?? photo.localPath;
+    if (localPath === null) {
+      run.skippedPhotos.push({ photo, reason: 'notDownloaded' });
+    } else if (await files.exists(resolvePath(files, localPath))) {
       localPhotos.push({ ...photo, localPath });
     } else {
-      run.skippedPhotos.push({
-        photo,
-        reason: localPath === null ? 'notDownloaded' : 'unreadable',
-      });
+      run.skippedPhotos.push({ photo, reason: 'unreadable' });
     }
   }
   if (localPhotos.length === 0) {

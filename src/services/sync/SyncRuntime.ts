@@ -8,6 +8,7 @@ export interface SyncRuntime {
   /** Held for each pull and record request, so that an older reply never overwrites a newer one. */
   recordMutex: Mutex;
   isPullRequested: boolean;
+  isBusinessSyncRequested: boolean;
   /** One for each upload worker. */
   uploadMutexes: Mutex[];
   uploadControllersByJobId: Map<string, AbortController>;
@@ -22,6 +23,7 @@ export function createSyncRuntime(): SyncRuntime {
   return {
     recordMutex: new Mutex(),
     isPullRequested: false,
+    isBusinessSyncRequested: false,
     uploadMutexes: Array.from({ length: CONCURRENT_UPLOAD_COUNT }, () => new Mutex()),
     uploadControllersByJobId: new Map(),
     thumbnailMutex: new Mutex(),

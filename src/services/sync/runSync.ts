@@ -13,6 +13,7 @@ export async function prepareSync(context: ServiceContext): Promise<void> {
   await restoreSession(context);
   await refreshConnectionType(context);
   context.syncRuntime.isPullRequested = true;
+  context.syncRuntime.isBusinessSyncRequested = true;
   context.syncRuntime.failedThumbnailIds.clear();
 }
 

@@ -1,6 +1,7 @@
 import { clamp, noop } from 'es-toolkit';
 
 import { findNextRetryTime } from '../../database/syncQueueQueries';
+import { runBusinessWorker } from '../business/syncBusinessDetails';
 import type { ServiceContext } from '../ServiceContext';
 import { createCoalescedTask } from './coalescedTask';
 import { canCallServer } from './syncConditions';
@@ -39,6 +40,7 @@ export function createSyncWorkers(context: ServiceContext): () => void {
     () => syncRecords(context),
     ...syncRuntime.uploadMutexes.map((mutex) => () => runUploadWorker(context, mutex)),
     () => downloadThumbnails(context),
+    () => runBusinessWorker(context),
     () => showSyncNotices(context),
     scheduleNextWake,
   ].map((task) => createCoalescedTask(logger, task));

@@ -28,6 +28,12 @@ async function layOutPhoto(
   return createPhotoBlock(photo, await files.readFile(report.getImagePath(photo.id)), bounds);
 }
 
+/** Rows of landscape photos leave spare height, which goes equally below each of them. */
+function stackRows(rows: Block[], areaHeight: number): Block {
+  const spareHeight = Math.max(0, areaHeight - stackBlocks(rows, GAP).height);
+  return stackBlocks(rows, GAP + spareHeight / 2);
+}
+
 /** A photo narrower than the page is centred on a pale panel, which keeps the caption's edges. */
 async function layOutFullPageEntry(
   layout: LayoutContext,
@@ -60,7 +66,7 @@ const layOutTwoPerPage: LayOutEntries = async (layout, entries, area) => {
       const caption = await layOutSideCaption(layout, entry, captionBounds);
       return joinBlocks([{ ...photo, width: photoWidth }, caption], GAP);
     });
-    return stackBlocks(await Promise.all(rows), GAP);
+    return stackRows(await Promise.all(rows), area.height);
   }
 
   const photos = entries.map(({ photo }) => photo);
@@ -101,7 +107,7 @@ async function layOutGridRow(
 const layOutFourPerPage: LayOutEntries = async (layout, entries, { width, height }) => {
   const row = { width, height: (height - GAP) / 2 };
   const rows = chunk(entries, 2).map((rowEntries) => layOutGridRow(layout, rowEntries, row));
-  return stackBlocks(await Promise.all(rows), GAP);
+  return stackRows(await Promise.all(rows), height);
 };
 
 const LAYOUTS = { 1: layOutOnePerPage, 2: layOutTwoPerPage, 4: layOutFourPerPage };

@@ -14,9 +14,10 @@ const LETTERHEAD_HEIGHT = 66;
 const LOGO_BOUNDS = { width: 140, height: 40 };
 const LOGO_GAP = 12;
 const MAX_TITLE_HEIGHT = 115;
-const MAX_COVER_HEIGHT = 430;
+const MAX_COVER_HEIGHT = 480;
 const COVER_RADIUS = 9;
 const MAX_LISTED_FILE_COUNT = 30;
+const MAX_LIST_HEIGHT = 120;
 
 async function layOutLogo({ files, report }: LayoutContext): Promise<Block> {
   const { logo } = report.business;
@@ -79,7 +80,7 @@ async function layOutSkippedList(
   const headingStyle = { ...TEXT_STYLES.bodyStrong, color: 'warning' } as const;
   const lines = [
     await typesetText(t('report.skipped', { count }), headingStyle, width),
-    await fitText(list, TEXT_STYLES.smallMuted, { width, height: MAX_TITLE_HEIGHT }),
+    await fitText(list, TEXT_STYLES.smallMuted, { width, height: MAX_LIST_HEIGHT }),
   ];
   return stackBlocks([createRule(width), stackBlocks(lines, 3)], 12);
 }
