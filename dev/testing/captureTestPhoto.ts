@@ -21,7 +21,13 @@ export async function pressShutter(
   const position = canReadPosition(await location.getAccess())
     ? await location.getLastKnownPosition(MAX_POSITION_AGE_MS)
     : null;
-  const defaults: CaptureOptions = { folderId: null, tag: 'none', watermarked: true, position };
+  const defaults: CaptureOptions = {
+    folderId: null,
+    tag: 'none',
+    pairedPhotoId: null,
+    watermarked: true,
+    position,
+  };
   return takePhoto(context, { ...defaults, ...overrides }, device.capturePhoto);
 }
 

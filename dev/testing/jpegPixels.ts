@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { Size } from '../../src/domain/geometry';
+import type { Point, Size } from '../../src/domain/geometry';
 import { WATERMARK_FONT } from '../../src/domain/watermark';
 import type { SkiaApi } from '../../src/platform/ImageProcessor';
 import { renderPhoto } from '../../src/services/capture/renderPhoto';
@@ -13,11 +13,6 @@ const DIFFERENCE_THRESHOLD = 80;
 
 interface Pixels extends Size {
   rgba: ArrayLike<number>;
-}
-
-interface Point {
-  x: number;
-  y: number;
 }
 
 export function decodePixels(skia: SkiaApi, jpegBytes: Uint8Array): Pixels {

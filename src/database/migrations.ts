@@ -104,4 +104,5 @@ export const MIGRATIONS: string[][] = [
     `CREATE INDEX photos_with_note ON photos (taken_at, id, note_search_key, deleted_at)
       WHERE note_search_key <> '' AND deleted_at IS NULL`,
   ],
+  ['ALTER TABLE captures ADD COLUMN paired_photo_id TEXT'],
 ];

@@ -2,6 +2,7 @@ import { and, count, desc, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
 
 import type { PhotoTotals } from '../domain/folderSummary';
 import { PENDING_UPLOAD_STATES, type Photo, type TagFilter } from '../domain/photo';
+import type { PhotoEntry } from '../domain/photoSequence';
 import { getSearchKey } from '../domain/text';
 import type { Executor } from './openDatabase';
 import { IS_PHOTO_VISIBLE, PHOTO_COLUMNS } from './photoQueries';
@@ -70,6 +71,18 @@ export async function selectPhotoIds(executor: Executor, list: PhotoList): Promi
     .where(isInList(list))
     .orderBy(...NEWEST_FIRST);
   return rows.map(({ id }) => id);
+}
+
+export async function selectPhotoEntries(
+  executor: Executor,
+  folderId: string,
+): Promise<PhotoEntry[]> {
+  const { id, takenAt, tag, syncState } = photos;
+  return executor
+    .select({ id, takenAt, tag, syncState })
+    .from(photos)
+    .where(isInList({ folderId, tagFilter: 'all' }))
+    .orderBy(...NEWEST_FIRST);
 }
 
 export async function countPhotosByTag(

@@ -1,7 +1,7 @@
-import { and, asc, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import { chunk, omit } from 'es-toolkit';
 
-import type { EditablePhotoFields, Photo } from '../domain/photo';
+import type { EditablePhotoFields, Photo, PhotoTag } from '../domain/photo';
 import { getSearchKey } from '../domain/text';
 import { isOneOf, MAX_ROWS_PER_INSERT, replaceRows } from './bulk';
 import { getEditTime } from './editTime';
@@ -14,11 +14,11 @@ export const PHOTO_COLUMNS = omit(getTableColumns(photos), ['noteSearchKey']);
 export const IS_PHOTO_VISIBLE = isNull(photos.deletedAt);
 
 /** Oldest first. */
-async function selectVisiblePhotos(executor: Executor, condition: SQL): Promise<Photo[]> {
+async function selectVisiblePhotos(executor: Executor, ...conditions: SQL[]): Promise<Photo[]> {
   return executor
     .select(PHOTO_COLUMNS)
     .from(photos)
-    .where(and(condition, IS_PHOTO_VISIBLE))
+    .where(and(...conditions, IS_PHOTO_VISIBLE))
     .orderBy(asc(photos.takenAt), asc(photos.id));
 }
 
@@ -28,6 +28,14 @@ export function selectPhotosByIds(executor: Executor, photoIds: string[]): Promi
 
 export function selectPhotosInFolders(executor: Executor, folderIds: string[]): Promise<Photo[]> {
   return selectVisiblePhotos(executor, isOneOf(photos.folderId, folderIds));
+}
+
+export function selectPhotosByTag(
+  executor: Executor,
+  folderId: string,
+  tag: PhotoTag,
+): Promise<Photo[]> {
+  return selectVisiblePhotos(executor, eq(photos.folderId, folderId), eq(photos.tag, tag));
 }
 
 export function selectPhotosPairedWith(executor: Executor, photoIds: string[]): Promise<Photo[]> {

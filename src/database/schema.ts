@@ -70,6 +70,7 @@ export const captures = sqliteTable('captures', {
   position: text({ mode: 'json' }).$type<Position>(),
   watermarked: integer({ mode: 'boolean' }).notNull(),
   isProcessed: integer({ mode: 'boolean' }).notNull(),
+  pairedPhotoId: text(),
 });
 
 export const syncJobs = sqliteTable('sync_jobs', {

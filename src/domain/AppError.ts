@@ -35,6 +35,7 @@ export type ErrorCode =
   | 'rate_limited'
   | 'report_too_large'
   | 'request_refused'
+  | 'send_too_large'
   | 'server_error'
   | 'server_storage_full'
   | 'server_unrecognized'

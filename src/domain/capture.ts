@@ -10,6 +10,8 @@ export interface Capture extends CaptureTime {
   /** The account that the library belonged to. Null before the first sign-in. */
   userId: string | null;
   tag: PhotoTag;
+  /** The Before photo that the guide showed. */
+  pairedPhotoId: string | null;
   position: Position | null;
   watermarked: boolean;
   /** True between the photo's commit and the removal of the raw file. */

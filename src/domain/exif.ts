@@ -1,5 +1,5 @@
-import { type Capture, formatWallClockTime } from './capture';
-import { formatUtcOffset } from './captureTime';
+import { formatWallClockTime } from './capture';
+import { type CaptureTime, formatUtcOffset } from './captureTime';
 import type { Coordinates } from './position';
 
 // Writes the few fields that a photo carries, as big-endian TIFF inside an APP1 segment (Exif 2.32).
@@ -26,6 +26,11 @@ const ENTRY_SIZE = 12;
 const INLINE_VALUE_SIZE = 4;
 const UPRIGHT_ORIENTATION = 1;
 const UNITS_PER_ARC_SECOND = 10_000;
+
+interface CaptureFacts extends CaptureTime {
+  position: Coordinates | null;
+  watermarked: boolean;
+}
 
 interface Field {
   tag: number;
@@ -67,7 +72,7 @@ function buildAngleField(tag: number, angle: number): Field {
   return { tag, type: FIELD_TYPES.rational, count: rationals.length, bytes };
 }
 
-function buildTimeFields(capture: Capture): Field[] {
+function buildTimeFields(capture: CaptureTime): Field[] {
   return [
     { tag: TAGS.exifVersion, type: FIELD_TYPES.undefined, count: 4, bytes: encodeAscii('0232') },
     buildTextField(TAGS.dateTimeOriginal, formatWallClockTime(capture).replace(/-/g, ':')),
@@ -109,7 +114,7 @@ function appendDirectory(body: number[], fields: Field[]): number {
   return directoryOffset;
 }
 
-function encodeTiff(capture: Capture): number[] {
+function encodeTiff(capture: CaptureFacts): number[] {
   const body: number[] = [];
   const orientation = encodeUint16(UPRIGHT_ORIENTATION);
   const rootFields = [
@@ -126,7 +131,7 @@ function encodeTiff(capture: Capture): number[] {
 }
 
 /** `jpegBytes` is an upright JPEG without EXIF. */
-export function addExif(jpegBytes: Uint8Array, capture: Capture): Uint8Array {
+export function addExif(jpegBytes: Uint8Array, capture: CaptureFacts): Uint8Array {
   const payload = [...encodeAscii('Exif\0\0'), ...encodeTiff(capture)];
   // A segment's length includes the two bytes that hold it.
   const head = [...START_OF_IMAGE, ...APP1_MARKER, ...encodeUint16(payload.length + 2), ...payload];

@@ -3,10 +3,12 @@ export interface Size {
   height: number;
 }
 
-export interface Rect extends Size {
+export interface Point {
   x: number;
   y: number;
 }
+
+export interface Rect extends Point, Size {}
 
 export function scaleSize({ width, height }: Size, scale: number): Size {
   return { width: width * scale, height: height * scale };

@@ -1,4 +1,4 @@
-import type { Size } from './geometry';
+import { scaleSize, type Size } from './geometry';
 
 export const MARKUP_COLORS = {
   red: '#FF3B30',
@@ -14,6 +14,10 @@ const MARKUP_LONG_EDGE = 1000;
 /** In path units. Every path is stroked with round caps and joins, and is not filled. */
 export const MARKUP_STROKE_WIDTH = 8;
 
+// The server enforces the same limits.
+export const MAX_MARKUP_SHAPE_COUNT = 50;
+export const MAX_MARKUP_PATH_LENGTH = 2000;
+
 export type MarkupColor = keyof typeof MARKUP_COLORS;
 
 export interface MarkupShape {
@@ -24,5 +28,11 @@ export interface MarkupShape {
 
 /** The factor from path units to a photo that is drawn at `size`. */
 export function getMarkupScale(size: Size): number {
+  'worklet';
   return Math.max(size.width, size.height) / MARKUP_LONG_EDGE;
+}
+
+/** The photo's size in path units. */
+export function getMarkupBounds(size: Size): Size {
+  return scaleSize(size, 1 / getMarkupScale(size));
 }

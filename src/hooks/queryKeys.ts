@@ -1,4 +1,5 @@
 import type { PhotoList } from '../database/photoListQueries';
+import type { PairSide } from '../domain/pairs';
 
 /** Every commit to the phone's database invalidates the keys that start with this one. */
 export const DATABASE_KEY = 'database';
@@ -8,10 +9,16 @@ export const queryKeys = {
   cameraPermission: ['cameraPermission'],
   folderChoice: [DATABASE_KEY, 'folderChoice'],
   folderSummaries: [DATABASE_KEY, 'folderSummaries'],
+  guidePhotos: (folderId: string | null) => [DATABASE_KEY, 'guidePhotos', folderId] as const,
   newestPhoto: (folderId: string | null) => [DATABASE_KEY, 'newestPhoto', folderId] as const,
   noteSearch: (query: string) => [DATABASE_KEY, 'noteSearch', query] as const,
+  pairCandidates: (folderId: string, side: PairSide) =>
+    [DATABASE_KEY, 'pairCandidates', folderId, side] as const,
+  photoEntries: (folderId: string) => [DATABASE_KEY, 'photoEntries', folderId] as const,
   photoIds: (list: PhotoList) => [DATABASE_KEY, 'photoIds', list] as const,
   photoPages: (list: PhotoList) => [DATABASE_KEY, 'photoPages', list] as const,
+  photoPair: (photoId: string) => [DATABASE_KEY, 'photoPair', photoId] as const,
+  photoWindow: (photoIds: string[]) => [DATABASE_KEY, 'photoWindow', photoIds] as const,
   photos: (photoIds: string[]) => [DATABASE_KEY, 'photos', photoIds] as const,
   subtreePhotos: (folderId: string) => [DATABASE_KEY, 'subtreePhotos', folderId] as const,
   tagCounts: (folderId: string) => [DATABASE_KEY, 'tagCounts', folderId] as const,

@@ -8,10 +8,12 @@ import {
 
 import type { PhotoCursor, PhotoList } from '../database/photoListQueries';
 import type { Photo, TagFilter } from '../domain/photo';
+import type { PhotoEntry } from '../domain/photoSequence';
 import {
   getPhotoPage,
   getPhotos,
   getTagCounts,
+  listPhotoEntries,
   listPhotoIds,
   listSubtreePhotos,
   type PhotoPage,
@@ -43,6 +45,16 @@ export function usePhotoIds(list: PhotoList): UseQueryResult<string[]> {
   return useQuery({
     queryKey: queryKeys.photoIds(list),
     queryFn: () => listPhotoIds(context, list),
+  });
+}
+
+export function usePhotoEntries(folderId: string): UseQueryResult<PhotoEntry[]> {
+  const context = useServiceContext();
+  return useQuery({
+    queryKey: queryKeys.photoEntries(folderId),
+    queryFn: () => listPhotoEntries(context, folderId),
+    // A list from an earlier visit could lack the photo that is being opened.
+    gcTime: 0,
   });
 }
 

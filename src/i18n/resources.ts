@@ -1,6 +1,7 @@
 import businessDetails from './locales/en/businessDetails.json';
 import camera from './locales/en/camera.json';
 import common from './locales/en/common.json';
+import compare from './locales/en/compare.json';
 import deleteSheet from './locales/en/deleteSheet.json';
 import errors from './locales/en/errors.json';
 import exportMessages from './locales/en/export.json';
@@ -9,15 +10,18 @@ import folderDetail from './locales/en/folderDetail.json';
 import folderList from './locales/en/folderList.json';
 import folders from './locales/en/folders.json';
 import location from './locales/en/location.json';
+import markup from './locales/en/markup.json';
 import report from './locales/en/report.json';
 import siteLocation from './locales/en/siteLocation.json';
 import syncNotices from './locales/en/syncNotices.json';
+import viewer from './locales/en/viewer.json';
 
 /** A key starts with the name of its file: `t('common.cancel')`. */
 export const ENGLISH_MESSAGES = {
   businessDetails,
   camera,
   common,
+  compare,
   deleteSheet,
   errors,
   export: exportMessages,
@@ -26,7 +30,9 @@ export const ENGLISH_MESSAGES = {
   folderList,
   folders,
   location,
+  markup,
   report,
   siteLocation,
   syncNotices,
+  viewer,
 };

@@ -3,8 +3,11 @@ import type { ReactElement } from 'react';
 
 import { BusinessDetailsScreen } from '../screens/businessDetails/BusinessDetailsScreen';
 import { CameraScreen } from '../screens/camera/CameraScreen';
+import { CompareScreen } from '../screens/compare/CompareScreen';
 import { ExportScreen } from '../screens/export/ExportScreen';
 import { FolderDetailScreen } from '../screens/folderDetail/FolderDetailScreen';
+import { MarkupScreen } from '../screens/markup/MarkupScreen';
+import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { SiteLocationScreen } from '../screens/siteLocation/SiteLocationScreen';
 import type { RootParamList } from './routes';
 import { MODAL_OPTIONS, renderMediaLayout, STACK_OPTIONS } from './screenOptions';
@@ -16,12 +19,12 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen
-        name="Camera"
-        component={CameraScreen}
-        layout={renderMediaLayout}
-        options={MODAL_OPTIONS}
-      />
+      <Stack.Group screenLayout={renderMediaLayout}>
+        <Stack.Screen name="Camera" component={CameraScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Markup" component={MarkupScreen} options={MODAL_OPTIONS} />
+      </Stack.Group>
       <Stack.Screen
         name="FolderDetail"
         component={FolderDetailScreen}

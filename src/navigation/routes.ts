@@ -13,8 +13,11 @@ export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   BusinessDetails: undefined;
   Camera: { folderId?: string } | undefined;
+  /** `photoId` is either photo of the pair. */
+  Compare: { photoId: string };
   Export: { folderId: string; photoIds?: string[] };
   FolderDetail: { folderId: string };
+  Markup: { photoId: string };
   PhotoViewer: { photoId: string; folderId: string; tagFilter: TagFilter };
   SignIn: undefined;
   SiteLocation: { folderId: string };

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import Layers from 'lucide-react-native/icons/layers-2';
 import Stamp from 'lucide-react-native/icons/stamp';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
@@ -16,10 +17,13 @@ import { GUTTER } from '../../theme/metrics';
 import { CameraFolderPicker } from './CameraFolderPicker';
 import { CameraHeader } from './CameraHeader';
 import { CameraNotices } from './CameraNotices';
+import { GuideOverlay } from './GuideOverlay';
+import { GuidePicker } from './GuidePicker';
 import { LAST_SHOT_SIZE, LastShotButton } from './LastShotButton';
 import { ShutterButton } from './ShutterButton';
 import { ShutterFlash } from './ShutterFlash';
 import { type FolderSources, useActiveFolder } from './useActiveFolder';
+import { useBeforeGuide } from './useBeforeGuide';
 import { useCameraControls } from './useCameraControls';
 import { useShutter } from './useShutter';
 import { Viewfinder } from './Viewfinder';
@@ -39,6 +43,8 @@ export function CaptureView(folderSources: FolderSources): ReactElement {
   const { access, position, requestAccess } = positionState;
   const { activeFolder, chooseFolder } = useActiveFolder(folderSources, positionState);
   const folderId = activeFolder.folder?.id ?? null;
+  const guide = useBeforeGuide(folderId, tag, setTag);
+  const pairedPhotoId = guide.photo?.id ?? null;
 
   const cameraRef = useRef<CameraHandle>(null);
   const controls = useCameraControls();
@@ -64,11 +70,13 @@ export function CaptureView(folderSources: FolderSources): ReactElement {
           isActive={isActive || shutter.isExposing}
           renderOverlay={(frameSize) => (
             <>
+              {guide.photo && <GuideOverlay photo={guide.photo} frameSize={frameSize} />}
               {watermarked && <WatermarkPreview frameSize={frameSize} position={position} />}
               {shutter.pressCount > 0 && <ShutterFlash key={shutter.pressCount} />}
             </>
           )}
         />
+        {guide.isActive && controls.status !== 'failed' && <GuidePicker guide={guide} />}
         <CameraNotices
           activeFolder={activeFolder}
           positionState={positionState}
@@ -78,6 +86,14 @@ export function CaptureView(folderSources: FolderSources): ReactElement {
       </View>
       <View style={[styles.controls, { paddingBottom: edgeInset }]}>
         <View style={styles.optionRow}>
+          <IconButton
+            role="switch"
+            aria-checked={guide.isActive}
+            variant={guide.isActive ? 'mediaActive' : 'media'}
+            icon={Layers}
+            label={t('compare.guide.toggle')}
+            onPress={guide.toggleGuide}
+          />
           <TagControl variant="media" value={tag} style={styles.tagControl} onChange={setTag} />
           <IconButton
             role="switch"
@@ -92,7 +108,9 @@ export function CaptureView(folderSources: FolderSources): ReactElement {
           <LastShotButton folderId={folderId} />
           <ShutterButton
             isDisabled={controls.status !== 'running'}
-            onPress={() => shutter.pressShutter({ folderId, tag, watermarked, position })}
+            onPress={() =>
+              shutter.pressShutter({ folderId, tag, pairedPhotoId, watermarked, position })
+            }
           />
           <IconButton
             variant="media"

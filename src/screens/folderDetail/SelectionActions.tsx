@@ -1,13 +1,19 @@
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import Send from 'lucide-react-native/icons/send';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionBar, ActionButton } from '../../components/ActionBar';
 import { DeletePhotosSheet } from '../../components/deleteSheet/DeletePhotosSheet';
 import { MovePhotosSheet } from '../../components/folderPicker/MovePhotosSheet';
+import { SendSheet } from '../../components/photo/SendSheet';
 import type { Folder } from '../../domain/folder';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { preparePhotos } from '../../services/send/preparePhotos';
+import { BackUpButton } from './BackUpButton';
 import { TagPhotosSheet } from './TagPhotosSheet';
 
 interface SelectionActionsProps {
@@ -19,48 +25,73 @@ interface SelectionActionsProps {
 
 /** A sheet keeps the photos that were selected when it opened. */
 interface OpenSheet {
-  action: 'tag' | 'move' | 'delete';
+  action: 'tag' | 'move' | 'send' | 'delete';
   photoIds: string[];
 }
 
-export function SelectionActions({ photoIds, onDone }: SelectionActionsProps): ReactElement {
+export function SelectionActions({
+  folder,
+  photoIds,
+  onDone,
+}: SelectionActionsProps): ReactElement {
   const { t } = useTranslation();
+  const context = useServiceContext();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const isEmpty = photoIds.length === 0;
   const closeSheet = (): void => setSheet(null);
 
   return (
-    <>
-      <ActionBar variant="floating">
-        <ActionButton
-          icon={Tag}
-          label={t('common.tag')}
-          isDisabled={isEmpty}
-          onPress={() => setSheet({ action: 'tag', photoIds })}
-        />
-        <ActionButton
-          icon={FolderInput}
-          label={t('common.move')}
-          isDisabled={isEmpty}
-          onPress={() => setSheet({ action: 'move', photoIds })}
-        />
-        <ActionButton
-          icon={Trash}
-          label={t('common.delete')}
-          color="danger"
-          isDisabled={isEmpty}
-          onPress={() => setSheet({ action: 'delete', photoIds })}
-        />
-      </ActionBar>
+    <View style={styles.actions}>
+      <BackUpButton folderId={folder.id} photoIds={photoIds} onQueued={onDone} />
+      <View style={styles.barRow}>
+        <ActionBar variant="floating">
+          <ActionButton
+            icon={Tag}
+            label={t('common.tag')}
+            isDisabled={isEmpty}
+            onPress={() => setSheet({ action: 'tag', photoIds })}
+          />
+          <ActionButton
+            icon={FolderInput}
+            label={t('common.move')}
+            isDisabled={isEmpty}
+            onPress={() => setSheet({ action: 'move', photoIds })}
+          />
+          <ActionButton
+            icon={Send}
+            label={t('viewer.send.action')}
+            isDisabled={isEmpty}
+            onPress={() => setSheet({ action: 'send', photoIds })}
+          />
+          <ActionButton
+            icon={Trash}
+            label={t('common.delete')}
+            color="danger"
+            isDisabled={isEmpty}
+            onPress={() => setSheet({ action: 'delete', photoIds })}
+          />
+        </ActionBar>
+      </View>
       {sheet?.action === 'tag' && (
         <TagPhotosSheet photoIds={sheet.photoIds} onTagged={onDone} onClose={closeSheet} />
       )}
       {sheet?.action === 'move' && (
         <MovePhotosSheet photoIds={sheet.photoIds} onMoved={onDone} onClose={closeSheet} />
       )}
+      {sheet?.action === 'send' && (
+        <SendSheet
+          prepareFiles={(controls) => preparePhotos(context, sheet.photoIds, controls)}
+          onClose={closeSheet}
+        />
+      )}
       {sheet?.action === 'delete' && (
         <DeletePhotosSheet photoIds={sheet.photoIds} onDeleted={onDone} onClose={closeSheet} />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flex: 1, pointerEvents: 'box-none' },
+  barRow: { flexDirection: 'row' },
+});

@@ -17,6 +17,7 @@ function buildRecoveredCapture({ platform }: ServiceContext, rawFile: RawFile): 
     folderId: null,
     userId: null,
     tag: 'none',
+    pairedPhotoId: null,
     position: null,
     watermarked: false,
     isProcessed: false,

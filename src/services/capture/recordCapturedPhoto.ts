@@ -31,7 +31,7 @@ function buildPhotoFields(
     cloudPath: null,
     tag,
     note: '',
-    pairedPhotoId: null,
+    pairedPhotoId: capture.pairedPhotoId,
     markup: [],
     takenAt,
     utcOffsetMinutes,

@@ -12,7 +12,10 @@ import { enqueueCapture } from './captureQueue';
 import { type RawFile, resolveRawPath } from './rawFiles';
 
 /** The camera's state at the shutter. A null `folderId` selects "Unsorted". */
-export type CaptureOptions = Pick<Capture, 'folderId' | 'tag' | 'position' | 'watermarked'>;
+export type CaptureOptions = Pick<
+  Capture,
+  'folderId' | 'tag' | 'pairedPhotoId' | 'position' | 'watermarked'
+>;
 
 function recordCapture(
   context: ServiceContext,

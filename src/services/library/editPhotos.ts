@@ -2,6 +2,7 @@ import { selectFolderTree } from '../../database/folderQueries';
 import { selectPhotosByIds } from '../../database/photoQueries';
 import { AppError } from '../../domain/AppError';
 import { getFolder } from '../../domain/folderTree';
+import type { MarkupShape } from '../../domain/markup';
 import { canRemovePhoto } from '../../domain/permissions';
 import { type EditablePhotoFields, parseNote, type PhotoTag } from '../../domain/photo';
 import { getIds } from '../../domain/records';
@@ -32,6 +33,14 @@ export async function setPhotoNote(
   input: string,
 ): Promise<void> {
   await editPhotos(context, [photoId], { note: parseNote(input) });
+}
+
+export async function setPhotoMarkup(
+  context: ServiceContext,
+  photoId: string,
+  markup: MarkupShape[],
+): Promise<void> {
+  await editPhotos(context, [photoId], { markup });
 }
 
 /** Moves every photo or, when one of them may not be moved, none. */

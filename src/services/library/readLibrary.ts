@@ -3,6 +3,7 @@ import {
   countPhotosByTag,
   type PhotoCursor,
   type PhotoList,
+  selectPhotoEntries,
   selectPhotoIds,
   selectPhotoPage,
   selectPhotosByNote,
@@ -12,6 +13,7 @@ import { selectPhotosByIds, selectPhotosInFolders } from '../../database/photoQu
 import { type FolderSummary, summarizeFolders } from '../../domain/folderSummary';
 import { getSubtree } from '../../domain/folderTree';
 import type { Photo, TagFilter } from '../../domain/photo';
+import type { PhotoEntry } from '../../domain/photoSequence';
 import { getIds } from '../../domain/records';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -58,6 +60,13 @@ export async function findNewestPhoto(
 
 export function listPhotoIds({ database }: ServiceContext, list: PhotoList): Promise<string[]> {
   return selectPhotoIds(database.reader, list);
+}
+
+export function listPhotoEntries(
+  { database }: ServiceContext,
+  folderId: string,
+): Promise<PhotoEntry[]> {
+  return selectPhotoEntries(database.reader, folderId);
 }
 
 export function getTagCounts(

@@ -1,0 +1,90 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { getDownloadErrorMessage } from '../../i18n/getDownloadErrorMessage';
+import type { ExportControls } from '../../services/export/ExportRun';
+import { logUnexpectedError, showErrorToast } from '../../services/reportError';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ProgressBar } from '../ProgressBar';
+import { Sheet } from '../sheets/Sheet';
+import { SheetButtons } from '../sheets/SheetButtons';
+
+const PROGRESS_DELAY_MS = 300;
+
+interface SendSheetProps {
+  /** Resolves to the paths of JPEG files in the cache directory. */
+  prepareFiles: (controls: ExportControls) => Promise<string[]>;
+  /** Also called when the system's share sheet opens. */
+  onClose: () => void;
+}
+
+/** Prepares the files while it is mounted, then shares them. Shows only if that is slow or fails. */
+export function SendSheet({ prepareFiles, onClose }: SendSheetProps): ReactElement | null {
+  const { t } = useTranslation();
+  const context = useServiceContext();
+  const [isSlow, setIsSlow] = useState(false);
+  const [fraction, setFraction] = useState(0);
+  const [error, setError] = useState<unknown>(null);
+
+  const sendFiles = useEffectEvent((signal: AbortSignal) => {
+    prepareFiles({
+      signal,
+      // The photo in progress counts as half done, so that a single photo shows activity too.
+      onProgress: ({ completedCount, totalCount }) =>
+        setFraction((completedCount + 0.5) / totalCount),
+    })
+      .then((paths) => {
+        signal.throwIfAborted();
+        onClose();
+        context.platform.shareSheet.shareFiles(paths, 'image/jpeg').catch((cause: unknown) => {
+          logUnexpectedError(context, cause);
+          showErrorToast(context, cause);
+        });
+      })
+      .catch((cause: unknown) => {
+        if (!signal.aborted) {
+          logUnexpectedError(context, cause);
+          setError(cause);
+        }
+      });
+  });
+
+  useEffect(() => {
+    if (error !== null) {
+      return undefined;
+    }
+    const controller = new AbortController();
+    sendFiles(controller.signal);
+    return () => controller.abort();
+  }, [error]);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsSlow(true), PROGRESS_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  if (error !== null) {
+    return (
+      <Sheet title={t('viewer.send.failed')} onClose={onClose}>
+        <Banner icon={TriangleAlert} tone="warning" message={getDownloadErrorMessage(t, error)} />
+        <SheetButtons
+          confirmLabel={t('common.retry')}
+          onConfirm={() => setError(null)}
+          onCancel={onClose}
+        />
+      </Sheet>
+    );
+  }
+  if (!isSlow) {
+    return null;
+  }
+  return (
+    <Sheet title={t('viewer.send.preparing')} onClose={onClose}>
+      <ProgressBar label={t('viewer.send.preparing')} fraction={fraction} />
+      <Button variant="neutral" label={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Photo } from '../../domain/photo';
+import { useFormatters } from '../../hooks/useFormatters';
+
+/** Returns a function that names a photo for screen readers. */
+export function usePhotoLabel(): (photo: Photo) => string {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  return (photo) => `${t(`folderDetail.photo.${photo.tag}`)}, ${formatDateTime(photo)}`;
+}

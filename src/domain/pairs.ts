@@ -1,0 +1,42 @@
+import type { Photo } from './photo';
+
+export const PAIR_SIDES = ['before', 'after'] as const;
+export type PairSide = (typeof PAIR_SIDES)[number];
+export type PhotoPair = Record<PairSide, Photo>;
+
+/**
+ * An After photo is paired with the Before photo that its `pairedPhotoId` names, if that is among
+ * `photos`. `photos` is oldest first: when two After photos name one Before, the older has it.
+ */
+export function findPairs(photos: Photo[]): PhotoPair[] {
+  const unpairedBeforesById = new Map<string | null, Photo>(
+    photos.filter(({ tag }) => tag === 'before').map((photo) => [photo.id, photo]),
+  );
+  const pairs: PhotoPair[] = [];
+  for (const after of photos.filter(({ tag }) => tag === 'after')) {
+    const before = unpairedBeforesById.get(after.pairedPhotoId);
+    if (before !== undefined) {
+      unpairedBeforesById.delete(before.id);
+      pairs.push({ before, after });
+    }
+  }
+  return pairs;
+}
+
+export function excludePairedPhotos(photos: Photo[], pairs: PhotoPair[]): Photo[] {
+  const pairedIds = new Set(pairs.flatMap(({ before, after }) => [before.id, after.id]));
+  return photos.filter(({ id }) => !pairedIds.has(id));
+}
+
+/** `chosenPhoto` while it is unpaired, else the next one taken, else the first. */
+export function selectGuidePhoto(
+  unpairedBefores: Photo[],
+  chosenPhoto: Photo | null,
+): Photo | null {
+  return (
+    unpairedBefores.find(({ id }) => id === chosenPhoto?.id) ??
+    unpairedBefores.find(({ takenAt }) => chosenPhoto !== null && takenAt >= chosenPhoto.takenAt) ??
+    unpairedBefores[0] ??
+    null
+  );
+}

@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { selectGuidePhoto } from '../../domain/pairs';
+import type { Photo, PhotoTag } from '../../domain/photo';
+import { queryKeys } from '../../hooks/queryKeys';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { listGuidePhotos } from '../../services/library/pairPhotos';
+
+export interface BeforeGuide {
+  /** True while the guide is switched on and the tag is After. */
+  isActive: boolean;
+  /** The folder's unpaired Before photos. Undefined until they have been read. */
+  candidates: Photo[] | undefined;
+  /** The photo that the next shot is paired with. */
+  photo: Photo | null;
+  choosePhoto: (photo: Photo) => void;
+  toggleGuide: () => void;
+}
+
+export function useBeforeGuide(
+  folderId: string | null,
+  tag: PhotoTag,
+  setTag: (tag: PhotoTag) => void,
+): BeforeGuide {
+  const context = useServiceContext();
+  const [isEnabled, setIsEnabled] = useState(false);
+  const [chosenPhoto, setChosenPhoto] = useState<Photo | null>(null);
+  const isActive = isEnabled && tag === 'after';
+  const { data: candidates } = useQuery({
+    queryKey: queryKeys.guidePhotos(folderId),
+    queryFn: () => (folderId === null ? [] : listGuidePhotos(context, folderId)),
+    enabled: isActive,
+    gcTime: 0,
+  });
+
+  return {
+    isActive,
+    candidates,
+    photo: isActive ? selectGuidePhoto(candidates ?? [], chosenPhoto) : null,
+    choosePhoto: setChosenPhoto,
+    toggleGuide() {
+      setIsEnabled(!isActive);
+      setTag('after');
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { compact } from 'es-toolkit';
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import Cloud from 'lucide-react-native/icons/cloud';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import User from 'lucide-react-native/icons/user';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { formatUtcOffset } from '../../domain/captureTime';
+import type { Photo } from '../../domain/photo';
+import { formatCoordinates } from '../../domain/position';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePlatform } from '../../hooks/useServiceContext';
+import { useActor } from '../../hooks/useSession';
+import { SyncStatus } from './SyncStatus';
+
+interface PhotoFactsProps {
+  photo: Photo;
+}
+
+function joinParts(...parts: (string | false | null)[]): string {
+  return compact(parts).join(' · ');
+}
+
+export function PhotoFacts({ photo }: PhotoFactsProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = usePlatform();
+  const { userId } = useActor();
+  const { formatDateTime, formatDay, formatTime, formatDistance } = useFormatters();
+  const { lat, lng, accuracyM, uploadedAt, utcOffsetMinutes } = photo;
+
+  const isInOtherOffset = utcOffsetMinutes !== clock.getUtcOffsetMinutes(photo.takenAt);
+  const captureTime = joinParts(
+    formatDateTime(photo),
+    isInOtherOffset && `UTC${formatUtcOffset(utcOffsetMinutes)}`,
+  );
+  const location =
+    lat === null || lng === null
+      ? t('viewer.facts.noLocation')
+      : joinParts(
+          formatCoordinates({ lat, lng }),
+          accuracyM !== null && `±${formatDistance(accuracyM)}`,
+        );
+  const uploadTime =
+    uploadedAt === null
+      ? t('viewer.facts.notUploaded')
+      : `${formatDay(uploadedAt)}, ${formatTime(uploadedAt)}`;
+
+  return (
+    <View>
+      <Fact icon={Clock} label={t('viewer.facts.taken')} value={captureTime} />
+      <Fact icon={MapPin} label={t('viewer.facts.location')} value={location} />
+      {userId !== null && (
+        <Fact
+          icon={User}
+          label={t('viewer.facts.uploaded')}
+          value={joinParts(photo.uploaderName, uploadTime)}
+        />
+      )}
+      <Fact icon={Cloud} label={t('viewer.facts.sync')} value={<SyncStatus photo={photo} />} />
+    </View>
+  );
+}
+
+interface FactProps {
+  icon: LucideIcon;
+  label: string;
+  value: string | ReactElement;
+}
+
+function Fact({ icon, label, value }: FactProps): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <Icon icon={icon} size={17} color="textMuted" />
+      <Text color="textMuted">{label}</Text>
+      <View style={styles.value}>
+        {typeof value === 'string' ? (
+          <Text selectable align="right">
+            {value}
+          </Text>
+        ) : (
+          value
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { minHeight: 30, flexDirection: 'row', alignItems: 'center', gap: 9, paddingHorizontal: 4 },
+  value: { flex: 1, alignItems: 'flex-end' },
+});

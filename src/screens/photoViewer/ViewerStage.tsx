@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
+
+import { DownloadNotice } from '../../components/photo/DownloadNotice';
+import { SizedArea } from '../../components/photo/SizedArea';
+import type { Photo } from '../../domain/photo';
+import { DetailsPanel } from './DetailsPanel';
+import { PhotoPager } from './PhotoPager';
+import type { AdjacentPhotos } from './usePhotoSequence';
+import type { ViewerMode } from './useZoom';
+import type { ViewerAction } from './ViewerSheet';
+
+interface ViewerStageProps {
+  photo: Photo;
+  adjacentPhotos: AdjacentPhotos;
+  onAction: (action: ViewerAction) => void;
+}
+
+/** The pager keeps its full size under the panel, so that sliding the panel needs no layout. */
+export function ViewerStage({ photo, adjacentPhotos, onAction }: ViewerStageProps): ReactElement {
+  const [mode, setMode] = useState<ViewerMode>('details');
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  return (
+    <View style={styles.stage}>
+      <SizedArea style={StyleSheet.absoluteFill}>
+        {(size) => (
+          <PhotoPager
+            photo={photo}
+            adjacentPhotos={adjacentPhotos}
+            size={size}
+            bottomInset={mode === 'details' ? panelHeight : 0}
+            mode={mode}
+            onModeChange={setMode}
+          />
+        )}
+      </SizedArea>
+      <DownloadNotice key={photo.id} photo={photo} />
+      <LayoutAnimationConfig skipEntering>
+        {mode === 'details' && (
+          <DetailsPanel
+            photo={photo}
+            onAction={onAction}
+            onHeightChange={setPanelHeight}
+            onHide={() => setMode('fullScreen')}
+          />
+        )}
+      </LayoutAnimationConfig>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+});
