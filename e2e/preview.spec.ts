@@ -38,6 +38,18 @@ test('a second tab takes a device over', async ({ openPhone }) => {
   await expect(firstTab.page.getByText('This device is open in another tab')).toBeVisible();
 });
 
+test('the answer to a permission prompt survives a relaunch', async ({ openPhone }) => {
+  const phone = await openPhone('prompted', { locationAccess: 'undetermined' });
+  const { page } = phone;
+  await page.evaluate(() => void window.previewDevice.platform.location.requestAccess());
+
+  await page.getByRole('button', { name: 'Approximate only' }).click();
+  await phone.launchApp();
+
+  const access = await page.evaluate(() => window.previewDevice.platform.location.getAccess());
+  expect(access).toBe('approximate');
+});
+
 test('the share sheet offers the file as a download', async ({ phone }) => {
   const { page } = phone;
   await page.evaluate(

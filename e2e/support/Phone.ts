@@ -21,6 +21,11 @@ export class Phone {
       state: JSON.stringify(serializableState),
       ...(options.initialUrl && { link: options.initialUrl }),
     });
+    // Navigation would abort a save of the device's state that is still running.
+    await this.page.evaluate(() => {
+      window.previewDevice?.killApp();
+      return window.previewDevice?.saveState();
+    });
     await this.page.goto(`/?${query}`);
     await this.page.waitForFunction(() => window.previewDevice !== undefined, null, {
       timeout: LAUNCH_TIMEOUT_MS,
