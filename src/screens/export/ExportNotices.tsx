@@ -1,12 +1,16 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import type { ExportOptions } from '../../domain/export/exportOptions';
 import type { Photo } from '../../domain/photo';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useActor } from '../../hooks/useSession';
 
 interface ExportNoticesProps {
   photos: Photo[];
@@ -15,6 +19,10 @@ interface ExportNoticesProps {
 
 export function ExportNotices({ photos, options }: ExportNoticesProps): ReactElement {
   const { t } = useTranslation();
+  const { isSignedIn } = useActor();
+  const { connectionType } = useStore(useServiceContext().connectionStore);
+  const canDownload = isSignedIn && connectionType !== 'offline';
+  const blocker = isSignedIn ? 'offline' : 'signedOut';
   const isPdf = options.format === 'pdf';
   const cloudOnlyCount = photos.filter(({ localPath }) => localPath === null).length;
   const watermarkCount = photos.filter(
@@ -35,8 +43,11 @@ export function ExportNotices({ photos, options }: ExportNoticesProps): ReactEle
       )}
       {cloudOnlyCount > 0 && (
         <Banner
-          icon={CloudDownload}
-          message={t('export.notices.download', { count: cloudOnlyCount })}
+          icon={canDownload ? CloudDownload : CloudOff}
+          tone={canDownload ? 'primary' : 'warning'}
+          message={t(`export.notices.${canDownload ? 'download' : blocker}`, {
+            count: cloudOnlyCount,
+          })}
         />
       )}
     </>

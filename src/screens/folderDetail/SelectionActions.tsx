@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Send from 'lucide-react-native/icons/send';
 import Tag from 'lucide-react-native/icons/tag';
@@ -11,7 +12,10 @@ import { DeletePhotosSheet } from '../../components/deleteSheet/DeletePhotosShee
 import { MovePhotosSheet } from '../../components/folderPicker/MovePhotosSheet';
 import { SendSheet } from '../../components/photo/SendSheet';
 import type { Folder } from '../../domain/folder';
+import { isFolderOwner } from '../../domain/permissions';
 import { useServiceContext } from '../../hooks/useServiceContext';
+import { useActor } from '../../hooks/useSession';
+import { useAppNavigation } from '../../navigation/routes';
 import { preparePhotos } from '../../services/send/preparePhotos';
 import { BackUpButton } from './BackUpButton';
 import { TagPhotosSheet } from './TagPhotosSheet';
@@ -36,6 +40,8 @@ export function SelectionActions({
 }: SelectionActionsProps): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
+  const navigation = useAppNavigation();
+  const isOwner = isFolderOwner(useActor(), folder);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const isEmpty = photoIds.length === 0;
   const closeSheet = (): void => setSheet(null);
@@ -63,6 +69,14 @@ export function SelectionActions({
             isDisabled={isEmpty}
             onPress={() => setSheet({ action: 'send', photoIds })}
           />
+          {isOwner && (
+            <ActionButton
+              icon={FileText}
+              label={t('folderDetail.actions.export')}
+              isDisabled={isEmpty}
+              onPress={() => navigation.navigate('Export', { folderId: folder.id, photoIds })}
+            />
+          )}
           <ActionButton
             icon={Trash}
             label={t('common.delete')}

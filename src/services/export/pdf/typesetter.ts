@@ -1,11 +1,11 @@
 import { memoize } from 'es-toolkit';
-import { create as parseFont, type Font } from 'fontkit';
 
 import { scaleSize, type Size } from '../../../domain/geometry';
 import type { Platform } from '../../../platform/Platform';
 import { LIGHT_COLORS } from '../../../theme/colors';
 import { type Block, EMPTY_BLOCK, type Pdf } from './blocks';
 import { createImageBlock } from './imageBlocks';
+import { parseFont } from './parseFont';
 import { renderTextImage } from './renderTextImage';
 import { REPORT_FONTS, type TextStyle } from './textStyles';
 import { createVectorText, type Paragraph } from './vectorText';
@@ -41,12 +41,11 @@ export async function createTypesetter(
 ): Promise<Typesetter> {
   const readFont = memoize(fontFiles.readFont);
   for (const fontName of REPORT_FONTS) {
-    pdf.registerFont(fontName, await readFont(fontName));
+    // pdfkit also accepts a fontkit font, which its types omit.
+    pdf.registerFont(fontName, parseFont(await readFont(fontName)) as unknown as Uint8Array);
   }
   // Every weight of Geist has the same characters.
-  const geistCodePoints = new Set(
-    (parseFont(await readFont('Geist-Regular')) as Font).characterSet,
-  );
+  const geistCodePoints = new Set(parseFont(await readFont('Geist-Regular')).characterSet);
 
   function isCoveredByGeist(text: string): boolean {
     return Array.from(text).every(
