@@ -28,6 +28,7 @@ from tests.library import (
     put_folder,
     put_photo,
 )
+from tests.teams.requests import accept_invite, delete_membership, send_invite
 
 MEMBER_ROLES = ["owner", "client_crew", "job_crew"]
 OTHER_ROLES = ["nested_crew", "pending", "removed", "stranger"]
@@ -98,14 +99,9 @@ async def send_operation(client, tree, name):
     return await client.request(method, url, json=body or None)
 
 
-async def send_invite(owner_client, folder, email):
-    url = f"/folders/{folder['id']}/invites"
-    return get_json(await owner_client.post(url, json={"email": email}))
-
-
 async def join_folder(owner_client, client, folder):
-    invite = await send_invite(owner_client, folder, client.user.email)
-    return get_json(await client.post(f"/invites/{invite['id']}/accept"))
+    invite = get_json(await send_invite(owner_client, folder, client.user.email))
+    return get_json(await accept_invite(client, invite))
 
 
 @pytest.fixture
@@ -119,7 +115,7 @@ async def tree(owner_client):
         nested=await create_folder(owner_client, "Nested", job),
         photo=await create_photo(owner_client, job),
         link=await create_link(owner_client, job),
-        invite=await send_invite(owner_client, job, "invitee@example.com"),
+        invite=get_json(await send_invite(owner_client, job, "invitee@example.com")),
     )
 
 
@@ -137,7 +133,7 @@ def create_caller(tree, owner_client, create_user_client, session_factory):
             await send_invite(owner_client, tree.job, client.user.email)
         elif role == "removed":
             membership = await join_folder(owner_client, client, tree.job)
-            await owner_client.delete(f"/memberships/{membership['id']}")
+            await delete_membership(owner_client, membership)
         return client
 
     return create_caller
@@ -198,7 +194,7 @@ async def test_leaving_a_folder_keeps_a_nested_membership(tree, create_caller, o
     caller = await create_caller("nested_crew")
     membership = await join_folder(owner_client, caller, tree.job)
 
-    await caller.delete(f"/memberships/{membership['id']}")
+    await delete_membership(caller, membership)
 
     folders = (await pull_changes(caller))["folders"]
     assert [(item["id"], item["parentId"]) for item in folders] == [(tree.nested["id"], None)]

@@ -1,5 +1,7 @@
 """The declarative base, the engine and the session factory."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from functools import partial
 
@@ -73,3 +75,11 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_autocommit_session(session_factory: SessionFactory) -> AsyncIterator[AsyncSession]:
+    """For a frequent lookup that needs no transaction: saves the BEGIN and COMMIT round trips."""
+    async with session_factory() as session:
+        await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        yield session

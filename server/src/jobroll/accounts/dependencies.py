@@ -5,6 +5,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from jobroll.accounts.models import User
 from jobroll.accounts.sessions import authenticate_user
+from jobroll.database import open_autocommit_session
 from jobroll.dependencies import SessionFactoryDep
 from jobroll.errors import UnauthorizedError
 
@@ -25,9 +26,9 @@ SessionToken = Annotated[str, Depends(get_session_token)]
 async def get_current_user(session_factory: SessionFactoryDep, session_token: SessionToken) -> User:
     """Return the caller as a detached entity.
 
-    The lookup has a transaction of its own, so a route holds no connection while its body streams.
+    The lookup has a session of its own, so a route holds no connection while its body streams.
     """
-    async with session_factory.begin() as session:
+    async with open_autocommit_session(session_factory) as session:
         return await authenticate_user(session, session_token)
 
 

@@ -14,7 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from zipstream import ZipStream  # type: ignore[import-untyped]
 
 from jobroll.access import FolderNotFoundError
-from jobroll.database import SessionFactory
+from jobroll.database import SessionFactory, open_autocommit_session
 from jobroll.folders.models import Folder
 from jobroll.folders.tree import get_subtree, is_in_subtree
 from jobroll.links.scope import find_covered_folder, get_covered_photo, get_link_scope
@@ -89,7 +89,7 @@ async def stream_archive(
 ) -> AsyncIterator[bytes]:
     for photo_id in photo_ids:
         # A download can take hours. A revocation or a move raises here and aborts it.
-        async with session_factory.begin() as session:
+        async with open_autocommit_session(session_factory) as session:
             await get_covered_photo(session, link_id, photo_id)
         async for chunk in iterate_in_threadpool(archive.file()):
             yield chunk

@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from jobroll.accounts.logos import get_logo
+from jobroll.database import open_autocommit_session
 from jobroll.dependencies import SessionDep, SessionFactoryDep
 from jobroll.i18n.translator import TranslatorDep
 from jobroll.links.archive import build_archive_response
@@ -58,7 +59,7 @@ async def download_shared_photo(
     media_store: MediaStoreDep,
     size: RenditionSize | None = None,
 ) -> Response:
-    async with session_factory.begin() as session:
+    async with open_autocommit_session(session_factory) as session:
         photo = await get_covered_photo(session, link_id, photo_id)
     file = StoredFile(build_cloud_path(photo.id, photo.sha256), photo.sha256)
     response = await build_file_response(request, media_store, file, size)

@@ -1,5 +1,6 @@
 """HTTP responses for stored files, with ETag and Range."""
 
+import asyncio
 from typing import NamedTuple
 from urllib.parse import quote
 
@@ -10,7 +11,7 @@ from jobroll.config import MEBIBYTE
 from jobroll.media.renditions import RenditionSize
 from jobroll.media.store import MediaStore
 
-# Starlette's default of 64 KiB costs more than twice the CPU time for a photo.
+# Each chunk is a round trip to a thread. Starlette's default is 64 KiB.
 DOWNLOAD_CHUNK_BYTES = MEBIBYTE
 JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
 
@@ -37,4 +38,8 @@ async def build_file_response(
     if etag in request.headers.get("If-None-Match", ""):
         return Response(status_code=304, headers=headers)
     path = await media_store.get_file(file.cloud_path, size)
+    if size is RenditionSize.THUMBNAIL:
+        # Streaming takes several round trips to a thread, which cost more than this small read.
+        content = await asyncio.to_thread(path.read_bytes)
+        return Response(content, headers=headers, media_type="image/jpeg")
     return JpegFileResponse(path, headers=headers, media_type="image/jpeg")

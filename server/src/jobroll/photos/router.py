@@ -5,6 +5,7 @@ from fastapi import APIRouter, BackgroundTasks, Header, Request, Response
 
 from jobroll.access import get_photo_access
 from jobroll.accounts.dependencies import CurrentUser
+from jobroll.database import open_autocommit_session
 from jobroll.dependencies import SessionDep, SessionFactoryDep, SettingsDep
 from jobroll.media.dependencies import MediaStoreDep
 from jobroll.media.renditions import RenditionSize
@@ -78,7 +79,7 @@ async def download_photo_file(
     size: RenditionSize | None = None,
 ) -> Response:
     """Returns the original, or an upright rendition of 400 or 1600 pixels on the long edge."""
-    async with session_factory.begin() as session:
+    async with open_autocommit_session(session_factory) as session:
         file = await queries.get_visible_file(session, user.id, photo_id)
     return await build_file_response(request, media_store, file, size)
 

@@ -9,7 +9,7 @@ from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from jobroll.accounts.sessions import authenticate_user
-from jobroll.database import SessionFactory
+from jobroll.database import SessionFactory, open_autocommit_session
 from jobroll.errors import UnauthorizedError
 from jobroll.sync.listener import ChangeListener
 from jobroll.sync.schemas import AuthenticationMessage, PingMessage
@@ -27,7 +27,7 @@ async def receive_payload(websocket: WebSocket) -> str | bytes:
 
 
 async def get_user_id(session_factory: SessionFactory, session_token: str) -> UUID:
-    async with session_factory.begin() as session:
+    async with open_autocommit_session(session_factory) as session:
         return (await authenticate_user(session, session_token)).id
 
 

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, WebSocket
+from fastapi import APIRouter, Query, Response, WebSocket
 from pydantic import BeforeValidator
 
 from jobroll.accounts.dependencies import CurrentUser
@@ -19,12 +19,11 @@ Cursor = Annotated[
 ]
 
 
-@router.get("")
-async def pull_changes(
-    user: CurrentUser, session: SessionDep, since: Cursor = None
-) -> SyncResponse:
+@router.get("", response_model=SyncResponse)
+async def pull_changes(user: CurrentUser, session: SessionDep, since: Cursor = None) -> Response:
     """Returns up to 1,000 records that changed for the caller after `since`."""
-    return await service.pull_changes(session, user.id, since or MIN_TIMESTAMP)
+    content = await service.pull_changes(session, user.id, since or MIN_TIMESTAMP)
+    return Response(content, media_type="application/json")
 
 
 @router.websocket("/events")

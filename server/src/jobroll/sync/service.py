@@ -3,42 +3,48 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jobroll.folders.queries import get_visible_folders
-from jobroll.photos.queries import get_visible_photos
 from jobroll.sync.models import SyncChange
+from jobroll.sync.photo_json import serialize_photos
 from jobroll.sync.schemas import SyncResponse
 
 PAGE_SIZE = 1000
 CURSOR_FORMAT = "%Y-%m-%dT%H:%M:%S.%fZ"
 
-SELECT_CHANGES = (
-    select(SyncChange.record_type, SyncChange.record_id, SyncChange.updated_at)
+CHANGES = (
+    select(SyncChange)
     .where(SyncChange.user_id == bindparam("user_id"), SyncChange.updated_at > bindparam("since"))
     .order_by(SyncChange.updated_at)
-    .limit(bindparam("row_count"))
+    .limit(bindparam("page_size"))
+    .subquery()
+)
+SELECT_PAGE = select(
+    func.array_agg(CHANGES.c.record_id).filter(CHANGES.c.record_type == "folder"),
+    func.array_agg(CHANGES.c.record_id).filter(CHANGES.c.record_type == "photo"),
+    func.max(CHANGES.c.updated_at),
+    func.count(),
 )
 
 
-async def pull_changes(session: AsyncSession, user_id: UUID, since: datetime) -> SyncResponse:
+async def pull_changes(session: AsyncSession, user_id: UUID, since: datetime) -> str:
+    """Return the JSON of a SyncResponse."""
     # The change log and the records must come from one snapshot.
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    parameters = {"user_id": user_id, "since": since, "row_count": PAGE_SIZE + 1}
-    rows = (await session.execute(SELECT_CHANGES, parameters)).all()
-    page = rows[:PAGE_SIZE]
+    parameters = {"user_id": user_id, "since": since, "page_size": PAGE_SIZE}
+    result = await session.execute(SELECT_PAGE, parameters)
+    folder_ids, photo_ids, last_updated_at, change_count = result.one()
 
-    folder_ids = [record_id for record_type, record_id, _ in page if record_type == "folder"]
-    photo_ids = [record_id for record_type, record_id, _ in page if record_type == "photo"]
     folders = await get_visible_folders(session, user_id, folder_ids) if folder_ids else []
-    photos = await get_visible_photos(session, user_id, photo_ids) if photo_ids else []
-    next_since = page[-1].updated_at if page else since
-    return SyncResponse(
+    photos = await serialize_photos(session, user_id, photo_ids or [])
+    json_without_photos = SyncResponse(
         folders=folders,
-        photos=photos,
-        removed_folder_ids=sorted(set(folder_ids) - {folder.id for folder in folders}),
-        removed_photo_ids=sorted(set(photo_ids) - {photo.id for photo in photos}),
-        next_since=next_since.strftime(CURSOR_FORMAT),
-        has_more=len(rows) > PAGE_SIZE,
-    )
+        photos=[],
+        removed_folder_ids=sorted(set(folder_ids or []) - {folder.id for folder in folders}),
+        removed_photo_ids=photos.removed_ids,
+        next_since=(last_updated_at or since).strftime(CURSOR_FORMAT),
+        has_more=change_count == PAGE_SIZE,
+    ).model_dump_json(exclude={"photos"})
+    return f'{{"photos":{photos.json_array},{json_without_photos.removeprefix("{")}'
