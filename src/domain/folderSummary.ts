@@ -38,7 +38,9 @@ export function summarizeFolders(
   function summarizeSubtree(folder: Folder): PhotoTotals {
     const childTotals = getChildren(tree, folder.id).map(summarizeSubtree);
     const totals = addTotals(childTotals.concat(ownTotalsByFolderId.get(folder.id) ?? []));
-    summaries.push({ ...folder, ...totals });
+    // A second spread takes several times as long, which shows at thousands of folders.
+    const { photoCount, pendingUploadCount, cover } = totals;
+    summaries.push({ photoCount, pendingUploadCount, cover, ...folder });
     return totals;
   }
 
