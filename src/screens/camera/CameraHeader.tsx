@@ -17,7 +17,6 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { ActiveFolder } from '../../domain/autoFolder';
 import { useAppNavigation } from '../../navigation/routes';
-import { DEFAULT_FOLDER_NAMES } from '../../services/library/defaultFolders';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, MIN_TARGET_SIZE, RADII } from '../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -46,7 +45,7 @@ export function CameraHeader({
   const navigation = useAppNavigation();
   const [isChoosingLight, setIsChoosingLight] = useState(false);
   const hasLight = lightModes.length > 1;
-  const name = folder?.name ?? DEFAULT_FOLDER_NAMES.unsorted;
+  const name = folder?.name ?? t('folders.defaultNames.unsorted');
   const label = isAuto ? t('camera.folder.auto', { name }) : name;
 
   return (

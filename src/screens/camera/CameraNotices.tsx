@@ -16,6 +16,9 @@ import { createStyles } from '../../theme/createStyles';
 import { FolderChangeLabel } from './FolderChangeLabel';
 import type { Shutter } from './useShutter';
 
+/** After this many shots, the location banner stops covering the frame for the rest of the visit. */
+const LOCATION_BANNER_SHOT_COUNT = 1;
+
 interface CameraNoticesProps {
   activeFolder: ActiveFolder;
   positionState: PositionState;
@@ -54,13 +57,15 @@ export function CameraNotices({
         />
       )}
       <FailedCapturesBanner />
-      <LocationBanner
-        positionState={positionState}
-        message={t(
-          `camera.location.${positionState.access === 'approximate' ? 'approximate' : 'off'}`,
-        )}
-        style={styles.banner}
-      />
+      {shutter.pressCount <= LOCATION_BANNER_SHOT_COUNT && (
+        <LocationBanner
+          positionState={positionState}
+          message={t(
+            `camera.location.${positionState.access === 'approximate' ? 'approximate' : 'off'}`,
+          )}
+          style={styles.banner}
+        />
+      )}
       {siteDistanceM !== null && (
         <Banner
           icon={Navigation}

@@ -33,7 +33,7 @@ export function ViewfinderGestures({ onTap, onPinch }: ViewfinderGesturesProps):
 
   return (
     <GestureDetector gesture={Gesture.Race(pinch, tap)}>
-      <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <View testID="viewfinder" collapsable={false} style={StyleSheet.absoluteFill}>
         {lastTap.tapCount > 0 && (
           <FadingView
             key={lastTap.tapCount}

@@ -2,7 +2,6 @@ import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-quer
 import { useEffect } from 'react';
 
 import { queryKeys } from '../../hooks/queryKeys';
-import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { usePlatform } from '../../hooks/useServiceContext';
 import type { PermissionStatus } from '../../platform/PermissionStatus';
 
@@ -13,17 +12,19 @@ interface CameraPermission {
 
 /** Shows the system's prompt on first use, and reads the permission again on each foreground. */
 export function useCameraPermission(): CameraPermission {
-  const { camera } = usePlatform();
+  const { appLifecycle, camera } = usePlatform();
   const permission = useQuery({
     queryKey: queryKeys.cameraPermission,
     queryFn: () => camera.getPermission(),
-    enabled: useIsInForeground(),
     gcTime: 0,
   });
+  const { refetch } = permission;
   const { mutate: requestPermission } = useMutation({
     mutationFn: () => camera.requestPermission(),
-    onSuccess: () => permission.refetch(),
+    onSuccess: () => refetch(),
   });
+
+  useEffect(() => appLifecycle.subscribe(() => void refetch()), [appLifecycle, refetch]);
 
   useEffect(() => {
     if (permission.data === 'undetermined') {

@@ -16,6 +16,7 @@ import {
   clampToDiagram,
   type DiagramLayout,
   getDiagramLayout,
+  hasRoomForLabel,
   listNeighbors,
   projectCoordinates,
 } from './diagramLayout';
@@ -87,11 +88,13 @@ export function SiteDiagram({
               stroke={colors.outline}
               strokeDasharray="4 4"
             />
-            <DiagramLabel
-              {...clampToDiagram(layout, neighbor)}
-              color="textMuted"
-              text={shortenName(neighbor.folder.name)}
-            />
+            {hasRoomForLabel(layout, neighbor) && (
+              <DiagramLabel
+                {...clampToDiagram(layout, neighbor)}
+                color="textMuted"
+                text={shortenName(neighbor.folder.name)}
+              />
+            )}
           </Fragment>
         ))}
         <Circle r={siteRadius} fill={colors.siteArea} stroke={colors.primary} strokeWidth={2} />

@@ -12,6 +12,7 @@ const SCALE_BARS_PER_SHORT_EDGE = 4.4;
 /** Leaves room for the label of a point at the edge. */
 const EDGE_MARGIN = { x: 56, y: 40 };
 const MAX_NEIGHBOR_COUNT = 4;
+const MIN_LABELLED_RADIUS = 24;
 
 /** In points from the diagram's centre, which is the site's. North is up. */
 export interface DiagramPoint {
@@ -77,4 +78,12 @@ export function listNeighbors(layout: DiagramLayout, folders: Folder[]): Neighbo
     })
     .filter(({ x, y }) => Math.abs(x) <= width / 2 && Math.abs(y) <= height / 2);
   return sortBy(neighbors, [({ x, y }) => Math.hypot(x, y)]).slice(0, MAX_NEIGHBOR_COUNT);
+}
+
+/** A name on a small circle, or inside the site's own, would collide with the other labels. */
+export function hasRoomForLabel(
+  { site, pointsPerMeter }: DiagramLayout,
+  { x, y, radius }: Neighbor,
+): boolean {
+  return radius >= MIN_LABELLED_RADIUS && Math.hypot(x, y) > site.radiusM * pointsPerMeter;
 }

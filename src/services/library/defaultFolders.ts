@@ -6,15 +6,13 @@ import { isFolderOwner } from '../../domain/permissions';
 import { getActor, type ServiceContext } from '../ServiceContext';
 import { recordNewFolder } from './editFolders';
 
-export const DEFAULT_FOLDER_NAMES = { unsorted: 'Unsorted', recovered: 'Recovered photos' };
-
 /** Resolves to the id of the user's own root folder for photos that have no other folder. */
 export async function findOrCreateDefaultFolder(
   context: ServiceContext,
   transaction: Executor,
-  kind: keyof typeof DEFAULT_FOLDER_NAMES,
+  kind: 'unsorted' | 'recovered',
 ): Promise<string> {
-  const name = DEFAULT_FOLDER_NAMES[kind];
+  const name = context.i18n.t(`folders.defaultNames.${kind}`);
   const ownRoots = getChildren(await selectFolderTree(transaction), null).filter((root) =>
     isFolderOwner(getActor(context), root),
   );

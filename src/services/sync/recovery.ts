@@ -14,7 +14,6 @@ import { getChildren } from '../../domain/folderTree';
 import { isPendingUpload, type Photo } from '../../domain/photo';
 import { getIds } from '../../domain/records';
 import { queueUnderNewIds } from '../library/backUpPhotos';
-import { DEFAULT_FOLDER_NAMES } from '../library/defaultFolders';
 import { recordNewFolder } from '../library/editFolders';
 import type { ServiceContext } from '../ServiceContext';
 import { recordFailedAttempt } from './jobStates';
@@ -38,7 +37,7 @@ async function findOrCreateRecoveryFolder(
       return folder;
     }
   }
-  const name = getUnusedFolderName(roots, DEFAULT_FOLDER_NAMES.recovered);
+  const name = getUnusedFolderName(roots, context.i18n.t('folders.defaultNames.recovered'));
   const id = await recordNewFolder(context, transaction, { parentId: null, name });
   await writeAppState(transaction, 'recoveryFolderId', id);
   return { id, name };
