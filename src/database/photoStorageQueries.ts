@@ -12,7 +12,7 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { PENDING_UPLOAD_STATES, type Photo } from '../domain/photo';
+import { PENDING_UPLOAD_STATES, type Photo, type SyncState } from '../domain/photo';
 import { getIds } from '../domain/records';
 import { isOneOf } from './bulk';
 import type { Executor } from './openDatabase';
@@ -54,16 +54,22 @@ async function measurePhotos(executor: Executor, condition: SQL | undefined): Pr
   return volume ?? { photoCount: 0, bytes: 0 };
 }
 
-export function measurePendingUploads(executor: Executor): Promise<PhotoVolume> {
-  return measurePhotos(executor, inArray(photos.syncState, PENDING_UPLOAD_STATES));
+/** Without `folderIds`, measures the whole library. */
+export function measurePhotosInStates(
+  executor: Executor,
+  syncStates: SyncState[],
+  folderIds?: string[],
+): Promise<PhotoVolume> {
+  const isInFolders = folderIds && isOneOf(photos.folderId, folderIds);
+  return measurePhotos(executor, and(inArray(photos.syncState, syncStates), isInFolders));
 }
 
 export async function selectStorageTotals(executor: Executor): Promise<StorageTotals> {
   return {
     onDevice: await measurePhotos(executor, isNotNull(photos.localPath)),
-    pendingUpload: await measurePendingUploads(executor),
-    local: await measurePhotos(executor, eq(photos.syncState, 'local')),
-    cloudOnly: await measurePhotos(executor, eq(photos.syncState, 'cloudOnly')),
+    pendingUpload: await measurePhotosInStates(executor, PENDING_UPLOAD_STATES),
+    local: await measurePhotosInStates(executor, ['local']),
+    cloudOnly: await measurePhotosInStates(executor, ['cloudOnly']),
   };
 }
 

@@ -65,3 +65,8 @@ export class AppError extends Error {
     this.values = values;
   }
 }
+
+/** Null for an unexpected error. */
+export function getErrorCode(error: unknown): ErrorCode | null {
+  return error instanceof AppError ? error.code : null;
+}

@@ -21,3 +21,8 @@ export function parseServerUrl(input: string, isHttpsRequired: boolean): string 
   }
   return url.origin;
 }
+
+/** Keeps `http://`, so that an unencrypted address is recognizable. */
+export function formatServerUrl(serverUrl: string): string {
+  return serverUrl.replace(/^https:\/\//, '');
+}

@@ -35,3 +35,7 @@ export interface Invite {
   ownerEmail: string;
   createdAt: number;
 }
+
+export function getMemberName({ displayName, email }: Member): string {
+  return displayName === null || displayName === '' ? email : displayName;
+}

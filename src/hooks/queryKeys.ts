@@ -1,15 +1,21 @@
 import type { PhotoList } from '../database/photoListQueries';
+import type { SyncActivityFilter } from '../database/syncActivityQueries';
 import type { PairSide } from '../domain/pairs';
 
 /** Every commit to the phone's database invalidates the keys that start with this one. */
 export const DATABASE_KEY = 'database';
 
 export const queryKeys = {
+  accountUsage: ['accountUsage'],
   businessDetails: [DATABASE_KEY, 'businessDetails'],
   cameraPermission: ['cameraPermission'],
   folderChoice: [DATABASE_KEY, 'folderChoice'],
   folderSummaries: [DATABASE_KEY, 'folderSummaries'],
+  freeableSpace: (minAgeDays: number) => [DATABASE_KEY, 'freeableSpace', minAgeDays] as const,
   guidePhotos: (folderId: string | null) => [DATABASE_KEY, 'guidePhotos', folderId] as const,
+  invites: ['invites'],
+  links: (folderId: string) => ['links', folderId] as const,
+  members: (folderId: string) => ['members', folderId] as const,
   newestPhoto: (folderId: string | null) => [DATABASE_KEY, 'newestPhoto', folderId] as const,
   noteSearch: (query: string) => [DATABASE_KEY, 'noteSearch', query] as const,
   pairCandidates: (folderId: string, side: PairSide) =>
@@ -20,6 +26,11 @@ export const queryKeys = {
   photoPair: (photoId: string) => [DATABASE_KEY, 'photoPair', photoId] as const,
   photoWindow: (photoIds: string[]) => [DATABASE_KEY, 'photoWindow', photoIds] as const,
   photos: (photoIds: string[]) => [DATABASE_KEY, 'photos', photoIds] as const,
+  photosMissingFromLinks: (folderId: string) =>
+    [DATABASE_KEY, 'photosMissingFromLinks', folderId] as const,
+  storageTotals: [DATABASE_KEY, 'storageTotals'],
   subtreePhotos: (folderId: string) => [DATABASE_KEY, 'subtreePhotos', folderId] as const,
+  syncActivity: (filter: SyncActivityFilter) => [DATABASE_KEY, 'syncActivity', filter] as const,
+  syncSummary: [DATABASE_KEY, 'syncSummary'],
   tagCounts: (folderId: string) => [DATABASE_KEY, 'tagCounts', folderId] as const,
 };

@@ -11,6 +11,7 @@ export type TabParamList = {
 
 export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Account: undefined;
   BusinessDetails: undefined;
   Camera: { folderId?: string } | undefined;
   /** `photoId` is either photo of the pair. */
@@ -19,9 +20,9 @@ export type RootParamList = {
   FolderDetail: { folderId: string };
   Markup: { photoId: string };
   PhotoViewer: { photoId: string; folderId: string; tagFilter: TagFilter };
-  SignIn: undefined;
+  SignIn: { isSwitchingAccount: boolean } | undefined;
   SiteLocation: { folderId: string };
-  Team: { folderId: string };
+  Team: { folderId: string; firstSection: 'members' | 'links' };
 };
 
 export type ScreenProps<Route extends keyof RootParamList> = StackScreenProps<RootParamList, Route>;

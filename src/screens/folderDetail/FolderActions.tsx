@@ -37,13 +37,13 @@ export function FolderActions({ tree, folder }: FolderProps): ReactElement {
             {...BUTTON_COLORS}
             icon={Link}
             label={t('folderDetail.actions.shareLink')}
-            onPress={() => navigation.navigate('Team', { folderId })}
+            onPress={() => navigation.navigate('Team', { folderId, firstSection: 'links' })}
           />
           <ActionButton
             {...BUTTON_COLORS}
             icon={UserPlus}
             label={t('folderDetail.actions.invite')}
-            onPress={() => navigation.navigate('Team', { folderId })}
+            onPress={() => navigation.navigate('Team', { folderId, firstSection: 'members' })}
           />
         </>
       ) : (
@@ -51,7 +51,9 @@ export function FolderActions({ tree, folder }: FolderProps): ReactElement {
           {...BUTTON_COLORS}
           icon={Users}
           label={t('folderDetail.actions.team')}
-          onPress={() => navigation.navigate('Team', { folderId: root.id })}
+          onPress={() =>
+            navigation.navigate('Team', { folderId: root.id, firstSection: 'members' })
+          }
         />
       )}
       {canEditFolder(actor, folder) && (

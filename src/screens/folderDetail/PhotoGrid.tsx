@@ -6,6 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ErrorState } from '../../components/ErrorState';
 import { ListHeading, ScreenList } from '../../components/ScreenList';
 import { Skeleton } from '../../components/Skeleton';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import type { PhotoList } from '../../database/photoListQueries';
 import type { Photo } from '../../domain/photo';
 import { loadNextPage } from '../../hooks/loadNextPage';
@@ -31,6 +32,7 @@ export function PhotoGrid({ list, selection, header, emptyState }: PhotoGridProp
   const { folderId, tagFilter } = list;
   const navigation = useAppNavigation();
   const { formatDayHeading } = useFormatters();
+  const refreshControl = useRefreshControl();
   const pages = usePhotoPages(list);
   const columnCount = Math.max(
     MIN_COLUMN_COUNT,
@@ -77,6 +79,7 @@ export function PhotoGrid({ list, selection, header, emptyState }: PhotoGridProp
     <ScreenList
       data={items}
       renderItem={renderItem}
+      refreshControl={refreshControl}
       onEndReached={() => void loadNextPage(pages)}
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardSegment } from '../../components/CardSegment';
 import { ListHeading, ScreenList } from '../../components/ScreenList';
+import { useRefreshControl } from '../../components/useRefreshControl';
 import type { FolderSummary } from '../../domain/folderSummary';
 import type { FolderTree } from '../../domain/folderTree';
 import { toggleId } from '../../domain/records';
@@ -19,6 +20,7 @@ interface JobListProps {
 
 export function JobList({ tree, onCreate }: JobListProps): ReactElement {
   const { t } = useTranslation();
+  const refreshControl = useRefreshControl();
   const [expandedIds, setExpandedIds] = useState<ReadonlySet<string>>(new Set());
   const items = useMemo(() => listJobItems(tree, expandedIds), [tree, expandedIds]);
 
@@ -51,6 +53,7 @@ export function JobList({ tree, onCreate }: JobListProps): ReactElement {
     <ScreenList
       data={items}
       renderItem={renderItem}
+      refreshControl={refreshControl}
       ListHeaderComponent={<JobNotices tree={tree} />}
       ListEmptyComponent={<FirstJobState onCreate={onCreate} />}
     />

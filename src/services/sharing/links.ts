@@ -1,4 +1,9 @@
 import { deleteLink, fetchLinks, postLink } from '../../api/sharingApi';
+import { selectFolderTree } from '../../database/folderQueries';
+import { measurePhotosInStates } from '../../database/photoStorageQueries';
+import { getSubtree } from '../../domain/folderTree';
+import { PENDING_UPLOAD_STATES } from '../../domain/photo';
+import { getIds } from '../../domain/records';
 import type { LinkLifetimeInDays, ShareLink } from '../../domain/sharing';
 import { getApiClient } from '../account/session';
 import type { ServiceContext } from '../ServiceContext';
@@ -22,4 +27,18 @@ export async function createLink(
 
 export async function revokeLink(context: ServiceContext, linkId: string): Promise<void> {
   await deleteLink(getApiClient(context), linkId);
+}
+
+/** The photos in the folder's subtree that the server does not hold. */
+export async function countPhotosMissingFromLinks(
+  { database: { reader } }: ServiceContext,
+  folderId: string,
+): Promise<number> {
+  const folderIds = getIds(getSubtree(await selectFolderTree(reader), folderId));
+  const volume = await measurePhotosInStates(
+    reader,
+    ['local', ...PENDING_UPLOAD_STATES],
+    folderIds,
+  );
+  return volume.photoCount;
 }

@@ -1,4 +1,4 @@
-import { measurePendingUploads, type PhotoVolume } from '../../database/photoStorageQueries';
+import { measurePhotosInStates, type PhotoVolume } from '../../database/photoStorageQueries';
 import {
   countSyncActivityItems,
   countUnfinishedJobs,
@@ -18,8 +18,10 @@ export interface SyncActivityPage {
 
 export interface SyncSummary {
   itemCounts: Record<SyncActivityFilter, number>;
-  /** The photos that are queued, uploading or failed. */
-  pendingUpload: PhotoVolume;
+  /** The photos that are queued or uploading. */
+  activeUpload: PhotoVolume;
+  /** The photos that have no job until the user chooses "Back up". */
+  localPhotoCount: number;
   /** Also counts the edits that the list leaves out. */
   unfinishedJobCount: number;
 }
@@ -36,7 +38,8 @@ export async function getSyncActivityPage(
 export async function getSyncSummary({ database }: ServiceContext): Promise<SyncSummary> {
   return {
     itemCounts: await countSyncActivityItems(database.reader),
-    pendingUpload: await measurePendingUploads(database.reader),
+    activeUpload: await measurePhotosInStates(database.reader, ['queued', 'uploading']),
+    localPhotoCount: (await measurePhotosInStates(database.reader, ['local'])).photoCount,
     unfinishedJobCount: await countUnfinishedJobs(database.reader),
   };
 }

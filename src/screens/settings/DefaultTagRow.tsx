@@ -1,0 +1,43 @@
+import Tag from 'lucide-react-native/icons/tag';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '../../components/ListRow';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { PHOTO_TAGS, type PhotoTag } from '../../domain/photo';
+
+interface DefaultTagRowProps {
+  tag: PhotoTag;
+  onChange: (tag: PhotoTag) => void;
+}
+
+export function DefaultTagRow({ tag: selectedTag, onChange }: DefaultTagRowProps): ReactElement {
+  const { t } = useTranslation();
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  return (
+    <>
+      <ListRow
+        icon={Tag}
+        tone="warning"
+        title={t('settings.defaultTag')}
+        value={t(`common.tags.${selectedTag}`)}
+        onPress={() => setIsChoosing(true)}
+      />
+      {isChoosing && (
+        <OptionSheet
+          title={t('settings.defaultTag')}
+          subtitle={t('settings.defaultTagSubtitle')}
+          options={PHOTO_TAGS.map((tag) => ({
+            icon: Tag,
+            tone: tag === 'none' ? 'neutral' : tag,
+            title: t(`common.tags.${tag}`),
+            isSelected: tag === selectedTag,
+            onPress: () => onChange(tag),
+          }))}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import type { StorageTotals } from '../../database/photoStorageQueries';
+
+export const STORAGE_CATEGORIES = ['backedUp', 'notBackedUp', 'cloudOnly'] as const;
+
+type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
+
+/** In bytes. `backedUp` and `notBackedUp` add up to what is on the phone. */
+export function getStorageBreakdown({
+  onDevice,
+  pendingUpload,
+  local,
+  cloudOnly,
+}: StorageTotals): Record<StorageCategory, number> {
+  const notBackedUp = pendingUpload.bytes + local.bytes;
+  return { backedUp: onDevice.bytes - notBackedUp, notBackedUp, cloudOnly: cloudOnly.bytes };
+}

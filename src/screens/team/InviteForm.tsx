@@ -1,0 +1,97 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { DiscardSheet } from '../../components/sheets/DiscardSheet';
+import { TextField } from '../../components/TextField';
+import { queryKeys } from '../../hooks/queryKeys';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { useShowToast } from '../../hooks/useShowToast';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { useAppNavigation } from '../../navigation/routes';
+import { inviteMembers } from '../../services/sharing/team';
+import { RADII } from '../../theme/metrics';
+
+interface InviteFormProps {
+  folderId: string;
+}
+
+export function InviteForm({ folderId }: InviteFormProps): ReactElement {
+  const { t } = useTranslation();
+  const context = useServiceContext();
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+  const [input, setInput] = useState('');
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(input.trim() !== '', ({ data }) => setBlockedAction(data.action));
+
+  const submission = useMutation({
+    mutationFn: () => inviteMembers(context, folderId, input),
+    onSuccess(results) {
+      // The addresses that failed stay in the field, to be corrected or sent again.
+      const failures = results.filter(({ error }) => error !== null);
+      const messages = failures.map(({ email, error }) =>
+        t('team.invite.failure', { email, reason: getErrorMessage(t, error) }),
+      );
+      setInput(failures.map(({ email }) => email).join(', '));
+      setErrorMessage(failures.length === 0 ? null : messages.join('\n'));
+      if (failures.length < results.length) {
+        showToast(t('team.invite.sent', { count: results.length - failures.length }));
+      }
+      void queryClient.invalidateQueries({ queryKey: queryKeys.members(folderId) });
+    },
+    onError: (error) => setErrorMessage(getErrorMessage(t, error)),
+    meta: { isErrorInline: true },
+  });
+
+  function changeInput(text: string): void {
+    setInput(text);
+    setErrorMessage(null);
+  }
+
+  return (
+    <View style={styles.form}>
+      <TextField
+        label={t('team.invite.label')}
+        isLabelHidden
+        placeholder={t('team.invite.placeholder')}
+        value={input}
+        error={errorMessage}
+        hint={input === '' ? undefined : t('team.invite.hint')}
+        readOnly={submission.isPending}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="send"
+        trailing={
+          <Button
+            isCompact
+            label={t('team.invite.action')}
+            isLoading={submission.isPending}
+            style={styles.button}
+            onPress={submission.mutate}
+          />
+        }
+        onChangeText={changeInput}
+        onSubmitEditing={() => submission.mutate()}
+      />
+      {blockedAction && (
+        <DiscardSheet
+          onDiscard={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { paddingHorizontal: 14, paddingVertical: 12 },
+  button: { margin: 3, marginLeft: -10, borderRadius: RADII.photo },
+});
