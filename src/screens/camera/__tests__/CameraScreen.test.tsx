@@ -1,0 +1,147 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { createTestPhone, launchApp, listPhotos } from '../../../../dev/testing/testPhone';
+
+let phone;
+
+beforeEach(async () => {
+  phone = await createTestPhone();
+  await launchApp(phone);
+});
+
+async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+async function openCamera(state = {}) {
+  phone.device.state.setState(state);
+  renderApp(phone.device);
+  await pressControl('button', 'Open camera');
+}
+
+function setDeviceState(state) {
+  return act(async () => phone.device.state.setState(state));
+}
+
+function waitForPhotos(expectedPhotos) {
+  return waitFor(async () => expect(await listPhotos(phone)).toMatchObject(expectedPhotos));
+}
+
+it('starts with the default tag and watermark of the settings', async () => {
+  await phone.context.settingsStore.saveSettings({ defaultTag: 'before', watermarkDefault: false });
+  await openCamera();
+
+  await pressControl('button', 'Take photo');
+
+  await waitForPhotos([{ tag: 'before', watermarked: false }]);
+});
+
+it('saves the photo with the chosen tag and watermark', async () => {
+  await openCamera();
+
+  await pressControl('radio', 'After');
+  await pressControl('switch', 'Watermark');
+  await pressControl('button', 'Take photo');
+
+  await waitForPhotos([{ tag: 'after', watermarked: false }]);
+});
+
+it('keeps a whole burst when the camera is closed straight after it', async () => {
+  await openCamera();
+  const shutter = await screen.findByRole('button', { name: 'Take photo', disabled: false });
+
+  Array.from({ length: 5 }).forEach(() => fireEvent.press(shutter));
+  fireEvent.press(screen.getByRole('button', { name: 'Close camera' }));
+
+  expect(await screen.findByText('1 job · 5 photos')).toBeOnTheScreen();
+});
+
+it('fires the chosen flash mode', async () => {
+  await openCamera();
+
+  await pressControl('button', 'Flash: Off');
+  await pressControl('radio', 'Auto');
+  await pressControl('button', 'Take photo');
+
+  await waitFor(() => expect(phone.device.records.captureFlashModes).toEqual(['auto']));
+});
+
+it('turns the torch off for a camera that has none', async () => {
+  await openCamera();
+  await pressControl('button', 'Flash: Off');
+  await pressControl('radio', 'Torch');
+
+  await pressControl('button', 'Switch to the front camera');
+
+  expect(await screen.findByRole('button', { name: 'Flash: Off' })).toBeDisabled();
+});
+
+it("zooms with a pinch, up to the camera's limit", async () => {
+  await openCamera();
+  await screen.findByRole('radio', { name: '1×' });
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('viewfinder-pinch'), [{ scale: 1 }, { scale: 20 }]),
+  );
+
+  expect(await screen.findByRole('radio', { name: '8×' })).toBeChecked();
+});
+
+it('says that a shot was not saved on a full disk', async () => {
+  await openCamera({ isDiskFull: true });
+
+  await pressControl('button', 'Take photo');
+
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+});
+
+it('offers to retry a shot that could not be processed', async () => {
+  const { imageProcessor } = phone.device.platform;
+  jest.spyOn(imageProcessor, 'runSkiaTask').mockRejectedValueOnce(new Error('Out of memory'));
+  await openCamera();
+  await pressControl('button', 'Take photo');
+  await screen.findByText("1 photo isn't in its folder yet");
+
+  await pressControl('button', 'Try again');
+
+  expect(await screen.findByRole('button', { name: 'Open the last photo' })).toBeOnTheScreen();
+});
+
+it('asks for the camera and then for location on first use', async () => {
+  await openCamera({ cameraPermission: 'undetermined', locationAccess: 'undetermined' });
+
+  expect(await screen.findByText('51.45431, -2.58792')).toBeOnTheScreen();
+});
+
+it('starts after a denied camera is allowed in the system settings', async () => {
+  await openCamera({ cameraPermission: 'blocked' });
+  await pressControl('button', 'Open settings');
+  await waitFor(() => expect(phone.device.records.systemSettingsOpenCount).toBe(1));
+
+  await setDeviceState({ isInForeground: false });
+  await setDeviceState({ isInForeground: true, cameraPermission: 'granted' });
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
+it('restarts a camera that has failed', async () => {
+  await openCamera({ isCameraAvailable: false });
+  await screen.findByText("The camera didn't start");
+  await setDeviceState({ isCameraAvailable: true });
+
+  await pressControl('button', 'Try again');
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
+
+it.each([
+  ['denied', 'Location is off'],
+  ['approximate', 'Precise location is off'],
+  ['servicesDisabled', "This phone's location is off"],
+])('explains locationAccess=%s', async (locationAccess, expectedTitle) => {
+  await openCamera({ locationAccess });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});

@@ -1,0 +1,134 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { DEFAULT_COORDINATES } from '../../../../dev/standIns/deviceState';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { addPhoto, createTestPhone } from '../../../../dev/testing/testPhone';
+import { getFolderChoice } from '../../../services/capture/folderChoice';
+import { createFolder } from '../../../services/library/editFolders';
+import { startApp } from '../../../services/startApp';
+
+const FENCE_COORDINATES = { ...DEFAULT_COORDINATES, lat: DEFAULT_COORDINATES.lat + 0.03 };
+
+let phone;
+
+// The user is at the kitchen. The fence, 3.3 km away, is the last-used folder.
+beforeEach(async () => {
+  phone = await createTestPhone();
+  await createJob('Kitchen', DEFAULT_COORDINATES);
+  await addPhoto(phone, await createJob('Fence', FENCE_COORDINATES));
+});
+
+function createJob(name, coordinates) {
+  return createFolder(phone.context, {
+    parentId: null,
+    name,
+    site: { ...coordinates, radiusM: 150 },
+  });
+}
+
+async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+async function launchCamera() {
+  phone.context = await startApp(phone.device.relaunchApp());
+  renderApp(phone.device);
+  await pressControl('button', 'Open camera');
+}
+
+function findHeader(label) {
+  return screen.findByRole('button', { name: `${label}. Change folder` });
+}
+
+function setDeviceState(state) {
+  return act(async () => phone.device.state.setState(state));
+}
+
+async function chooseFenceAtKitchen() {
+  await launchCamera();
+  fireEvent.press(await findHeader('Auto: Kitchen'));
+  await pressControl('radio', /Fence/);
+  await waitFor(async () => expect(await getFolderChoice(phone.context)).not.toBeNull());
+}
+
+it('announces the folder of a site that the user arrives at', async () => {
+  await launchCamera();
+  await findHeader('Auto: Kitchen');
+  phone.device.records.hapticEffects.length = 0;
+
+  await setDeviceState({ coordinates: FENCE_COORDINATES });
+
+  expect(screen.getByText('Now saving to Fence')).toBeOnTheScreen();
+  expect(phone.device.records.hapticEffects).toEqual(['success']);
+});
+
+it("says how far away the last-used folder's site is", async () => {
+  await setDeviceState({
+    coordinates: { ...FENCE_COORDINATES, lat: FENCE_COORDINATES.lat + 0.02 },
+  });
+
+  await launchCamera();
+
+  expect(await screen.findByText("2.2 km from this job's site")).toBeOnTheScreen();
+});
+
+it('ignores a 3-hour-old position', async () => {
+  await setDeviceState({ positionAgeMs: 3 * 3_600_000, accuracyM: 2 });
+  await launchCamera();
+  await screen.findByText('No GPS');
+
+  await setDeviceState({ accuracyM: 1 });
+
+  expect(screen.getByText('No GPS')).toBeOnTheScreen();
+  expect(await findHeader('Fence')).toBeOnTheScreen();
+});
+
+it('ignores the site while auto-folder is off', async () => {
+  await phone.context.settingsStore.saveSettings({ autoFolderEnabled: false });
+
+  await launchCamera();
+  await screen.findByText('51.45431, -2.58792');
+
+  expect(await findHeader('Fence')).toBeOnTheScreen();
+});
+
+it('forgets the site after hours in the background', async () => {
+  await launchCamera();
+  await findHeader('Auto: Kitchen');
+
+  await setDeviceState({ isInForeground: false });
+  await setDeviceState({ isInForeground: true, coordinates: null, clockOffsetMs: 3 * 3_600_000 });
+
+  expect(await findHeader('Fence')).toBeOnTheScreen();
+});
+
+it('keeps a folder chosen by hand over a restart', async () => {
+  await chooseFenceAtKitchen();
+
+  screen.unmount();
+  await launchCamera();
+  await screen.findByText('51.45431, -2.58792');
+
+  expect(await findHeader('Fence')).toBeOnTheScreen();
+});
+
+it('ends that choice when the user leaves the site', async () => {
+  await chooseFenceAtKitchen();
+
+  await setDeviceState({ coordinates: { lat: 50, lng: 0 } });
+  await setDeviceState({ coordinates: DEFAULT_COORDINATES });
+
+  expect(await findHeader('Auto: Kitchen')).toBeOnTheScreen();
+});
+
+it('creates a job with its site from "New job here"', async () => {
+  await setDeviceState({ coordinates: { lat: 50, lng: 0 } });
+  await launchCamera();
+
+  fireEvent.press(await findHeader('Fence'));
+  await pressControl('button', /New job here/);
+  fireEvent.changeText(await screen.findByLabelText('Folder name'), 'Roof');
+  await pressControl('button', 'Create');
+
+  expect(await findHeader('Auto: Roof')).toBeOnTheScreen();
+});
