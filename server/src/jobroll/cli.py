@@ -20,6 +20,8 @@ from jobroll.startup import (
 
 # Longer than the 60 s that proxies keep an idle connection, so they never reuse a closing one.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# With uvicorn's default of 5 s, a busy host kills workers that are still importing.
+WORKER_HEALTH_TIMEOUT_SECONDS = 60
 # Phones send only a session token and pings.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4 * KIBIBYTE
 
@@ -50,6 +52,7 @@ def run_server(host: str, port: int, worker_count: int) -> None:
         forwarded_allow_ips=settings.trusted_proxies,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=settings.shutdown_timeout_seconds,
+        timeout_worker_healthcheck=WORKER_HEALTH_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         log_config=None,
         access_log=False,

@@ -6,6 +6,7 @@ import sys
 import structlog
 from structlog.typing import Processor
 
+UVICORN_LIFECYCLE_MODULES = {"config", "multiprocess", "server"}
 SHARED_PROCESSORS: list[Processor] = [
     structlog.contextvars.merge_contextvars,
     structlog.processors.add_log_level,
@@ -15,7 +16,8 @@ SHARED_PROCESSORS: list[Processor] = [
 
 
 def is_lifecycle_or_warning(record: logging.LogRecord) -> bool:
-    return record.module == "server" or record.levelno >= logging.WARNING
+    is_lifecycle = record.levelno == logging.INFO and record.module in UVICORN_LIFECYCLE_MODULES
+    return is_lifecycle or record.levelno >= logging.WARNING
 
 
 def configure_logging(log_level: str) -> None:
@@ -33,7 +35,7 @@ def configure_logging(log_level: str) -> None:
     )
     # Below WARNING, libraries log URLs and WebSocket frames, which hold link ids and tokens.
     logging.basicConfig(level=logging.WARNING, handlers=[library_handler], force=True)
-    # The exception is uvicorn.server, which reports the listening address and the shutdown.
+    # The exception is uvicorn's report of its listening address, workers and shutdown.
     uvicorn_logger = logging.getLogger("uvicorn.error")
     uvicorn_logger.setLevel(log_level)
     uvicorn_logger.addFilter(is_lifecycle_or_warning)

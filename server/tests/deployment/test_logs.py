@@ -1,3 +1,4 @@
+from tests.deployment.connections import subscribe_to_events
 from tests.library import create_link
 from tests.sign_in import request_credentials
 
@@ -15,7 +16,8 @@ async def test_request_is_logged_with_its_id_and_route(server, folder):
     )
 
 
-async def test_log_holds_no_secret(server, owner_client, folder, mailbox):
+async def test_log_holds_no_secret(start_server, owner_client, folder, mailbox):
+    server = await start_server(LOG_LEVEL="DEBUG")
     credentials = await request_credentials(server.client, mailbox, "sam@example.com")
     await server.client.get("/auth/open", params={"token": credentials.token})
     await server.client.post("/auth/verify", json={"token": credentials.token})
@@ -23,7 +25,8 @@ async def test_log_holds_no_secret(server, owner_client, folder, mailbox):
     for suffix in ("", "/", "/download", "/unknown"):
         await server.client.get(f"/s/{link['id']}{suffix}")
     await server.client.delete(f"/links/{link['id']}")
-    await server.terminate_process()
+    async with subscribe_to_events(server, owner_client.session_token):
+        await server.terminate_process()
 
     log = server.log_path.read_text()
     assert "/links/{link_id}" in log
