@@ -6,7 +6,8 @@ from sqlalchemy import text
 
 from jobroll.accounts.sessions import delete_user_session
 from jobroll.sync import events, listener
-from tests.library import create_folder, create_photo
+from tests.library import create_folder, create_photo, get_json
+from tests.teams.requests import delete_membership, send_invite
 
 RECEIVE_TIMEOUT_SECONDS = 30
 CHANGED = {"type": "changed"}
@@ -76,6 +77,23 @@ async def test_upload_by_the_crew_notifies_the_owner(owner_client, crew_client, 
     await websocket.authenticate_as(owner_client)
 
     await create_photo(crew_client, folder)
+
+    assert await websocket.receive_message() == CHANGED
+
+
+async def test_invite_notifies_the_invitee(owner_client, stranger_client, folder, websocket):
+    await websocket.authenticate_as(stranger_client)
+
+    await send_invite(owner_client, folder, stranger_client.user.email)
+
+    assert await websocket.receive_message() == CHANGED
+
+
+async def test_declined_invite_notifies_the_owner(owner_client, stranger_client, folder, websocket):
+    invite = get_json(await send_invite(owner_client, folder, stranger_client.user.email))
+    await websocket.authenticate_as(owner_client)
+
+    await delete_membership(stranger_client, invite)
 
     assert await websocket.receive_message() == CHANGED
 

@@ -12,10 +12,11 @@ from collections.abc import Collection, Iterable, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import Text, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jobroll.access import get_audience
+from jobroll.accounts.models import User
 from jobroll.folders.models import Folder
 from jobroll.folders.tree import get_subtree, is_in_subtree
 from jobroll.photos.models import IS_UPLOADED, Photo
@@ -98,6 +99,15 @@ async def record_membership_change(session: AsyncSession, folder: Folder, member
     crew_count_change = Change("folder", [folder.id], await get_audience(session, folder))
     subtree_changes = await build_subtree_changes(session, folder.id, [member_id])
     await record_changes(session, [crew_count_change, *subtree_changes])
+
+
+async def notify_invite_change(session: AsyncSession, folder: Folder, invited_email: str) -> None:
+    """Send the owner and the invitee an event. A pending invite has no row in the change log."""
+    await session.execute(
+        select(func.pg_notify(NOTIFICATION_CHANNEL, User.id.cast(Text))).where(
+            (User.id == folder.owner_id) | (User.email == invited_email)
+        )
+    )
 
 
 async def commit_redelivery(

@@ -16,7 +16,7 @@ from jobroll.folders.models import Folder
 from jobroll.i18n.translator import Translator
 from jobroll.mail.mailer import Mail, Mailer
 from jobroll.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
-from jobroll.sync.change_log import record_membership_change
+from jobroll.sync.change_log import notify_invite_change, record_membership_change
 from jobroll.teams.members import MembershipNotFoundError, build_crew_response, lock_membership
 from jobroll.teams.models import Membership
 from jobroll.teams.schemas import InviteResponse, MemberResponse
@@ -52,6 +52,9 @@ async def send_invite(
             )
             await refund_rate_limit(session, limit, owner.email)
         raise
+
+    async with session_factory.begin() as session:
+        await notify_invite_change(session, access.folder, email)
     return build_crew_response(membership, member=None)
 
 

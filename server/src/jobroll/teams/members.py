@@ -9,7 +9,7 @@ from jobroll.access import CAN_SEE_FOLDER, find_folder_access, get_folder_access
 from jobroll.accounts.models import User
 from jobroll.errors import NotFoundError
 from jobroll.folders.models import Folder
-from jobroll.sync.change_log import record_membership_change
+from jobroll.sync.change_log import notify_invite_change, record_membership_change
 from jobroll.sync.locks import lock_trees
 from jobroll.teams.models import Membership
 from jobroll.teams.schemas import MemberResponse
@@ -87,5 +87,7 @@ async def delete_membership(session: AsyncSession, user: User, membership_id: UU
         require_owner(access)
 
     await session.delete(membership)
-    if membership.user_id is not None:
+    if membership.user_id is None:
+        await notify_invite_change(session, folder, membership.invited_email)
+    else:
         await record_membership_change(session, folder, membership.user_id)
