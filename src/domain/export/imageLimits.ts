@@ -43,5 +43,6 @@ export function getImageLimits(photoCount: number, photosPerPage: PhotosPerPage)
 export function estimateReportBytes(photoCount: number, photosPerPage: PhotosPerPage): number {
   const { maxLongEdge } = getImageLimits(photoCount, photosPerPage);
   const photoBytes = getPixelCount(maxLongEdge) * TYPICAL_BYTES_PER_PIXEL;
-  return Math.round(TYPICAL_COVER_AND_FONT_BYTES + photoCount * photoBytes);
+  const totalBytes = TYPICAL_COVER_AND_FONT_BYTES + photoCount * photoBytes;
+  return Number(totalBytes.toPrecision(totalBytes < 1e6 ? 1 : 2));
 }

@@ -1,5 +1,5 @@
 import { Skia } from '@shopify/react-native-skia';
-import { Images, type Image } from 'react-native-nitro-image';
+import { Images } from 'react-native-nitro-image';
 import {
   createWorkletRuntime,
   runOnRuntimeAsync,
@@ -15,16 +15,21 @@ async function resizeJpeg({
   height,
   quality,
 }: ResizeRequest): Promise<void> {
-  const sourceImage = await Images.loadFromFileAsync(sourcePath);
-  let resizedImage: Image | undefined;
+  let image = await Images.loadFromFileAsync(sourcePath);
+  const images = [image];
   try {
-    resizedImage = await sourceImage.resizeAsync(width, height);
-    await resizedImage.saveToFileAsync(targetPath, 'jpg', quality);
+    // Android's bilinear filter skips pixels when one step more than halves the size.
+    while (image.width > 2 * width) {
+      image = await image.resizeAsync(Math.ceil(image.width / 2), Math.ceil(image.height / 2));
+      images.push(image);
+    }
+    image = await image.resizeAsync(width, height);
+    images.push(image);
+    await image.saveToFileAsync(targetPath, 'jpg', quality);
   } finally {
     // A 12 MP bitmap holds 49 MB until it is disposed. The source must outlive the save, because on
     // Android a resize to the same dimensions shares its bitmap.
-    resizedImage?.dispose();
-    sourceImage.dispose();
+    images.forEach((usedImage) => usedImage.dispose());
   }
 }
 

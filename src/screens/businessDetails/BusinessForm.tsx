@@ -4,9 +4,9 @@ import { attempt } from 'es-toolkit';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
-import { type ComponentProps, type ReactElement, useEffect, useState } from 'react';
+import { type ComponentProps, type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
@@ -48,6 +48,7 @@ export function BusinessForm({ details }: BusinessFormProps): ReactElement {
   const [edits, setEdits] = useState<Partial<BusinessText>>({});
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const inputs = useRef<Partial<Record<BusinessTextField, TextInput | null>>>({});
   const values = { ...details, ...edits };
 
   const saving = useMutation({
@@ -69,8 +70,11 @@ export function BusinessForm({ details }: BusinessFormProps): ReactElement {
 
   function submitForm(): void {
     setIsSubmitted(true);
-    if (BUSINESS_TEXT_FIELDS.every((field) => findErrorMessage(field) === null)) {
+    const invalidField = BUSINESS_TEXT_FIELDS.find((field) => findErrorMessage(field) !== null);
+    if (invalidField === undefined) {
       saving.mutate();
+    } else {
+      inputs.current[invalidField]?.focus();
     }
   }
 
@@ -82,6 +86,9 @@ export function BusinessForm({ details }: BusinessFormProps): ReactElement {
       {BUSINESS_TEXT_FIELDS.map((field) => (
         <TextField
           key={field}
+          ref={(input) => {
+            inputs.current[field] = input;
+          }}
           {...INPUT_PROPS[field]}
           label={t(`businessDetails.fields.${field}`)}
           value={values[field]}

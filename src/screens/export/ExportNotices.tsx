@@ -4,13 +4,11 @@ import Info from 'lucide-react-native/icons/info';
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import type { ExportOptions } from '../../domain/export/exportOptions';
 import type { Photo } from '../../domain/photo';
-import { useServiceContext } from '../../hooks/useServiceContext';
-import { useActor } from '../../hooks/useSession';
+import { useSyncBlocker } from '../../hooks/useSyncBlocker';
 
 interface ExportNoticesProps {
   photos: Photo[];
@@ -19,10 +17,8 @@ interface ExportNoticesProps {
 
 export function ExportNotices({ photos, options }: ExportNoticesProps): ReactElement {
   const { t } = useTranslation();
-  const { isSignedIn } = useActor();
-  const { connectionType } = useStore(useServiceContext().connectionStore);
-  const canDownload = isSignedIn && connectionType !== 'offline';
-  const blocker = isSignedIn ? 'offline' : 'signedOut';
+  const blocker = useSyncBlocker();
+  const canDownload = blocker === null || blocker === 'waitingForWifi';
   const isPdf = options.format === 'pdf';
   const cloudOnlyCount = photos.filter(({ localPath }) => localPath === null).length;
   const watermarkCount = photos.filter(

@@ -33,6 +33,7 @@ export function ExportResultView({ result, photos, onReset }: ExportResultViewPr
   const sharing = useMutation({ mutationFn: () => shareExport(context, result) });
   const viewing = useMutation({ mutationFn: () => viewReport(context, result) });
   const { format, fileName, photoCount, bytes, skippedPhotos } = result;
+  const isComplete = skippedPhotos.length === 0;
 
   return (
     <ScreenScrollView
@@ -56,7 +57,11 @@ export function ExportResultView({ result, photos, onReset }: ExportResultViewPr
         </View>
       }
     >
-      <EmptyState illustration={<PhotoStack photos={photos} />} title={t(`export.${format}.ready`)}>
+      {/* Without the illustration, the skipped photos start on the first screen. */}
+      <EmptyState
+        illustration={isComplete ? <PhotoStack photos={photos} /> : undefined}
+        title={t(`export.${format}.ready`)}
+      >
         <ListCard style={styles.file}>
           <ListRow
             icon={format === 'pdf' ? FileCheck : FileArchive}
@@ -67,7 +72,7 @@ export function ExportResultView({ result, photos, onReset }: ExportResultViewPr
         </ListCard>
         <Button variant="link" label={t('export.result.changeOptions')} onPress={onReset} />
       </EmptyState>
-      {skippedPhotos.length > 0 && <SkippedPhotoList skippedPhotos={skippedPhotos} />}
+      {!isComplete && <SkippedPhotoList skippedPhotos={skippedPhotos} />}
     </ScreenScrollView>
   );
 }

@@ -25,6 +25,9 @@ export function renderLogo(
     const logo = renderImage(scope, size, (canvas) =>
       drawScaledImage(canvas, image, { x: 0, y: 0, ...size }),
     );
-    return logo.readPixels()?.some((value) => value > 0) ? logo.encodeToBytes() : null;
+    // The encoded files are compared because `readPixels` creates a GPU context on the phone.
+    const pngBytes = logo.encodeToBytes();
+    const blankBytes = renderImage(scope, size, () => undefined).encodeToBytes();
+    return pngBytes.every((value, index) => value === blankBytes[index]) ? null : pngBytes;
   });
 }

@@ -52,3 +52,22 @@ it('disposes both images when the save fails', async () => {
   expect(sourceImage.dispose).toHaveBeenCalled();
   expect(resizedImage.dispose).toHaveBeenCalled();
 });
+
+it('reduces a large image by at most half in each step', async () => {
+  const widths: number[] = [];
+  function createImage(width: number, height: number) {
+    widths.push(width);
+    return {
+      width,
+      height,
+      resizeAsync: createImage,
+      saveToFileAsync: jest.fn(),
+      dispose: jest.fn(),
+    };
+  }
+  Images.loadFromFileAsync.mockResolvedValue(createImage(3024, 4032));
+
+  await createImageProcessor().resizeJpeg({ ...RESIZE_REQUEST, width: 600, height: 800 });
+
+  expect(widths).toEqual([3024, 1512, 756, 600]);
+});
