@@ -35,9 +35,10 @@ VISIBLE_PHOTO = (
     .limit(1)
     .lateral()
 )
+PHOTO_JSON = cast(func.row_to_json(VISIBLE_PHOTO.table_valued()), Text)
 IS_VISIBLE = VISIBLE_PHOTO.c.id.is_not(None)
 SELECT_PHOTOS_JSON = select(
-    cast(func.json_agg(VISIBLE_PHOTO.table_valued()).filter(IS_VISIBLE), Text),
+    func.string_agg(PHOTO_JSON, ",").filter(IS_VISIBLE),
     func.array_agg(REQUESTED_IDS.c.id).filter(~IS_VISIBLE),
 ).outerjoin_from(REQUESTED_IDS, VISIBLE_PHOTO, true())
 
@@ -54,5 +55,5 @@ async def serialize_photos(
     if not photo_ids:
         return SerializedPhotos("[]", [])
     parameters = {"caller_id": user_id, "photo_ids": photo_ids}
-    json_array, removed_ids = (await session.execute(SELECT_PHOTOS_JSON, parameters)).one()
-    return SerializedPhotos(json_array or "[]", list(removed_ids or []))
+    json_objects, removed_ids = (await session.execute(SELECT_PHOTOS_JSON, parameters)).one()
+    return SerializedPhotos(f"[{json_objects or ''}]", list(removed_ids or []))
