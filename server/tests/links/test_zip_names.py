@@ -29,6 +29,10 @@ def test_file_does_not_take_the_name_of_a_directory():
     assert siblings.add_file("a.jpg") == "a (2).jpg"
 
 
+def test_long_file_name_is_truncated_and_keeps_its_extension():
+    assert SiblingNames().add_file("a" + "👍" * 80 + ".jpg") == "a" + "👍" * 59 + ".jpg"
+
+
 @settings(deadline=None, database=None)
 @given(st.lists(st.text("aA./\\ (2)", min_size=1, max_size=6)))
 def test_sibling_names_are_always_distinct_ignoring_case(names):

@@ -1,10 +1,12 @@
 import asyncio
 import json
+from unittest.mock import AsyncMock
 
 import pytest
 from sqlalchemy import text
 
 from jobroll.accounts.sessions import delete_user_session
+from jobroll.errors import DatabaseUnavailableError
 from jobroll.sync import events, listener
 from tests.library import create_folder, create_photo, get_json
 from tests.teams.requests import delete_membership, send_invite
@@ -119,6 +121,13 @@ async def test_silent_client_is_closed_after_the_timeout(app, monkeypatch):
     monkeypatch.setattr(events, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
 
     assert await WebSocketClient(app).receive_message() == POLICY_VIOLATION
+
+
+async def test_database_outage_asks_the_client_to_retry(websocket, owner_client, monkeypatch):
+    error = DatabaseUnavailableError(ConnectionRefusedError())
+    monkeypatch.setattr(events, "authenticate_user", AsyncMock(side_effect=error))
+
+    assert await websocket.authenticate_as(owner_client) == {"closeCode": 1013}
 
 
 async def test_signed_out_session_is_closed_at_the_next_change(

@@ -6,11 +6,14 @@ from collections import Counter
 from jobroll.folders.names import get_name_key
 
 FORBIDDEN_CHARACTER_PATTERN = re.compile(r'[<>:"/\\|?*\x00-\x1f\x7f-\x9f]')
-DEVICE_NAME_PATTERN = re.compile(r"(con|prn|aux|nul|com[0-9]|lpt[0-9]) *(\..*)?", re.IGNORECASE)
+DEVICE_NAME_PATTERN = re.compile(r"(con|prn|aux|nul|com[1-9]|lpt[1-9])(\..*)?", re.IGNORECASE)
+# File systems allow 255 bytes. The remainder is for a number and an extension.
+MAX_NAME_BYTES = 240
 
 
 def sanitize_entry_name(name: str) -> str:
-    safe_name = FORBIDDEN_CHARACTER_PATTERN.sub("_", name).rstrip(". ")
+    encoded_name = FORBIDDEN_CHARACTER_PATTERN.sub("_", name).encode()
+    safe_name = encoded_name[:MAX_NAME_BYTES].decode(errors="ignore").rstrip(". ")
     if not safe_name or DEVICE_NAME_PATTERN.fullmatch(safe_name):
         return f"_{safe_name}"
     return safe_name
@@ -27,8 +30,8 @@ class SiblingNames:
         return self._add_name(sanitize_entry_name(name), "")
 
     def add_file(self, name: str) -> str:
-        stem, dot, extension = sanitize_entry_name(name).rpartition(".")
-        return self._add_name(stem, dot + extension)
+        stem, dot, extension = name.rpartition(".")
+        return self._add_name(sanitize_entry_name(stem), dot + extension)
 
     def _add_name(self, stem: str, suffix: str) -> str:
         name = stem + suffix

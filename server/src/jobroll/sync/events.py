@@ -10,7 +10,7 @@ from pydantic import ValidationError
 
 from jobroll.accounts.sessions import authenticate_user
 from jobroll.database import SessionFactory, open_autocommit_session
-from jobroll.errors import UnauthorizedError
+from jobroll.errors import DatabaseUnavailableError, UnauthorizedError
 from jobroll.sync.listener import ChangeListener
 from jobroll.sync.schemas import AuthenticationMessage, PingMessage
 
@@ -64,6 +64,11 @@ async def exchange_messages(
             tasks.create_task(answer_pings(websocket))
 
 
+async def close_websocket(websocket: WebSocket, code: int) -> None:
+    with suppress(WebSocketDisconnect):
+        await websocket.close(code)
+
+
 async def serve_events(
     websocket: WebSocket, session_factory: SessionFactory, listener: ChangeListener
 ) -> None:
@@ -71,7 +76,8 @@ async def serve_events(
     try:
         await exchange_messages(websocket, session_factory, listener)
     except* (UnauthorizedError, ValidationError, TimeoutError):
-        with suppress(WebSocketDisconnect):
-            await websocket.close(status.WS_1008_POLICY_VIOLATION, "invalid session or message")
+        await close_websocket(websocket, status.WS_1008_POLICY_VIOLATION)
+    except* DatabaseUnavailableError:
+        await close_websocket(websocket, status.WS_1013_TRY_AGAIN_LATER)
     except* WebSocketDisconnect:
         logger.debug("websocket_disconnected")
