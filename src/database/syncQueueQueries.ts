@@ -20,12 +20,16 @@ import { isOneOf } from './bulk';
 import type { Executor } from './openDatabase';
 import { syncJobs } from './schema';
 
-// Literals, because SQLite matches the partial index sync_jobs_record_queue by its text.
-const IS_IN_RECORD_QUEUE = sql`${syncJobs.kind} != 'upload' AND ${syncJobs.state} != 'done'`;
+// The record queue is the FIFO queue of `metadata` and `deleteCloud` jobs. The condition has
+// literals, because SQLite matches the partial index sync_jobs_record_queue by its text.
+const RECORD_QUEUE_HEAD = sql`(
+  SELECT min(sequence) FROM sync_jobs WHERE kind != 'upload' AND state != 'done'
+)`;
 
 function isDue(now: number): SQL | undefined {
-  // A retry time that is further away than the longest delay means that the clock was set back.
-  return or(lte(syncJobs.nextAttemptAt, now), gt(syncJobs.nextAttemptAt, now + MAX_RETRY_DELAY_MS));
+  // Only a clock that was set back puts the retry time further away than the longest delay.
+  const isClockSetBack = gt(syncJobs.nextAttemptAt, now + MAX_RETRY_DELAY_MS);
+  return and(eq(syncJobs.state, 'queued'), or(lte(syncJobs.nextAttemptAt, now), isClockSetBack));
 }
 
 async function findFirstJob(
@@ -45,29 +49,23 @@ export function findJob(executor: Executor, jobId: string): Promise<SyncJob | nu
   return findFirstJob(executor, eq(syncJobs.id, jobId));
 }
 
-/** The record queue is the FIFO queue of `metadata` and `deleteCloud` jobs. */
 export function findRecordQueueHead(executor: Executor): Promise<SyncJob | null> {
-  return findFirstJob(executor, IS_IN_RECORD_QUEUE);
+  return findFirstJob(executor, eq(syncJobs.sequence, RECORD_QUEUE_HEAD));
 }
 
 /** Resolves to the head of the record queue, unless it has failed or waits for its retry time. */
-export async function findDueRecordJob(executor: Executor, now: number): Promise<SyncJob | null> {
-  const head = await findRecordQueueHead(executor);
-  if (head === null) {
-    return null;
-  }
-  const isQueued = eq(syncJobs.state, 'queued');
-  return findFirstJob(executor, and(eq(syncJobs.id, head.id), isQueued, isDue(now)));
+export function findDueRecordJob(executor: Executor, now: number): Promise<SyncJob | null> {
+  return findFirstJob(executor, and(eq(syncJobs.sequence, RECORD_QUEUE_HEAD), isDue(now)));
 }
 
+/** A file goes to the folder that the server knows, so none is due before the record queue is empty. */
 export function findDueUploadJob(
   executor: Executor,
   now: number,
   excludedJobIds: string[],
 ): Promise<SyncJob | null> {
-  const isQueuedUpload = and(eq(syncJobs.state, 'queued'), eq(syncJobs.kind, 'upload'));
-  const isExcluded = isOneOf(syncJobs.id, excludedJobIds);
-  return findFirstJob(executor, and(isQueuedUpload, isDue(now), not(isExcluded)));
+  const isCandidate = and(eq(syncJobs.kind, 'upload'), not(isOneOf(syncJobs.id, excludedJobIds)));
+  return findFirstJob(executor, and(isNull(RECORD_QUEUE_HEAD), isCandidate, isDue(now)));
 }
 
 export async function findNextRetryTime(executor: Executor, now: number): Promise<number | null> {

@@ -1,6 +1,7 @@
 import { fetchSyncPage } from '../../api/recordApi';
 import { readAppState, writeAppState } from '../../database/appStateQueries';
 import { selectRemovedFolders, updateFolders } from '../../database/folderQueries';
+import type { Executor } from '../../database/openDatabase';
 import { selectPhotoRows } from '../../database/photoQueries';
 import { isPendingUpload, isStoredOnServer } from '../../domain/photo';
 import type { SyncPage } from '../../domain/serverRecords';
@@ -11,14 +12,24 @@ import { applyServerRecords } from './applyRecords';
 import { recoverPhotos } from './recovery';
 import { deleteRemovedFolders } from './removedFolders';
 
+async function applyPhotoRemovals(
+  context: ServiceContext,
+  transaction: Executor,
+  photoIds: string[],
+): Promise<void> {
+  const photos = await selectPhotoRows(transaction, photoIds);
+  await removePhotos(transaction, photos.filter(isStoredOnServer));
+  // Otherwise the late reply to such a photo's upload would mark it as synced.
+  await recoverPhotos(context, transaction, photos.filter(isPendingUpload));
+}
+
 function applyPage(context: ServiceContext, page: SyncPage): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     await applyServerRecords(context, transaction, page);
     await updateFolders(transaction, page.removedFolderIds, { isRemovedOnServer: true });
-    const removedPhotos = await selectPhotoRows(transaction, page.removedPhotoIds);
-    await removePhotos(transaction, removedPhotos.filter(isStoredOnServer));
-    // Otherwise the late reply to such a photo's upload would mark it as synced.
-    await recoverPhotos(context, transaction, removedPhotos.filter(isPendingUpload));
+    if (page.removedPhotoIds.length > 0) {
+      await applyPhotoRemovals(context, transaction, page.removedPhotoIds);
+    }
     await writeAppState(transaction, 'syncCursor', page.nextSince);
   });
 }

@@ -34,11 +34,11 @@ export async function startSync(context: ServiceContext): Promise<void> {
   );
 
   const wakeWorkers = createSyncWorkers(context);
+  const startCleanUp = createCoalescedTask(logger, () => cleanUpQueue(context));
   const updateProfile = createCoalescedTask(logger, () => refreshProfile(context));
   const resumeSync = createCoalescedTask(logger, async () => {
     await prepareSync(context);
     wakeWorkers();
-    await cleanUpQueue(context);
     if (canCallServer(context)) {
       await retryTransientFailures(context);
       updateProfile();
@@ -62,6 +62,7 @@ export async function startSync(context: ServiceContext): Promise<void> {
   });
   appLifecycle.subscribe((isInForeground) => {
     if (isInForeground) {
+      startCleanUp();
       resumeSync();
     }
   });
@@ -69,5 +70,6 @@ export async function startSync(context: ServiceContext): Promise<void> {
   backgroundTasks
     .schedulePeriodicTask((signal) => runSyncUntilAborted(context, signal))
     .catch((error: unknown) => logger.logWarning('Background refresh is unavailable', error));
+  startCleanUp();
   resumeSync();
 }

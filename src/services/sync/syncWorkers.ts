@@ -27,9 +27,9 @@ export function createSyncWorkers(context: ServiceContext): () => void {
   let lastWakeTime = 0;
 
   async function scheduleNextWake(): Promise<void> {
-    const retryTime = (await findNextRetryTime(database.reader, lastWakeTime)) ?? Infinity;
     cancelTimer();
     if (canCallServer(context)) {
+      const retryTime = (await findNextRetryTime(database.reader, lastWakeTime)) ?? Infinity;
       const delayMs = clamp(retryTime - clock.getTime(), 0, MAX_IDLE_TIME_MS);
       cancelTimer = clock.startTimer(wakeWorkers, delayMs);
     }

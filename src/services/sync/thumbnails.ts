@@ -35,20 +35,20 @@ async function selectNextBatch(context: ServiceContext): Promise<string[]> {
   }
   const failedIds = [...syncRuntime.failedThumbnailIds];
   const requestedIds = getIds(syncRuntime.thumbnailRequests.getState());
-  const visibleIds = await selectPhotoIdsWithoutThumbnail(
-    reader,
-    requestedIds,
-    failedIds,
-    BATCH_SIZE,
-  );
-  if (
-    visibleIds.length > 0 ||
-    !canRunJobs(context) ||
-    failedIds.length >= MAX_BACKGROUND_FAILURE_COUNT
-  ) {
-    return visibleIds;
+  if (requestedIds.length > 0) {
+    const photoIds = await selectPhotoIdsWithoutThumbnail(
+      reader,
+      requestedIds,
+      failedIds,
+      BATCH_SIZE,
+    );
+    if (photoIds.length > 0) {
+      return photoIds;
+    }
   }
-  return selectPhotoIdsWithoutThumbnail(reader, null, failedIds, BATCH_SIZE);
+  return canRunJobs(context) && failedIds.length < MAX_BACKGROUND_FAILURE_COUNT
+    ? selectPhotoIdsWithoutThumbnail(reader, null, failedIds, BATCH_SIZE)
+    : [];
 }
 
 async function fetchThumbnail(context: ServiceContext, photoId: string): Promise<Thumbnail | null> {

@@ -2,22 +2,17 @@ import type { Mutex } from 'async-mutex';
 
 import type { Executor } from '../../database/openDatabase';
 import { updateJobs } from '../../database/syncJobQueries';
-import {
-  findDueUploadJob,
-  findRecordQueueHead,
-  selectRunningJobs,
-} from '../../database/syncQueueQueries';
+import { findDueUploadJob, selectRunningJobs } from '../../database/syncQueueQueries';
 import type { SyncJob } from '../../domain/syncJob';
 import type { ServiceContext } from '../ServiceContext';
 import { canRunJobs } from './syncConditions';
 import { isJobRunning, uploadPhoto } from './uploadPhoto';
 
-/** A file goes to the folder that the server knows, so uploads wait for the record queue. */
 async function findRunnableUploadJob(
   context: ServiceContext,
   executor: Executor,
 ): Promise<SyncJob | null> {
-  if (!canRunJobs(context) || (await findRecordQueueHead(executor)) !== null) {
+  if (!canRunJobs(context)) {
     return null;
   }
   const activeJobIds = [...context.syncRuntime.uploadControllersByJobId.keys()];

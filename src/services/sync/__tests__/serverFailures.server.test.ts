@@ -47,7 +47,7 @@ beforeEach(async () => {
 async function findServerOriginal(photoId) {
   const relativePaths = await readdir(temporaryDirectory, { recursive: true });
   const match = relativePaths.find(
-    (entry) => entry.includes('originals') && entry.includes(photoId),
+    (entry) => entry.includes('originals') && entry.includes(photoId.replaceAll('-', '')),
   );
   return match && path.join(temporaryDirectory, match);
 }

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+
+import type { DeleteScope } from '../../src/domain/deleteScopes';
+import type { Folder } from '../../src/domain/folder';
+import type { Photo } from '../../src/domain/photo';
+
+/** One press of the shutter. Recovery and "Back up" give it new photo ids. */
+export interface Shot {
+  photographerEmail: string;
+  /** False when the app was killed before the shutter returned. */
+  isAcknowledged: boolean;
+  /** Null until the photo is first seen. */
+  sha256: string | null;
+  /** The folders in which it may rightly have been published. */
+  folderIds: Set<string | null>;
+  /** The users on whose phones it has been seen. */
+  holderEmails: Set<string>;
+  deleteScopes: Set<DeleteScope>;
+}
+
+interface FolderHistory {
+  parentIds: Set<string | null>;
+  /** The owner, and whoever has accepted an invite. */
+  viewerEmails: Set<string>;
+  isCreatedByUser: boolean;
+}
+
+/**
+ * What the users have asked for. It predicts no conflict's winner, so it holds for every order in
+ * which the phones reach the server.
+ */
+export class LibraryModel {
+  /** A shot's index is written to its UTC offset, which is in both its record and its JPEG. */
+  readonly shots: Shot[] = [];
+  readonly emailsByUserId = new Map<string | null, string>();
+  private readonly historiesByFolderId = new Map<string | null, FolderHistory>();
+
+  getShot({ utcOffsetMinutes }: Pick<Photo, 'utcOffsetMinutes'>): Shot {
+    const shot = this.shots[utcOffsetMinutes];
+    assert(shot, `No shot has index=${utcOffsetMinutes}`);
+    return shot;
+  }
+
+  getFolderHistory(folderId: string | null): FolderHistory {
+    const history = this.historiesByFolderId.get(folderId) ?? {
+      parentIds: new Set(),
+      viewerEmails: new Set(),
+      isCreatedByUser: false,
+    };
+    this.historiesByFolderId.set(folderId, history);
+    return history;
+  }
+
+  /** Learns owners, holders and hashes, and what the app has put in the folders that it created itself. */
+  recordLibrary(email: string, folders: Folder[], photos: Photo[]): void {
+    for (const { id, ownerId, parentId } of folders) {
+      const history = this.getFolderHistory(id);
+      history.viewerEmails.add(this.emailsByUserId.get(ownerId) ?? '');
+      if (!history.isCreatedByUser) {
+        history.parentIds.add(parentId);
+      }
+    }
+    for (const photo of photos) {
+      const shot = this.getShot(photo);
+      shot.sha256 ??= photo.sha256;
+      shot.holderEmails.add(email);
+      if (!this.getFolderHistory(photo.folderId).isCreatedByUser) {
+        shot.folderIds.add(photo.folderId);
+      }
+    }
+  }
+
+  wasSharedWith(shot: Shot, email: string): boolean {
+    // Iterating a Set also visits the ancestors that the loop adds.
+    const folderIds = new Set(shot.folderIds);
+    for (const folderId of folderIds) {
+      const { parentIds, viewerEmails } = this.getFolderHistory(folderId);
+      if (viewerEmails.has(email)) {
+        return true;
+      }
+      parentIds.forEach((parentId) => folderIds.add(parentId));
+    }
+    return shot.photographerEmail === email;
+  }
+}

@@ -1,0 +1,80 @@
+import { noop } from 'es-toolkit';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { AppError } from '../../src/domain/AppError';
+import type { Photo } from '../../src/domain/photo';
+import { resolvePath } from '../../src/services/library/photoPaths';
+import type { ServiceContext } from '../../src/services/ServiceContext';
+import { startApp } from '../../src/services/startApp';
+import { waitForCaptureQueue } from '../testing/captureTestPhoto';
+import { createTestDevice } from '../testing/createTestDevice';
+import type { TestPhone } from '../testing/testPhone';
+import { FaultInjector } from './FaultInjector';
+
+const TINY_SCENE = new Uint8Array(readFileSync(path.join(__dirname, 'tiny-scene.jpg')));
+
+/** A phone that runs the real app, sync engine included, and that a fault can kill at any time. */
+export class ModelPhone {
+  readonly device = createTestDevice({ cameraScene: TINY_SCENE });
+  readonly faults = new FaultInjector(() => this.killApp());
+  private readonly uploadedPaths = new Set<string>();
+  private context: ServiceContext | null = null;
+  private onKill = noop;
+
+  constructor(
+    readonly name: string,
+    readonly email: string,
+  ) {}
+
+  killApp(): void {
+    this.device.killApp();
+    this.context = null;
+    this.onKill();
+  }
+
+  /**
+   * Launches the app if it is not running, then runs `action` until it ends or the app is killed.
+   * Resolves to the outcome. An `AppError` is a message to the user, not a failure of the test.
+   */
+  async runAction(action: (phone: TestPhone) => Promise<unknown>): Promise<string> {
+    const kill = new Promise<string>((resolve) => {
+      this.onKill = () => resolve('killed');
+    });
+    try {
+      return await Promise.race([
+        this.launchApp()
+          .then(action)
+          .then(() => 'done'),
+        kill,
+      ]);
+    } catch (error) {
+      if (error instanceof AppError) {
+        return error.code;
+      }
+      throw error;
+    }
+  }
+
+  async launchApp(): Promise<TestPhone> {
+    if (this.context === null) {
+      const platform = this.faults.wrapPlatform(this.device.relaunchApp());
+      const { uploadFile } = platform.fileTransfer;
+      platform.fileTransfer.uploadFile = (request) => {
+        this.uploadedPaths.add(request.path);
+        return uploadFile(request);
+      };
+      this.context = await startApp(platform);
+    }
+    const phone = { device: this.device, context: this.context };
+    await waitForCaptureQueue(phone.context);
+    return phone;
+  }
+
+  hasStartedUpload({ localPath }: Photo): boolean {
+    return (
+      localPath !== null &&
+      this.uploadedPaths.has(resolvePath(this.device.platform.files, localPath))
+    );
+  }
+}
