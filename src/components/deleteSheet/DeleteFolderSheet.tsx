@@ -15,6 +15,7 @@ import { ErrorState } from '../ErrorState';
 import { ConfirmSheet } from '../sheets/ConfirmSheet';
 import { Sheet } from '../sheets/Sheet';
 import { DeleteSheet } from './DeleteSheet';
+import { isAwaitingCurrentData } from './isAwaitingCurrentData';
 
 interface DeleteFolderSheetProps {
   tree: FolderTree;
@@ -34,7 +35,8 @@ export function DeleteFolderSheet({
   const context = useServiceContext();
   const actor = useActor();
   const showToast = useShowToast();
-  const { data: photos = [], error, isPending, refetch } = useSubtreePhotos(folder.id);
+  const photosQuery = useSubtreePhotos(folder.id);
+  const { data: photos = [], error, refetch } = photosQuery;
   const deletion = useMutation({
     mutationFn: (request: FolderDeletion) => deleteFolder(context, request),
     onSuccess: (_result, { scope }) => showToast(t(`deleteSheet.${scope}.folderDone`)),
@@ -49,7 +51,7 @@ export function DeleteFolderSheet({
     }
   }
 
-  if (isPending) {
+  if (isAwaitingCurrentData(photosQuery)) {
     return null;
   }
   if (error !== null) {

@@ -14,6 +14,7 @@ import { deletePhotos } from '../../services/library/deletePhotos';
 import { ErrorState } from '../ErrorState';
 import { Sheet } from '../sheets/Sheet';
 import { DeleteSheet } from './DeleteSheet';
+import { isAwaitingCurrentData } from './isAwaitingCurrentData';
 
 interface DeletePhotosSheetProps {
   photoIds: string[];
@@ -55,7 +56,7 @@ export function DeletePhotosSheet({
       </Sheet>
     );
   }
-  if (tree === undefined || photos === undefined) {
+  if (tree === undefined || photos === undefined || isAwaitingCurrentData(photosQuery)) {
     return null;
   }
   return (

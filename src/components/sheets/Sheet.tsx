@@ -72,7 +72,7 @@ function SheetContent({
       ) : (
         children
       )}
-      {footer ? <View style={styles.body}>{footer}</View> : null}
+      {footer ? <View style={[styles.body, styles.footer]}>{footer}</View> : null}
     </>
   );
 }
@@ -86,5 +86,6 @@ const styles = StyleSheet.create({
     paddingVertical: GAP,
   },
   titles: { flex: 1 },
+  footer: { paddingTop: 6 },
   body: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 14 },
 });

@@ -9,6 +9,8 @@ import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
 import { type SheetEntry, useSheetStore } from './sheetStore';
 
+const KEYBOARD_HIDE_DURATION_MS = 250;
+
 interface SheetFrameProps {
   entry: SheetEntry;
   isOnTop: boolean;
@@ -26,11 +28,13 @@ export function SheetFrame({ entry, isOnTop }: SheetFrameProps): ReactElement {
   useEffect(() => {
     if (isClosing) {
       sheetRef.current?.hide();
-    } else {
-      // ActionSheet avoids only a keyboard that appears after it has mounted.
-      Keyboard.dismiss();
-      sheetRef.current?.show();
+      return;
     }
+    // ActionSheet avoids only a keyboard that appears after it has mounted.
+    const delayMs = Keyboard.isVisible() ? KEYBOARD_HIDE_DURATION_MS : 0;
+    Keyboard.dismiss();
+    const timer = setTimeout(() => sheetRef.current?.show(), delayMs);
+    return () => clearTimeout(timer);
   }, [isClosing]);
 
   // Returns false, because the sheet's owner decides whether it closes. ActionSheet's gesture

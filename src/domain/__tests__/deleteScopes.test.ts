@@ -1,5 +1,5 @@
 import { buildFolder, buildPhoto } from '../../../dev/testing/builders';
-import { DELETE_SCOPES, planDelete } from '../deleteScopes';
+import { DELETE_SCOPES, planDelete, planPhotoDeletes, selectDefaultScope } from '../deleteScopes';
 import { buildFolderTree } from '../folderTree';
 
 const OWNER = { userId: 'sam', isSignedIn: true };
@@ -47,4 +47,16 @@ it('applies a scope to the part of a mixed selection that allows it', () => {
     photos: [synced],
     restriction: 'notUploaded',
   });
+});
+
+it.each([
+  ['synced', true, 'device'],
+  ['queued', true, 'both'],
+  ['synced', false, null],
+])('preselects for a %s photo, with isSignedIn=%s, the scope %s', (syncState, isSignedIn, expectedScope) => {
+  const photo = buildPhoto({ folderId: 'job', syncState });
+
+  const plans = planPhotoDeletes([photo], tree, { ...OWNER, isSignedIn });
+
+  expect(selectDefaultScope(plans)).toBe(expectedScope);
 });

@@ -41,7 +41,7 @@ export function Breadcrumb({ path }: BreadcrumbProps): ReactElement {
         <Fragment key={id}>
           <Icon icon={ChevronRight} size={14} color="textMuted" />
           {id === openFolder?.id ? (
-            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.label}>
+            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.openFolder}>
               {name}
             </Text>
           ) : (
@@ -72,7 +72,9 @@ function BreadcrumbLink({ label, onPress }: BreadcrumbLinkProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  segments: { alignItems: 'center' },
+  segments: { flexGrow: 1, alignItems: 'center' },
+  // The title repeats this name, so it takes only the width that the links leave.
+  openFolder: { width: 48, flexGrow: 1, paddingLeft: 3 },
   link: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
