@@ -1,3 +1,4 @@
+import { closeCamera, listOriginalPaths, openCamera, takePhotos } from '../support/camera';
 import { expect, test } from '../support/fixtures';
 import {
   chooseFolderOption,
@@ -93,4 +94,26 @@ test('small phone', async ({ samplePhone }) => {
 
   await chooseFolderOption(page, 'Delete');
   await saveScreenshots(samplePhone, 'folder-delete-320');
+});
+
+test('signed in', async ({ samplePhone }, { testId }) => {
+  const { page } = samplePhone;
+  await openFolder(page, 'Kitchen Refit');
+  await samplePhone.signIn(`${testId}@example.com`, 'Sam Reyes');
+  await expect(page.getByRole('button', { name: /by Sam Reyes$/ })).toHaveCount(8);
+  await selectPhotos(page, 2);
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await saveScreenshots(samplePhone, 'folder-selection-delete-synced');
+
+  const originalCount = (await listOriginalPaths(samplePhone)).length;
+  await page.getByRole('button', { name: 'Delete from device' }).click();
+  await expect.poll(() => listOriginalPaths(samplePhone)).toHaveLength(originalCount - 2);
+  await samplePhone.setState({ connectionType: 'offline' });
+  await openCamera(page);
+  await takePhotos(samplePhone, 1);
+  await closeCamera(page);
+  await saveScreenshots(samplePhone, 'folder-detail-signed-in');
+
+  await returnToJobs(page);
+  await saveScreenshots(samplePhone, 'folder-list-pending');
 });

@@ -1,5 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createTestDevice } from '../../../../dev/testing/createTestDevice';
+import { renderApp } from '../../../../dev/testing/renderApp';
+import { createFolder } from '../../../services/library/editFolders';
+import { startApp } from '../../../services/startApp';
 import { pressButton, renderLibrary } from '../../__tests__/renderLibrary';
 
 it('marks a job whose photos wait to upload', async () => {
@@ -20,6 +24,20 @@ it('marks a shared job', async () => {
   await renderLibrary({ folders: [{ id: 'job', isShared: true, crewCount: 1 }] });
 
   expect(await screen.findByText('Shared')).toBeOnTheScreen();
+});
+
+it('does not ask for location permission, although a job has a site', async () => {
+  const device = createTestDevice({ locationAccess: 'undetermined' });
+  const site = { lat: 51, lng: -2, radiusM: 150 };
+  await createFolder(await startApp(device.platform), { parentId: null, name: 'Roof', site });
+  const getAccess = jest.spyOn(device.platform.location, 'getAccess');
+  const requestAccess = jest.spyOn(device.platform.location, 'requestAccess');
+
+  renderApp(device);
+  await waitFor(() => expect(getAccess).toHaveBeenCalled());
+  await screen.findByText('Roof');
+
+  expect(requestAccess).not.toHaveBeenCalled();
 });
 
 describe('the new folder sheet', () => {
