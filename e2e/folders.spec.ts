@@ -27,7 +27,9 @@ async function listImageDirectories(phone: Phone) {
   return imagePaths.map((path) => path.slice(0, path.lastIndexOf('/')));
 }
 
-test('acceptance 1: two photos appear in a new folder and nowhere outside the app', async ({ phone }) => {
+test('acceptance 1: two photos appear in a new folder and nowhere outside the app', async ({
+  phone,
+}) => {
   const { page } = phone;
   await expect(page.getByText('Create your first job folder')).toBeVisible();
   await createJob(page, 'Kitchen Refit');
@@ -70,14 +72,18 @@ for (const { difference, existingName, newName } of [
   { difference: 'case', existingName: 'baño', newName: 'BAÑO' },
   { difference: 'Unicode composition', existingName: 'Caf\u00e9', newName: 'Cafe\u0301' },
 ]) {
-  test(`a name that differs from a sibling's only in ${difference} is refused`, async ({ phone: { page } }) => {
+  test(`a name that differs from a sibling's only in ${difference} is refused`, async ({
+    phone: { page },
+  }) => {
     await createJob(page, existingName);
     await returnToJobs(page);
 
     await page.getByRole('button', { name: 'New folder' }).click();
     await submitFolderName(page, newName);
 
-    await expect(page.getByRole('alert')).toHaveText(`There's already a folder called “${existingName}” here.`);
+    await expect(page.getByRole('alert')).toHaveText(
+      `There's already a folder called “${existingName}” here.`,
+    );
     await expect(page.getByRole('textbox')).toHaveValue(newName);
   });
 }
@@ -190,7 +196,9 @@ test.describe('multi-select', () => {
   });
 });
 
-test('the folder screens and their sheets have no accessibility violations', async ({ samplePhone: { page } }) => {
+test('the folder screens and their sheets have no accessibility violations', async ({
+  samplePhone: { page },
+}) => {
   await page.getByRole('button', { name: 'Subfolders of Kitchen Refit' }).click();
   await expectNoAxeViolations(page);
 

@@ -10,7 +10,9 @@ import {
   returnToJobs,
 } from './support/folders';
 
-test('search opens a subfolder by part of its name, without accents', async ({ phone: { page } }) => {
+test('search opens a subfolder by part of its name, without accents', async ({
+  phone: { page },
+}) => {
   await createJob(page, 'Casa Ruiz');
   await createSubfolder(page, 'Baño principal');
   await returnToJobs(page);

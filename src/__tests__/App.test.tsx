@@ -7,7 +7,9 @@ import { startApp } from '../services/startApp';
 
 it('starts on a retry after the database failed to open', async () => {
   const device = createTestDevice();
-  jest.spyOn(device.platform.sqlConnection, 'execute').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  jest
+    .spyOn(device.platform.sqlConnection, 'execute')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
   renderApp(device);
   await screen.findByText("Jobroll couldn't start");
 

@@ -53,10 +53,13 @@ it.each([
   ['synced', true, 'device'],
   ['queued', true, 'both'],
   ['synced', false, null],
-])('preselects for a %s photo, with isSignedIn=%s, the scope %s', (syncState, isSignedIn, expectedScope) => {
-  const photo = buildPhoto({ folderId: 'job', syncState });
+])(
+  'preselects for a %s photo, with isSignedIn=%s, the scope %s',
+  (syncState, isSignedIn, expectedScope) => {
+    const photo = buildPhoto({ folderId: 'job', syncState });
 
-  const plans = planPhotoDeletes([photo], tree, { ...OWNER, isSignedIn });
+    const plans = planPhotoDeletes([photo], tree, { ...OWNER, isSignedIn });
 
-  expect(selectDefaultScope(plans)).toBe(expectedScope);
-});
+    expect(selectDefaultScope(plans)).toBe(expectedScope);
+  },
+);

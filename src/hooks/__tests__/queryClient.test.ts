@@ -85,7 +85,9 @@ describe('a failed mutation', () => {
   }
 
   it('shows an error toast', async () => {
-    expect(await listToastsAfterFailure()).toMatchObject([{ message: 'Enter a name.', tone: 'danger' }]);
+    expect(await listToastsAfterFailure()).toMatchObject([
+      { message: 'Enter a name.', tone: 'danger' },
+    ]);
   });
 
   it('shows no toast when it shows the error inline', async () => {

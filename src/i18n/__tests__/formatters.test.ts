@@ -6,7 +6,10 @@ const BERLIN_OFFSET_MINUTES = 60;
 
 function createFormatters(countryCode = 'GB') {
   const i18n = createI18n({ getLanguageTags: () => ['en'], getCountryCode: () => countryCode });
-  return getFormatters(i18n, { getTime: () => NOW, getUtcOffsetMinutes: () => BERLIN_OFFSET_MINUTES });
+  return getFormatters(i18n, {
+    getTime: () => NOW,
+    getUtcOffsetMinutes: () => BERLIN_OFFSET_MINUTES,
+  });
 }
 
 it('shows a capture time in the offset where the photo was taken', () => {
@@ -16,7 +19,9 @@ it('shows a capture time in the offset where the photo was taken', () => {
 });
 
 it("shows epoch milliseconds in the phone's offset", () => {
-  expect(createFormatters().formatDateTime(Date.parse('2026-03-10T23:30:00Z'))).toBe('11 Mar 2026, 00:30');
+  expect(createFormatters().formatDateTime(Date.parse('2026-03-10T23:30:00Z'))).toBe(
+    '11 Mar 2026, 00:30',
+  );
 });
 
 it("follows the region's date order and hour cycle", () => {
@@ -35,7 +40,9 @@ it.each([
 });
 
 it('gives the year in the heading of a day from another year', () => {
-  expect(createFormatters().formatDayHeading(Date.parse('2025-12-18T12:00:00Z'))).toBe('18 December 2025');
+  expect(createFormatters().formatDayHeading(Date.parse('2025-12-18T12:00:00Z'))).toBe(
+    '18 December 2025',
+  );
 });
 
 it.each([

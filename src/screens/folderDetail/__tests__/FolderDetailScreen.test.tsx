@@ -24,7 +24,9 @@ const findOption = (name) => screen.findByRole('radio', { name });
 it("labels a tile with the photo's tag, uploader and sync state", async () => {
   await openJob({ photos: [{ tag: 'after', uploaderName: 'Dana Moss', syncState: 'cloudOnly' }] });
 
-  const tile = await screen.findByLabelText('After photo, 10 Mar 2026, 09:00, by Dana Moss, cloud only');
+  const tile = await screen.findByLabelText(
+    'After photo, 10 Mar 2026, 09:00, by Dana Moss, cloud only',
+  );
 
   expect(tile).toHaveTextContent('ADM');
 });
@@ -76,7 +78,10 @@ describe('the delete sheet', () => {
   });
 
   it('leaves the rest of a mixed selection as it is', async () => {
-    const { findPhoto } = await openDeleteSheet([{ syncState: 'synced' }, { id: 'waiting', syncState: 'queued' }]);
+    const { findPhoto } = await openDeleteSheet([
+      { syncState: 'synced' },
+      { id: 'waiting', syncState: 'queued' },
+    ]);
 
     await pressButton('Delete from device');
 

@@ -1,7 +1,8 @@
 import { buildPhoto } from '../../../../dev/testing/builders';
 import { listGridItems } from '../gridItems';
 
-const buildPhotoAt = (time, utcOffsetMinutes = 0) => buildPhoto({ takenAt: Date.parse(time), utcOffsetMinutes });
+const buildPhotoAt = (time, utcOffsetMinutes = 0) =>
+  buildPhoto({ takenAt: Date.parse(time), utcOffsetMinutes });
 
 /** A day as its date and a row as its photo count. */
 const describeGrid = (photos) =>

@@ -42,7 +42,9 @@ it('finds an edited note', async () => {
 });
 
 it('pages through every match, newest first', async () => {
-  const { context } = await createTestLibrary({ photos: range(130).map((takenAt) => ({ note: 'Valve', takenAt })) });
+  const { context } = await createTestLibrary({
+    photos: range(130).map((takenAt) => ({ note: 'Valve', takenAt })),
+  });
 
   const firstPage = await searchNotes(context, 'valve', null);
   const secondPage = await searchNotes(context, 'valve', firstPage.nextCursor);
