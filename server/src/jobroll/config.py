@@ -8,7 +8,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 KIBIBYTE = 1024
 MEBIBYTE = 1024 * KIBIBYTE
-GIBIBYTE = 1024 * MEBIBYTE
+# Decimal, as the app shows the quota.
+GIGABYTE = 1000**3
 
 Origin = Annotated[
     str, Field(pattern=r"^https?://[^/?#\s]+/?$"), AfterValidator(lambda url: url.rstrip("/"))
@@ -44,7 +45,7 @@ class Settings(DatabaseSettings):
     max_photo_pixels: PositiveInt = 120_000_000
     max_logo_bytes: PositiveInt = 5 * MEBIBYTE
     max_json_body_bytes: PositiveInt = 256 * KIBIBYTE
-    account_quota_bytes: PositiveInt = 100 * GIBIBYTE
+    account_quota_bytes: PositiveInt = 100 * GIGABYTE
     max_sign_in_mails_per_address: PositiveInt = 5
     max_sign_in_mails_per_ip: PositiveInt = 30
     max_wrong_codes_per_mail: PositiveInt = 5
