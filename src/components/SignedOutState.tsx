@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import LogIn from 'lucide-react-native/icons/log-in';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +17,7 @@ export function SignedOutState({ icon, message, onSignIn }: SignedOutStateProps)
   const { t } = useTranslation();
   return (
     <EmptyState icon={icon} title={t('errors.signed_out')} message={message}>
-      <Button label={t('signIn.action')} onPress={onSignIn} />
+      <Button icon={LogIn} label={t('signIn.action')} onPress={onSignIn} />
     </EmptyState>
   );
 }

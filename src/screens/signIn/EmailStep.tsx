@@ -82,13 +82,15 @@ export function EmailStep({ draft, isSwitchingAccount, onChange }: EmailStepProp
         />
       ) : (
         <StepIntro illustration={<AppLogo />} title={t('signIn.email.title')}>
-          <IconList
-            items={[
-              { icon: CloudUpload, text: t('signIn.email.backup') },
-              { icon: Users, text: t('signIn.email.crew') },
-              { icon: Link, text: t('signIn.email.links') },
-            ]}
-          />
+          {!isEditingServer && (
+            <IconList
+              items={[
+                { icon: CloudUpload, text: t('signIn.email.backup') },
+                { icon: Users, text: t('signIn.email.crew') },
+                { icon: Link, text: t('signIn.email.links') },
+              ]}
+            />
+          )}
         </StepIntro>
       )}
       {error !== null && invalidField === null && <ErrorBanner error={error} />}

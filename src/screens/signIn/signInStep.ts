@@ -3,18 +3,22 @@ import type { SignInState } from '../../stores/signInStore';
 
 type SignInStep = 'email' | 'code' | 'verifying' | 'name' | 'done';
 
-/** `newUser` is null until this sign-in has started a session. */
+/** `user` is null while signed out, and for the session that the user has asked to replace. */
 export function getSignInStep(
   { request, isVerifyingLink }: SignInState,
-  newUser: User | null,
+  user: User | null,
 ): SignInStep {
-  if (newUser !== null) {
-    return newUser.displayName === '' ? 'name' : 'done';
-  }
   if (isVerifyingLink) {
     return 'verifying';
   }
-  return request === null ? 'email' : 'code';
+  // A link for an account switch can open the screen while the previous user is signed in.
+  if (request !== null) {
+    return 'code';
+  }
+  if (user === null) {
+    return 'email';
+  }
+  return user.displayName === '' ? 'name' : 'done';
 }
 
 /** True when a link launched the app, or an earlier sign-in ended without a display name. */

@@ -34,7 +34,8 @@ export function MemberRow({ folder, member }: MemberRowProps): ReactElement {
   const { data: tree } = useFolderTree();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const name = getMemberName(member);
+  // The zero-width space makes a long address wrap before its domain.
+  const name = getMemberName(member).replace('@', '\u200b@');
   const isPending = member.status === 'pending';
   const category = isPending ? 'pending' : member.role;
   const editableId = isFolderOwner(actor, folder) ? member.id : null;
