@@ -13,7 +13,9 @@ export async function createTestLibrary({
   folders = [{ id: 'job' }],
   photos = [],
 } = {}) {
-  const context = await createServiceContext(createTestDevice().platform);
+  // Offline, because the account has no server and the screens would send it requests.
+  const device = createTestDevice({ connectionType: 'offline' });
+  const context = await createServiceContext(device.platform);
   const { database, platform } = context;
   if (userId !== null) {
     const user = { id: userId, email: `${userId}@example.com`, displayName: userId, createdAt: 0 };
