@@ -1,3 +1,16 @@
+// Trigger bodies of the first migration.
+const INCREMENT_PHOTO_COUNTS = `INSERT INTO photo_counts
+  SELECT NEW.folder_id, 1, NEW.sync_state IN ('queued', 'uploading', 'failed')
+  WHERE NEW.deleted_at IS NULL
+  ON CONFLICT (folder_id) DO UPDATE SET
+    photo_count = photo_count + 1,
+    pending_upload_count = pending_upload_count + excluded.pending_upload_count;`;
+const DECREMENT_PHOTO_COUNTS = `UPDATE photo_counts SET
+  photo_count = photo_count - 1,
+  pending_upload_count =
+    pending_upload_count - (OLD.sync_state IN ('queued', 'uploading', 'failed'))
+  WHERE folder_id = OLD.folder_id AND OLD.deleted_at IS NULL;`;
+
 /**
  * Append only: a migration's index plus one is the `user_version` that it produces.
  *
@@ -55,6 +68,15 @@ export const MIGRATIONS: string[][] = [
     `CREATE INDEX photos_without_thumbnail ON photos (taken_at) WHERE thumbnail_path IS NULL`,
     `CREATE INDEX photos_awaiting_release ON photos (id)
       WHERE sync_state = 'cloudOnly' AND local_path IS NOT NULL`,
+    `CREATE TABLE photo_counts (
+      folder_id TEXT PRIMARY KEY NOT NULL,
+      photo_count INTEGER NOT NULL,
+      pending_upload_count INTEGER NOT NULL
+    ) WITHOUT ROWID`,
+    `CREATE TRIGGER count_inserted_photo AFTER INSERT ON photos BEGIN ${INCREMENT_PHOTO_COUNTS} END`,
+    `CREATE TRIGGER count_deleted_photo AFTER DELETE ON photos BEGIN ${DECREMENT_PHOTO_COUNTS} END`,
+    `CREATE TRIGGER count_updated_photo AFTER UPDATE OF folder_id, sync_state, deleted_at ON photos
+      BEGIN ${DECREMENT_PHOTO_COUNTS} ${INCREMENT_PHOTO_COUNTS} END`,
     `CREATE TABLE captures (
       id TEXT PRIMARY KEY NOT NULL,
       folder_id TEXT,

@@ -1,12 +1,12 @@
-import { and, count, desc, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { PhotoTotals } from '../domain/folderSummary';
-import { PENDING_UPLOAD_STATES, type Photo, type TagFilter } from '../domain/photo';
+import { type Photo, type TagFilter } from '../domain/photo';
 import type { PhotoEntry } from '../domain/photoSequence';
 import { getSearchKey } from '../domain/text';
 import type { Executor } from './openDatabase';
 import { IS_PHOTO_VISIBLE, PHOTO_COLUMNS } from './photoQueries';
-import { photos } from './schema';
+import { photoCounts, photos } from './schema';
 
 /** The photos directly in one folder, newest first. */
 export interface PhotoList {
@@ -106,28 +106,22 @@ export async function countPhotosByTag(
 export async function selectPhotoTotalsByFolder(
   executor: Executor,
 ): Promise<Map<string, PhotoTotals>> {
-  const isPendingUpload = inArray(photos.syncState, PENDING_UPLOAD_STATES);
-  const totals = executor
-    .select({
-      photoCount: count().as('photo_count'),
-      pendingUploadCount: sql<number>`sum(${isPendingUpload})`.as('pending_upload_count'),
-      // SQLite reads a bare column, here rowid, from the row that max() selects.
-      coverTakenAt: max(photos.takenAt).as('cover_taken_at'),
-      coverRowId: sql<number>`rowid`.as('cover_row_id'),
-    })
+  // A subquery on `photos` shadows the outer query's, and reads one entry of photos_by_folder.
+  const coverRowId = executor
+    .select({ rowId: sql`rowid` })
     .from(photos)
-    .where(IS_PHOTO_VISIBLE)
-    .groupBy(photos.folderId)
-    .as('totals');
+    .where(and(eq(photos.folderId, photoCounts.folderId), IS_PHOTO_VISIBLE))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1);
   const { id, thumbnailPath, takenAt, utcOffsetMinutes } = photos;
   const rows = await executor
     .select({
-      folderId: photos.folderId,
-      photoCount: totals.photoCount,
-      pendingUploadCount: totals.pendingUploadCount,
+      folderId: photoCounts.folderId,
+      photoCount: photoCounts.photoCount,
+      pendingUploadCount: photoCounts.pendingUploadCount,
       cover: { id, thumbnailPath, takenAt, utcOffsetMinutes },
     })
-    .from(totals)
-    .innerJoin(photos, sql`${photos}.rowid = ${totals.coverRowId}`);
+    .from(photoCounts)
+    .innerJoin(photos, sql`${photos}.rowid = ${coverRowId}`);
   return new Map(rows.map((row) => [row.folderId, row]));
 }

@@ -59,6 +59,13 @@ export const photos = sqliteTable('photos', {
   deletedAt: integer(),
 });
 
+/** Each folder's own visible photos. Triggers on `photos` keep it current. */
+export const photoCounts = sqliteTable('photo_counts', {
+  folderId: text().primaryKey(),
+  photoCount: integer().notNull(),
+  pendingUploadCount: integer().notNull(),
+});
+
 /** Shots whose raw file has yet to become a photo. */
 export const captures = sqliteTable('captures', {
   id: text().primaryKey(),

@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { compact, maxBy } from 'es-toolkit';
 
 import type { Folder } from './folder';
 import { buildFolderTree, getChildren } from './folderTree';
@@ -14,12 +14,13 @@ export interface PhotoTotals {
 /** A folder with the totals of its whole subtree. */
 export interface FolderSummary extends Folder, PhotoTotals {}
 
-function addTotals(totals: PhotoTotals[]): PhotoTotals {
-  const covers = totals.flatMap(({ cover }) => cover ?? []);
+const EMPTY_TOTALS: PhotoTotals = { photoCount: 0, pendingUploadCount: 0, cover: null };
+
+function addTotals(first: PhotoTotals, second: PhotoTotals): PhotoTotals {
   return {
-    photoCount: sumBy(totals, ({ photoCount }) => photoCount),
-    pendingUploadCount: sumBy(totals, ({ pendingUploadCount }) => pendingUploadCount),
-    cover: maxBy(covers, ({ takenAt }) => takenAt) ?? null,
+    photoCount: first.photoCount + second.photoCount,
+    pendingUploadCount: first.pendingUploadCount + second.pendingUploadCount,
+    cover: maxBy(compact([first.cover, second.cover]), ({ takenAt }) => takenAt) ?? null,
   };
 }
 
@@ -37,7 +38,10 @@ export function summarizeFolders(
 
   function summarizeSubtree(folder: Folder): PhotoTotals {
     const childTotals = getChildren(tree, folder.id).map(summarizeSubtree);
-    const totals = addTotals(childTotals.concat(ownTotalsByFolderId.get(folder.id) ?? []));
+    const totals = childTotals.reduce(
+      addTotals,
+      ownTotalsByFolderId.get(folder.id) ?? EMPTY_TOTALS,
+    );
     // A second spread takes several times as long, which shows at thousands of folders.
     const { photoCount, pendingUploadCount, cover } = totals;
     summaries.push({ photoCount, pendingUploadCount, cover, ...folder });
