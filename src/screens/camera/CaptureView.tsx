@@ -77,12 +77,14 @@ export function CaptureView(folderSources: FolderSources): ReactElement {
           )}
         />
         {guide.isActive && controls.status !== 'failed' && <GuidePicker guide={guide} />}
-        <CameraNotices
-          activeFolder={activeFolder}
-          positionState={positionState}
-          shutter={shutter}
-          onOpenPicker={() => setIsPickerOpen(true)}
-        />
+        {(controls.status !== 'failed' || shutter.error !== null) && (
+          <CameraNotices
+            activeFolder={activeFolder}
+            positionState={positionState}
+            shutter={shutter}
+            onOpenPicker={() => setIsPickerOpen(true)}
+          />
+        )}
       </View>
       <View style={[styles.controls, { paddingBottom: edgeInset }]}>
         <View style={styles.optionRow}>

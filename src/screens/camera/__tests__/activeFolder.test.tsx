@@ -44,10 +44,20 @@ function setDeviceState(state) {
   return act(async () => phone.device.state.setState(state));
 }
 
+function waitForPickerToClose() {
+  return waitFor(() =>
+    expect(
+      screen.queryAllByText(/^(Save photos to|New job folder)$/, { includeHiddenElements: true })
+        .length,
+    ).toBe(0),
+  );
+}
+
 async function chooseFenceAtKitchen() {
   await launchCamera();
   fireEvent.press(await findHeader('Auto: Kitchen'));
   await pressControl('radio', /Fence/);
+  await waitForPickerToClose();
   await waitFor(async () => expect(await getFolderChoice(phone.context)).not.toBeNull());
 }
 
@@ -129,6 +139,7 @@ it('creates a job with its site from "New job here"', async () => {
   await pressControl('button', /New job here/);
   fireEvent.changeText(await screen.findByLabelText('Folder name'), 'Roof');
   await pressControl('button', 'Create');
+  await waitForPickerToClose();
 
   expect(await findHeader('Auto: Roof')).toBeOnTheScreen();
 });
