@@ -95,6 +95,12 @@ export function listOriginalFiles({ device }: TestPhone): string[] {
   return device.listFiles().filter((path) => path.startsWith('Documents/photos/'));
 }
 
+/** Removes the file without telling the app. */
+export function deleteOriginalFile({ context }: TestPhone, { localPath }: Photo): Promise<void> {
+  const { files } = context.platform;
+  return files.deletePath(`${files.documentDirectory}/${localPath}`);
+}
+
 export async function listSyncItems({ context }: TestPhone): Promise<SyncActivityItem[]> {
   return (await getSyncActivityPage(context, 'all', 0)).items;
 }

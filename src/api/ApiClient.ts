@@ -3,9 +3,13 @@ import { isPlainObject } from 'es-toolkit';
 
 import type { Platform } from '../platform/Platform';
 import { ApiError, convertErrorReply } from './ApiError';
+import { startRestartableTimer } from './restartableTimer';
 import type { components } from './schema';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+// The timer restarts while a reply arrives: a full sync page takes longer on a weak signal.
+const REPLY_TIMEOUT_MS = 10_000;
+// Enforced natively, so it also holds while Android pauses JavaScript timers in the background.
+const TOTAL_TIMEOUT_MS = 120_000;
 
 export type Schemas = components['schemas'];
 
@@ -26,17 +30,24 @@ interface Reply {
 }
 
 async function sendRequest(client: ApiClient, request: ApiRequest): Promise<Reply> {
+  const { clock, network } = client.platform;
+  const controller = new AbortController();
+  const timer = startRestartableTimer(clock, () => controller.abort(), REPLY_TIMEOUT_MS);
   try {
     return await axios.request({
       ...request,
-      adapter: client.platform.network.httpAdapter,
+      adapter: network.httpAdapter,
       baseURL: client.serverUrl,
       headers: client.headers,
-      timeout: REQUEST_TIMEOUT_MS,
+      signal: controller.signal,
+      timeout: TOTAL_TIMEOUT_MS,
+      onDownloadProgress: timer.restart,
       validateStatus: () => true,
     });
   } catch (error) {
     throw new ApiError('needs_connection', `${request.method} got no reply: ${String(error)}`);
+  } finally {
+    timer.cancel();
   }
 }
 

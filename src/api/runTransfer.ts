@@ -1,6 +1,7 @@
 import type { TransferRequest } from '../platform/FileTransfer';
 import type { Platform } from '../platform/Platform';
 import { ApiError } from './ApiError';
+import { startRestartableTimer } from './restartableTimer';
 
 const PROGRESS_TIMEOUT_MS = 30_000;
 
@@ -17,7 +18,6 @@ export async function runTransfer<Result>(
 ): Promise<Result> {
   signal?.throwIfAborted();
   const timeoutController = new AbortController();
-  let cancelTimer = clock.startTimer(handleTimeout, PROGRESS_TIMEOUT_MS);
 
   function handleTimeout(): void {
     // A suspended app receives no progress events, although its upload continues.
@@ -26,17 +26,13 @@ export async function runTransfer<Result>(
     }
   }
 
-  function restartTimer(): void {
-    cancelTimer();
-    cancelTimer = clock.startTimer(handleTimeout, PROGRESS_TIMEOUT_MS);
-  }
-
-  const unsubscribe = appLifecycle.subscribe(restartTimer);
+  const timer = startRestartableTimer(clock, handleTimeout, PROGRESS_TIMEOUT_MS);
+  const unsubscribe = appLifecycle.subscribe(timer.restart);
   try {
     return await transfer({
       signal: AbortSignal.any([timeoutController.signal].concat(signal ?? [])),
       onProgress(transferredBytes) {
-        restartTimer();
+        timer.restart();
         onProgress?.(transferredBytes);
       },
     });
@@ -44,7 +40,7 @@ export async function runTransfer<Result>(
     signal?.throwIfAborted();
     throw new ApiError('needs_connection', `File transfer failed: ${String(error)}`);
   } finally {
-    cancelTimer();
+    timer.cancel();
     unsubscribe();
   }
 }

@@ -66,8 +66,6 @@ export const MIGRATIONS: string[][] = [
     `CREATE INDEX photos_by_folder ON photos (folder_id, taken_at, id, tag, sync_state, deleted_at)
       WHERE deleted_at IS NULL`,
     `CREATE INDEX photos_without_thumbnail ON photos (taken_at) WHERE thumbnail_path IS NULL`,
-    `CREATE INDEX photos_awaiting_release ON photos (id)
-      WHERE sync_state = 'cloudOnly' AND local_path IS NOT NULL`,
     `CREATE TABLE photo_counts (
       folder_id TEXT PRIMARY KEY NOT NULL,
       photo_count INTEGER NOT NULL,
@@ -77,6 +75,8 @@ export const MIGRATIONS: string[][] = [
     `CREATE TRIGGER count_deleted_photo AFTER DELETE ON photos BEGIN ${DECREMENT_PHOTO_COUNTS} END`,
     `CREATE TRIGGER count_updated_photo AFTER UPDATE OF folder_id, sync_state, deleted_at ON photos
       BEGIN ${DECREMENT_PHOTO_COUNTS} ${INCREMENT_PHOTO_COUNTS} END`,
+    `CREATE INDEX photos_by_state ON photos (sync_state, local_path, taken_at, bytes, deleted_at)
+      WHERE deleted_at IS NULL`,
     `CREATE TABLE captures (
       id TEXT PRIMARY KEY NOT NULL,
       folder_id TEXT,

@@ -3,6 +3,7 @@ import {
   count,
   desc,
   eq,
+  gt,
   inArray,
   isNotNull,
   isNull,
@@ -34,8 +35,8 @@ export interface StorageTotals {
   cloudOnly: PhotoVolume;
 }
 
-// Literals, because SQLite matches the partial index photos_awaiting_release by its text.
-const IS_AWAITING_RELEASE = sql`${photos.syncState} = 'cloudOnly' AND ${photos.localPath} IS NOT NULL`;
+// Unlike IS NOT NULL, a comparison lets SQLite seek in photos_by_state.
+const IS_AWAITING_RELEASE = and(eq(photos.syncState, 'cloudOnly'), gt(photos.localPath, ''));
 const NEEDS_THUMBNAIL = and(
   isNull(photos.thumbnailPath),
   isNotNull(photos.uploadedAt),

@@ -3,14 +3,25 @@ import { partition } from 'es-toolkit';
 import { selectFolderTree } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
 import { selectPhotosByIds, updatePhotos } from '../../database/photoQueries';
+import { AppError } from '../../domain/AppError';
 import { type DeleteScope, planDelete } from '../../domain/deleteScopes';
 import { isStoredOnServer, type Photo } from '../../domain/photo';
 import { getIds } from '../../domain/records';
 import { getActor, type ServiceContext } from '../ServiceContext';
 import { queueCloudDeletion } from './photoChanges';
+import { findOriginal } from './photoPaths';
 import { deleteObsoleteFiles, removePhotos } from './photoRemoval';
 
-async function deleteFromCloud(transaction: Executor, photos: Photo[]): Promise<void> {
+async function deleteFromCloud(
+  { platform }: ServiceContext,
+  transaction: Executor,
+  photos: Photo[],
+): Promise<void> {
+  for (const photo of photos) {
+    if ((await findOriginal(platform.files, photo)) === null) {
+      throw new AppError('file_missing', `The server has the only copy of photoId=${photo.id}`);
+    }
+  }
   await queueCloudDeletion(transaction, photos);
   await updatePhotos(transaction, getIds(photos), {
     syncState: 'local',
@@ -48,7 +59,7 @@ export function recordPhotoDeletion(
       // releaseOriginals removes the files once the server has confirmed its copies.
       return updatePhotos(transaction, getIds(photos), { syncState: 'cloudOnly' });
     case 'cloud':
-      return deleteFromCloud(transaction, photos);
+      return deleteFromCloud(context, transaction, photos);
     case 'both':
       return deleteFromBoth(context, transaction, photos);
   }

@@ -1,3 +1,4 @@
+import type { Photo } from '../../domain/photo';
 import type { FileSystem } from '../../platform/FileSystem';
 
 export const CAPTURES_DIRECTORY = 'captures';
@@ -15,6 +16,15 @@ export function getThumbnailPath(fileId: string): string {
 
 export function resolvePath(files: FileSystem, relativePath: string): string {
   return `${files.documentDirectory}/${relativePath}`;
+}
+
+/** Resolves to the absolute path of the photo's original, or to null when that is not on disk. */
+export async function findOriginal(
+  files: FileSystem,
+  { localPath }: Photo,
+): Promise<string | null> {
+  const path = localPath === null ? null : resolvePath(files, localPath);
+  return path !== null && (await files.exists(path)) ? path : null;
 }
 
 export async function createPhotoDirectories(files: FileSystem): Promise<void> {

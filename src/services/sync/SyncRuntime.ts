@@ -15,7 +15,7 @@ export interface SyncRuntime {
   thumbnailMutex: Mutex;
   /** One entry for each placeholder on screen, so an id can occur twice. */
   thumbnailRequests: StoreApi<{ id: string }[]>;
-  /** Skipped until the next reconnect, foreground or refresh. */
+  /** Skipped until the next retry timer, reconnect or refresh. */
   failedThumbnailIds: Set<string>;
 }
 

@@ -1,28 +1,42 @@
 import { insertObsoletePaths } from '../../database/obsoleteFileQueries';
 import { selectPhotosByIds, updatePhotos } from '../../database/photoQueries';
 import { AppError } from '../../domain/AppError';
-import type { Photo } from '../../domain/photo';
+import { isStoredOnServer, type Photo } from '../../domain/photo';
+import { findOriginal } from '../library/photoPaths';
 import { deleteObsoleteFiles } from '../library/photoRemoval';
 import type { ServiceContext } from '../ServiceContext';
 import { downloadFile } from './downloadFile';
 
-/** Makes a `cloudOnly` photo `synced` if it has an original, or gets one in `downloadedPath`. */
+/** Gives the photo `downloadedPath` unless it has an original. Resolves to its `localPath`. */
 function attachOriginal(
-  { database }: ServiceContext,
+  { database, platform }: ServiceContext,
   photoId: string,
   downloadedPath: string | null,
-): Promise<Photo | undefined> {
+): Promise<string | null> {
   return database.runTransaction(async (transaction) => {
     const [photo] = await selectPhotosByIds(transaction, [photoId]);
-    const localPath = photo === undefined ? null : (photo.localPath ?? downloadedPath);
-    if (downloadedPath !== null && downloadedPath !== localPath) {
+    const needsOriginal =
+      photo !== undefined && (await findOriginal(platform.files, photo)) === null;
+    const localPath = needsOriginal ? downloadedPath : (photo?.localPath ?? null);
+    if (downloadedPath !== null && !needsOriginal) {
       await insertObsoletePaths(transaction, [downloadedPath]);
     }
-    if (photo?.syncState === 'cloudOnly' && localPath !== null) {
-      await updatePhotos(transaction, [photoId], { localPath, syncState: 'synced' });
+    if (photo !== undefined && localPath !== null) {
+      const syncState = photo.syncState === 'cloudOnly' ? 'synced' : photo.syncState;
+      await updatePhotos(transaction, [photoId], { localPath, syncState });
     }
-    return photo && { ...photo, localPath };
+    return localPath;
   });
+}
+
+async function findUsableOriginal(context: ServiceContext, photo: Photo): Promise<string | null> {
+  if ((await findOriginal(context.platform.files, photo)) === null) {
+    return null;
+  }
+  // A `cloudOnly` photo's original is about to be released, unless the photo is made `synced`.
+  return photo.syncState === 'cloudOnly'
+    ? attachOriginal(context, photo.id, null)
+    : photo.localPath;
 }
 
 async function fetchOriginal(
@@ -31,6 +45,9 @@ async function fetchOriginal(
   signal: AbortSignal,
 ): Promise<string> {
   const { files } = context.platform;
+  if (!isStoredOnServer(photo)) {
+    throw new AppError('file_missing', `photoId=${photo.id} has no file and is not uploaded`);
+  }
   if ((await files.getFreeBytes()) < photo.bytes) {
     throw new AppError('download_storage_full', `bytes=${photo.bytes} exceeds the free space`);
   }
@@ -52,17 +69,14 @@ export async function downloadOriginal(
   photoId: string,
   signal: AbortSignal,
 ): Promise<string> {
-  let [photo] = await selectPhotosByIds(context.database.reader, [photoId]);
-  if (photo?.syncState === 'cloudOnly' && photo.localPath !== null) {
-    // The original has not been released yet.
-    photo = await attachOriginal(context, photoId, null);
-  }
-  if (photo?.localPath === null) {
-    photo = await attachOriginal(context, photoId, await fetchOriginal(context, photo, signal));
+  const [photo] = await selectPhotosByIds(context.database.reader, [photoId]);
+  let localPath = photo === undefined ? null : await findUsableOriginal(context, photo);
+  if (photo !== undefined && localPath === null) {
+    localPath = await attachOriginal(context, photoId, await fetchOriginal(context, photo, signal));
     await deleteObsoleteFiles(context);
   }
-  if (!photo?.localPath) {
+  if (localPath === null) {
     throw new AppError('photo_not_found', `photoId=${photoId} has been deleted`);
   }
-  return photo.localPath;
+  return localPath;
 }

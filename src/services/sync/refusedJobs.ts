@@ -13,7 +13,7 @@ import { queueUnderNewIds } from '../library/backUpPhotos';
 import { queueCloudDeletion } from '../library/photoChanges';
 import type { ServiceContext } from '../ServiceContext';
 import { applyServerRecords } from './applyRecords';
-import { handleRefusedPhoto } from './recovery';
+import { handleRefusedPhoto, recoverPendingUploads } from './recovery';
 
 /** Resolves to null when the user cannot see the job's record. The next pull then decides. */
 async function findServerRecord(
@@ -91,6 +91,12 @@ export async function handleRefusedJob(
       await updateFolders(transaction, [job.folderId], { isLocalOnly: true });
     } else if (serverRecord !== null) {
       await rollBackRecord(context, transaction, serverRecord, error);
+      const isFolderMove =
+        change?.recordType === 'folder' && change.changedFields.includes('parentId');
+      if (isFolderMove && serverRecord.folders.some(({ parentId }) => parentId !== null)) {
+        // The folder is back under a parent that the user took it out of, and that may be shared.
+        await recoverPendingUploads(context, transaction, job.folderId);
+      }
     }
   });
 }

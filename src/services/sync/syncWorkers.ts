@@ -10,7 +10,7 @@ import { syncRecords } from './syncRecords';
 import { downloadThumbnails } from './thumbnails';
 import { abortObsoleteUploads, runUploadWorker } from './uploadQueue';
 
-// Covers a failed pull, a failed commit and a change of the clock, none of which has a retry time.
+// A failed pull, thumbnail or commit has no retry time of its own.
 const MAX_IDLE_TIME_MS = 30_000;
 
 /**
@@ -31,7 +31,7 @@ export function createSyncWorkers(context: ServiceContext): () => void {
     if (canCallServer(context)) {
       const retryTime = (await findNextRetryTime(database.reader, lastWakeTime)) ?? Infinity;
       const delayMs = clamp(retryTime - clock.getTime(), 0, MAX_IDLE_TIME_MS);
-      cancelTimer = clock.startTimer(wakeWorkers, delayMs);
+      cancelTimer = clock.startTimer(retryFailedWork, delayMs);
     }
   }
 
@@ -48,6 +48,11 @@ export function createSyncWorkers(context: ServiceContext): () => void {
   function wakeWorkers(): void {
     lastWakeTime = clock.getTime();
     workers.forEach((wakeWorker) => wakeWorker());
+  }
+
+  function retryFailedWork(): void {
+    syncRuntime.failedThumbnailIds.clear();
+    wakeWorkers();
   }
 
   return wakeWorkers;

@@ -11,7 +11,7 @@ import type { Photo } from '../../domain/photo';
 import type { ServerPhoto } from '../../domain/serverRecords';
 import { getUploadPhotoIds, type SyncJob } from '../../domain/syncJob';
 import { getApiClient } from '../account/session';
-import { resolvePath } from '../library/photoPaths';
+import { findOriginal } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
 import { finishJobs, recordFailedAttempt } from './jobStates';
 import { handleRefusedPhoto } from './recovery';
@@ -39,12 +39,13 @@ async function sendFile(
     transferStore,
   } = context;
   const photo = await findJobPhoto(database.reader, job);
-  if (!photo?.localPath || !(await files.exists(resolvePath(files, photo.localPath)))) {
+  const path = photo === undefined ? null : await findOriginal(files, photo);
+  if (photo === undefined || path === null) {
     throw new AppError('file_missing', `photoId=${job.photoId} has no file at localPath`);
   }
   const upload = {
     photoId: photo.id,
-    path: resolvePath(files, photo.localPath),
+    path,
     continuesInBackground: !settingsStore.getState().uploadOnWifiOnly,
     signal,
   };

@@ -2,6 +2,7 @@ import {
   addFolder,
   addPhoto,
   createSignedInPhone,
+  deleteOriginalFile,
   getUser,
   listFolders,
   listOriginalFiles,
@@ -61,6 +62,14 @@ describe('a photo', () => {
     expect(await listPhotos(phone)).toMatchObject([{ syncState: 'local' }]);
     expect(listOriginalFiles(phone)).toHaveLength(1);
     expect(await listPhotos(secondPhone)).toEqual([]);
+  });
+
+  it('refuses "Cloud only" when its file is missing from the phone', async () => {
+    await deleteOriginalFile(phone, photo);
+
+    await expect(deletePhotos(phone.context, [photo.id], 'cloud')).rejects.toMatchObject({
+      code: 'file_missing',
+    });
   });
 
   it('leaves every phone and the server with "Both"', async () => {

@@ -1,6 +1,7 @@
 import {
   addPhoto,
   createSignedInPhone,
+  deleteOriginalFile,
   getUser,
   listOriginalFiles,
   listPhotos,
@@ -73,6 +74,14 @@ describe('downloadOriginal', () => {
     await expect(downloadOriginal(secondPhone.context, photo.id, signal)).rejects.toMatchObject({
       code,
     });
+  });
+
+  it('replaces the missing file of a synced photo', async () => {
+    await deleteOriginalFile(phone, photo);
+
+    const localPath = await downloadOriginal(phone.context, photo.id, signal);
+
+    expect(listOriginalFiles(phone)).toEqual([`Documents/${localPath}`]);
   });
 
   it('reuses an original that has not been released yet', async () => {

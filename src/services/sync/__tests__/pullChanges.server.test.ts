@@ -16,6 +16,7 @@ import { refreshLibrary } from '../runSync';
 import { interceptRequests } from './networkFaults';
 
 const HOUR_MS = 3_600_000;
+const EMPTY_PAGE = { folders: [], photos: [], removedPhotoIds: [], nextSince: '' };
 
 let phone;
 let secondPhone;
@@ -133,6 +134,26 @@ it('continues from the stored cursor after a restart', async () => {
   await syncPhones(phone);
 
   expect(handleCommit).not.toHaveBeenCalled();
+});
+
+it('acts on a removed folder only after the last page, also over a restart', async () => {
+  const { id, folderId } = await addPhoto(phone);
+  await syncPhones(phone, secondPhone);
+  const newFolderId = await addFolder(secondPhone);
+  await movePhotos(secondPhone.context, [id], newFolderId);
+  await deleteFolder(secondPhone.context, { folderId, scope: 'both', confirmedPhotoIds: [] });
+  interceptRequests(phone, () => Promise.reject(new Error('No signal'))).mockResolvedValueOnce({
+    status: 200,
+    data: { ...EMPTY_PAGE, removedFolderIds: [folderId], hasMore: true },
+  });
+  await syncPhones(secondPhone, phone);
+  expect(await listPhotos(phone)).toMatchObject([{ id, folderId }]);
+
+  await restartServices(phone);
+  await syncPhones(phone);
+
+  expect(await listFolders(phone)).toMatchObject([{ id: newFolderId }]);
+  expect(await listPhotos(phone)).toMatchObject([{ id, syncState: 'synced' }]);
 });
 
 it('holds back later jobs while the first one cannot be sent', async () => {

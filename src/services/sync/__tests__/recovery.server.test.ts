@@ -15,6 +15,7 @@ import { updatePhotos } from '../../../database/photoQueries';
 import { selectSyncNoticeTotals } from '../../../database/syncNoticeQueries';
 import { deleteFolder } from '../../library/deleteFolder';
 import { deletePhotos } from '../../library/deletePhotos';
+import { moveFolder } from '../../library/editFolders';
 import { movePhotos } from '../../library/editPhotos';
 import { recordPhotoEdit } from '../../library/photoChanges';
 import { createLink } from '../../sharing/links';
@@ -103,6 +104,21 @@ it('never uploads a shot to the shared folder that it was moved out of', async (
   await syncPhones(owner, secondPhone);
   const { id } = await addPhoto(owner, folderId);
   await movePhotos(owner.context, [id], privateId);
+
+  await deleteEmptyFolder(secondPhone, privateId);
+  await syncPhones(owner, crew);
+
+  expect(await listPhotos(owner)).toMatchObject([{ syncState: 'synced' }]);
+  expect(await listPhotos(crew)).toEqual([]);
+});
+
+it("does not show crew a new shot when its folder's move out of the share is undone", async () => {
+  const privateId = await addFolder(owner, 'Private');
+  const subfolderId = await addFolder(owner, 'Invoices', folderId);
+  const secondPhone = await createSignedInPhone(getUser(owner).email);
+  await syncPhones(owner, secondPhone);
+  await moveFolder(owner.context, subfolderId, privateId);
+  await addPhoto(owner, subfolderId);
 
   await deleteEmptyFolder(secondPhone, privateId);
   await syncPhones(owner, crew);

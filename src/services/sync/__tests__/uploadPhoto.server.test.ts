@@ -2,6 +2,7 @@ import {
   addFolder,
   addPhoto,
   createSignedInPhone,
+  deleteOriginalFile,
   getUser,
   launchApp,
   listOriginalFiles,
@@ -67,16 +68,15 @@ it.each([
 
 it('fails the photo whose file is missing, by name, and uploads the others', async () => {
   const phone = await createSignedInPhone();
-  const { files } = phone.context.platform;
   await addPhoto(phone);
-  const { fileName, localPath } = await addPhoto(phone);
+  const photo = await addPhoto(phone);
   await addPhoto(phone);
-  await files.deletePath(resolvePath(files, localPath));
+  await deleteOriginalFile(phone, photo);
 
   await syncPhones(phone);
 
   expect(await listSyncItems(phone)).toMatchObject([
-    { state: 'failed', lastError: 'file_missing', photo: { fileName } },
+    { state: 'failed', lastError: 'file_missing', photo: { fileName: photo.fileName } },
     { state: 'done' },
     { state: 'done' },
   ]);
