@@ -2,21 +2,18 @@ import { useMutation } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import type { BusinessDetails } from '../../domain/business';
 import { fitSize } from '../../domain/geometry';
 import { useServiceContext } from '../../hooks/useServiceContext';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { chooseLogo, removeLogo } from '../../services/business/businessDetails';
 import { resolvePath } from '../../services/library/photoPaths';
 import { LIGHT_COLORS } from '../../theme/colors';
@@ -39,8 +36,6 @@ export function LetterheadCard({ details }: LetterheadCardProps): ReactElement {
     meta: { isErrorInline: true },
   });
   const removal = useMutation({ mutationFn: () => removeLogo(context), onSuccess: choice.reset });
-  const errorMessage = choice.isError ? getErrorMessage(t, choice.error) : null;
-  useAnnouncement(errorMessage);
 
   return (
     <Card>
@@ -67,9 +62,7 @@ export function LetterheadCard({ details }: LetterheadCardProps): ReactElement {
           </Text>
         </View>
       </View>
-      {errorMessage !== null && (
-        <Banner icon={TriangleAlert} tone="danger" message={errorMessage} />
-      )}
+      {choice.isError && <ErrorBanner error={choice.error} />}
       <View style={styles.buttons}>
         <Button
           variant="soft"

@@ -1,13 +1,12 @@
 import { sumBy } from 'es-toolkit';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { ErrorBanner } from '../../components/ErrorBanner';
 import { Text } from '../../components/Text';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import {
   type ExportOptions,
   findPhotoCountError,
@@ -16,7 +15,6 @@ import {
 import { estimateReportBytes } from '../../domain/export/imageLimits';
 import type { Photo } from '../../domain/photo';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 
 interface ExportFooterProps {
   photos: Photo[];
@@ -37,8 +35,6 @@ export function ExportFooter({
   const { formatBytes } = useFormatters();
   const photoCountError = findPhotoCountError(format, photos.length);
   const shownError = photoCountError ?? error;
-  const errorMessage = shownError === null ? null : getErrorMessage(t, shownError);
-  useAnnouncement(errorMessage);
 
   const summary =
     format === 'pdf'
@@ -53,10 +49,8 @@ export function ExportFooter({
 
   return (
     <>
-      {errorMessage !== null && (
-        <Banner icon={TriangleAlert} tone="danger" message={errorMessage} />
-      )}
-      {errorMessage === null && format === 'pdf' && photos.length > LARGE_REPORT_PHOTO_COUNT && (
+      {shownError !== null && <ErrorBanner error={shownError} />}
+      {shownError === null && format === 'pdf' && photos.length > LARGE_REPORT_PHOTO_COUNT && (
         <Banner
           icon={Hourglass}
           tone="warning"

@@ -8,7 +8,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
-import { AppError } from '../../domain/AppError';
+import { getErrorCode } from '../../domain/AppError';
 import type { ExportContent } from '../../domain/export/exportContent';
 import type { ExportOptions } from '../../domain/export/exportOptions';
 import { planReport } from '../../domain/export/reportPlan';
@@ -45,7 +45,7 @@ export function ExportForm({
 }: ExportFormProps): ReactElement {
   const { t } = useTranslation();
   const { photoPages } = useMemo(() => planReport(content, options), [content, options]);
-  const isTitleError = error instanceof AppError && error.code === 'text_too_long';
+  const isTitleError = getErrorCode(error) === 'text_too_long';
 
   return (
     <ScreenScrollView

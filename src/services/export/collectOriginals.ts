@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import { AppError } from '../../domain/AppError';
+import { AppError, getErrorCode } from '../../domain/AppError';
 import type { Photo } from '../../domain/photo';
 import { resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
@@ -34,7 +34,7 @@ async function downloadOriginals(
     } catch (error) {
       run.signal.throwIfAborted();
       logger.logWarning(`Could not download photoId=${id} for an export`, error);
-      if (error instanceof AppError && error.code === 'needs_connection') {
+      if (getErrorCode(error) === 'needs_connection') {
         connectionFailureCount += 1;
       }
     }
