@@ -4,12 +4,18 @@ import path from 'node:path';
 import type { Point, Size } from '../../src/domain/geometry';
 import { WATERMARK_FONT } from '../../src/domain/watermark';
 import type { SkiaApi } from '../../src/platform/ImageProcessor';
-import { renderPhoto } from '../../src/services/capture/renderPhoto';
-import { decodeImage, runInSkiaScope } from '../../src/services/imaging/skiaSteps';
+import { PHOTO_QUALITY, renderPhoto } from '../../src/services/capture/renderPhoto';
+import {
+  decodeImage,
+  encodeJpeg,
+  renderImage,
+  runInSkiaScope,
+} from '../../src/services/imaging/skiaSteps';
 
 const CHANNEL_COUNT = 4;
 /** Far above JPEG noise, and below the contrast between a glyph and its background. */
 const DIFFERENCE_THRESHOLD = 80;
+const COLOR_TOLERANCE = 30;
 
 interface Pixels extends Size {
   rgba: ArrayLike<number>;
@@ -29,6 +35,25 @@ export function decodePixels(skia: SkiaApi, jpegBytes: Uint8Array): Pixels {
 export function getColor({ width, rgba }: Pixels, { x, y }: Point): number[] {
   const offset = (y * width + x) * CHANNEL_COUNT;
   return [0, 1, 2].map((channel) => rgba[offset + channel] ?? 0);
+}
+
+/** `x` and `y` are fractions of the image's size. `hexColor` is `#RRGGBB`. */
+export function hasColorAt(pixels: Pixels, { x, y }: Point, hexColor: string): boolean {
+  const expectedColor = Buffer.from(hexColor.slice(1), 'hex');
+  const color = getColor(pixels, {
+    x: Math.floor(x * pixels.width),
+    y: Math.floor(y * pixels.height),
+  });
+  return color.every(
+    (value, channel) => Math.abs(value - expectedColor.readUInt8(channel)) <= COLOR_TOLERANCE,
+  );
+}
+
+export function createSolidJpeg(skia: SkiaApi, size: Size, color: string): Uint8Array {
+  return runInSkiaScope(skia, (scope) => {
+    const image = renderImage(scope, size, (canvas) => canvas.clear(skia.Color(color)));
+    return encodeJpeg(image, PHOTO_QUALITY);
+  });
 }
 
 /** Compares the green channel of two images of one size. */

@@ -19,6 +19,10 @@ export function useDownload({
   const [state, setState] = useState<DownloadState>({
     status: syncState === 'cloudOnly' ? 'running' : 'idle',
   });
+  // Send or Compare has since downloaded the photo.
+  if (state.status === 'failed' && syncState !== 'cloudOnly') {
+    setState({ status: 'idle' });
+  }
 
   useEffect(() => {
     if (state.status !== 'running') {
@@ -38,7 +42,7 @@ export function useDownload({
   }, [context, id, state.status]);
 
   useEffect(() => {
-    if (state.status !== 'failed' || syncState !== 'cloudOnly') {
+    if (state.status !== 'failed') {
       return undefined;
     }
     return context.connectionStore.subscribe(({ connectionType }, previous) => {
@@ -46,7 +50,7 @@ export function useDownload({
         setState({ status: 'running' });
       }
     });
-  }, [context, state.status, syncState]);
+  }, [context, state.status]);
 
   return { ...state, startDownload: () => setState({ status: 'running' }) };
 }

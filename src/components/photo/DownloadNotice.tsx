@@ -65,8 +65,6 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,
-    marginHorizontal: 10,
-    marginTop: 10,
     paddingHorizontal: 14,
     borderRadius: RADII.button,
     backgroundColor: colors.surface,

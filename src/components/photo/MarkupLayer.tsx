@@ -21,7 +21,7 @@ interface MarkupLayerProps {
 export function MarkupLayer({ size, shapes, children }: MarkupLayerProps): ReactElement {
   const bounds = getMarkupBounds(size);
   return (
-    <View aria-hidden testID="markup" style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       <Svg {...size} viewBox={`0 0 ${bounds.width} ${bounds.height}`}>
         <G
           fill="none"

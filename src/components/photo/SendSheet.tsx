@@ -1,11 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { getDownloadErrorMessage } from '../../i18n/getDownloadErrorMessage';
 import type { ExportControls } from '../../services/export/ExportRun';
 import { logUnexpectedError, showErrorToast } from '../../services/reportError';
+import { useTheme } from '../../theme/useTheme';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ProgressBar } from '../ProgressBar';
@@ -24,18 +26,17 @@ interface SendSheetProps {
 /** Prepares the files while it is mounted, then shares them. Shows only if that is slow or fails. */
 export function SendSheet({ prepareFiles, onClose }: SendSheetProps): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const context = useServiceContext();
   const [isSlow, setIsSlow] = useState(false);
-  const [fraction, setFraction] = useState(0);
+  const [{ completedCount, totalCount }, setProgress] = useState({
+    completedCount: 0,
+    totalCount: 1,
+  });
   const [error, setError] = useState<unknown>(null);
 
   const sendFiles = useEffectEvent((signal: AbortSignal) => {
-    prepareFiles({
-      signal,
-      // The photo in progress counts as half done, so that a single photo shows activity too.
-      onProgress: ({ completedCount, totalCount }) =>
-        setFraction((completedCount + 0.5) / totalCount),
-    })
+    prepareFiles({ signal, onProgress: setProgress })
       .then((paths) => {
         signal.throwIfAborted();
         onClose();
@@ -82,8 +83,13 @@ export function SendSheet({ prepareFiles, onClose }: SendSheetProps): ReactEleme
     return null;
   }
   return (
-    <Sheet title={t('viewer.send.preparing')} onClose={onClose}>
-      <ProgressBar label={t('viewer.send.preparing')} fraction={fraction} />
+    <Sheet
+      title={t('viewer.send.preparing')}
+      subtitle={t('viewer.send.progress', { position: completedCount + 1, photoCount: totalCount })}
+      accessory={<ActivityIndicator aria-hidden color={colors.primary} />}
+      onClose={onClose}
+    >
+      <ProgressBar label={t('viewer.send.preparing')} fraction={completedCount / totalCount} />
       <Button variant="neutral" label={t('common.cancel')} onPress={onClose} />
     </Sheet>
   );

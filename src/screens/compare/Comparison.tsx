@@ -42,9 +42,9 @@ export function Comparison({ pair }: ComparisonProps): ReactElement {
           )
         }
       </SizedArea>
-      <DownloadNotice key={pair.before.id} photo={pair.before} />
-      <DownloadNotice key={pair.after.id} photo={pair.after} />
       <View style={[styles.controls, { paddingBottom: edgeInset }]}>
+        <DownloadNotice key={pair.before.id} photo={pair.before} />
+        <DownloadNotice key={pair.after.id} photo={pair.after} />
         <SegmentedControl
           label={t('compare.layouts.label')}
           segments={LAYOUTS.map((value) => ({ value, label: t(`compare.layouts.${value}`) }))}

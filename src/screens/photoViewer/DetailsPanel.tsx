@@ -63,7 +63,11 @@ export function DetailsPanel({
           </Touchable>
         </View>
       </GestureDetector>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <TagControl value={photo.tag} onChange={tagging.mutate} />
         <Touchable
           aria-label={hasNote ? t('viewer.note.current', { note: photo.note }) : undefined}
@@ -83,7 +87,7 @@ export function DetailsPanel({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  panel: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '60%' },
+  panel: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '70%' },
   surface: {
     top: HANDLE_OVERHANG,
     borderTopLeftRadius: RADII.sheet,

@@ -37,7 +37,10 @@ export function PagerButtons({
   const styles = useStyles();
   const { edgeInset } = useBottomInsets();
   const isZoomed = mode === 'zoomed';
-  const position = mode === 'details' ? { top: 0, bottom: bottomInset } : { bottom: edgeInset };
+  const position =
+    mode === 'details'
+      ? { top: 0, bottom: bottomInset, left: 4, right: 4 }
+      : { bottom: edgeInset, left: GUTTER, right: GUTTER };
 
   return (
     <View style={[styles.row, position]}>
@@ -84,8 +87,6 @@ export function PagerButtons({
 const useStyles = createStyles(({ colors }) => ({
   row: {
     position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -19,7 +19,7 @@ interface PhotoPagerProps {
   photo: Photo;
   adjacentPhotos: AdjacentPhotos;
   size: Size;
-  /** The height that the details panel covers. */
+  /** The height that the details panel or the buttons cover. */
   bottomInset: number;
   mode: ViewerMode;
   onModeChange: (mode: ViewerMode) => void;

@@ -4,7 +4,9 @@ import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { DownloadNotice } from '../../components/photo/DownloadNotice';
 import { SizedArea } from '../../components/photo/SizedArea';
+import { useBottomInsets } from '../../components/useBottomInsets';
 import type { Photo } from '../../domain/photo';
+import { GAP, GUTTER, MIN_TARGET_SIZE } from '../../theme/metrics';
 import { DetailsPanel } from './DetailsPanel';
 import { PhotoPager } from './PhotoPager';
 import type { AdjacentPhotos } from './usePhotoSequence';
@@ -21,6 +23,8 @@ interface ViewerStageProps {
 export function ViewerStage({ photo, adjacentPhotos, onAction }: ViewerStageProps): ReactElement {
   const [mode, setMode] = useState<ViewerMode>('details');
   const [panelHeight, setPanelHeight] = useState(0);
+  const buttonRowHeight = useBottomInsets().edgeInset + MIN_TARGET_SIZE + GAP;
+  const bottomInset = { details: panelHeight, fullScreen: buttonRowHeight, zoomed: 0 }[mode];
 
   return (
     <View style={styles.stage}>
@@ -30,13 +34,15 @@ export function ViewerStage({ photo, adjacentPhotos, onAction }: ViewerStageProp
             photo={photo}
             adjacentPhotos={adjacentPhotos}
             size={size}
-            bottomInset={mode === 'details' ? panelHeight : 0}
+            bottomInset={bottomInset}
             mode={mode}
             onModeChange={setMode}
           />
         )}
       </SizedArea>
-      <DownloadNotice key={photo.id} photo={photo} />
+      <View style={styles.notice}>
+        <DownloadNotice key={photo.id} photo={photo} />
+      </View>
       <LayoutAnimationConfig skipEntering>
         {mode === 'details' && (
           <DetailsPanel
@@ -53,4 +59,5 @@ export function ViewerStage({ photo, adjacentPhotos, onAction }: ViewerStageProp
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
+  notice: { marginHorizontal: GUTTER },
 });

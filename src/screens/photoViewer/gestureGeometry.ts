@@ -23,7 +23,7 @@ export function getInsetScale(
   bottomInset: number,
 ): number {
   'worklet';
-  return Math.min(1, (pagerHeight - bottomInset) / photoHeight);
+  return Math.min(1, Math.max(0, pagerHeight - bottomInset) / photoHeight);
 }
 
 /** 1 for the next photo, -1 for the previous one, and 0 when the swipe is abandoned. */

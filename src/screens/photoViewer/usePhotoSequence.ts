@@ -25,7 +25,7 @@ interface PhotoSequence extends AdjacentPhotos {
   index: number;
   photoCount: number;
   isEmpty: boolean;
-  /** The id of `photo` once it has left the folder. */
+  /** The last photo that left the folder while it was on screen. */
   removedPhotoId: string | null;
   error: Error | null;
   refetch: () => unknown;
@@ -39,6 +39,7 @@ export function usePhotoSequence({
 }: RootParamList['PhotoViewer']): PhotoSequence {
   const context = useServiceContext();
   const [photo, setPhoto] = useState<Photo | null>(null);
+  const [removedPhotoId, setRemovedPhotoId] = useState<string | null>(null);
   const [viewedIds, setViewedIds] = useState<ReadonlySet<string>>(new Set([photoId]));
 
   const entriesQuery = usePhotoEntries(folderId);
@@ -67,6 +68,10 @@ export function usePhotoSequence({
     setViewedIds((ids) => new Set(ids).add(selectedPhoto.id));
   }
 
+  // "Back up" changes a photo's id but not its capture time.
+  if (photo !== null && photo.takenAt !== entries[index]?.takenAt && photo.id !== removedPhotoId) {
+    setRemovedPhotoId(photo.id);
+  }
   const latestPhoto = findPhotoAt(index);
   if (latestPhoto !== undefined && latestPhoto !== photo) {
     selectPhoto(latestPhoto);
@@ -77,8 +82,7 @@ export function usePhotoSequence({
     index,
     photoCount: entries.length,
     isEmpty: entriesQuery.isSuccess && entries.length === 0,
-    // "Back up" changes a photo's id but not its capture time.
-    removedPhotoId: photo !== null && entries[index]?.takenAt !== photo.takenAt ? photo.id : null,
+    removedPhotoId,
     previousPhoto: findPhotoAt(index - 1),
     nextPhoto: findPhotoAt(index + 1),
     selectPhoto,

@@ -15,12 +15,11 @@ import { recordPhotoEdit } from './photoChanges';
 
 /** Includes every pair that one of `photos` is in. Its other photo can be in any folder. */
 async function selectPairs(executor: Executor, photos: Photo[]): Promise<PhotoPair[]> {
-  const namedIds = compact(
-    photos.map(({ id, tag, pairedPhotoId }) => (tag === 'before' ? id : pairedPhotoId)),
+  const namedPhotos = await selectPhotosByIds(
+    executor,
+    compact(photos.map(({ pairedPhotoId }) => pairedPhotoId)),
   );
-  const befores = (await selectPhotosByIds(executor, namedIds)).filter(
-    ({ tag }) => tag === 'before',
-  );
+  const befores = [...photos, ...namedPhotos].filter(({ tag }) => tag === 'before');
   return findPairs([...befores, ...(await selectPhotosPairedWith(executor, getIds(befores)))]);
 }
 
