@@ -25,10 +25,41 @@ export async function replaceRows<Table extends SQLiteTable>(
   const keys = Object.keys(getTableColumns(table));
   const columnNames = sql.raw(keys.map(toSnakeCase).join(', '));
   const columnValues = sql.raw(keys.map((_, index) => `value ->> ${index}`).join(', '));
+  // REPLACE would delete the old row without running the table's delete trigger.
+  const assignments = sql.raw(
+    keys
+      .map(toSnakeCase)
+      .map((name) => `${name} = excluded.${name}`)
+      .join(', '),
+  );
   for (const batch of chunk(rows, MAX_ROWS_PER_INSERT)) {
     const json = JSON.stringify(batch.map((row) => keys.map((key) => row[key])));
+    // Without a WHERE clause, SQLite parses ON as a join condition.
     await executor.run(
-      sql`REPLACE INTO ${table} (${columnNames}) SELECT ${columnValues} FROM json_each(${json})`,
+      sql`INSERT INTO ${table} (${columnNames}) SELECT ${columnValues} FROM json_each(${json})
+        WHERE true ON CONFLICT DO UPDATE SET ${assignments}`,
     );
   }
+}
+
+/** Selects whole rows. For thousands of them, drizzle's own mapping takes longer than the query. */
+export async function selectRows<Table extends SQLiteTable>(
+  executor: Executor,
+  table: Table,
+  condition: SQL,
+): Promise<Table['$inferSelect'][]> {
+  const columns: [string, Column][] = Object.entries(getTableColumns(table));
+  const nullRow = Object.fromEntries(columns.map(([key]) => [key, null]));
+  const rows = await executor.values<unknown[]>(
+    executor.select().from(table).where(condition).getSQL(),
+  );
+  return rows.map((values) => {
+    const row: Record<string, unknown> = { ...nullRow };
+    columns.forEach(([key, column], index) => {
+      if (values[index] !== null) {
+        row[key] = column.mapFromDriverValue(values[index]);
+      }
+    });
+    return row;
+  });
 }

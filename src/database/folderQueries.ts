@@ -2,13 +2,13 @@ import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { EditableFolderFields, Folder } from '../domain/folder';
 import { buildFolderTree, type FolderTree } from '../domain/folderTree';
-import { isOneOf, replaceRows } from './bulk';
+import { isOneOf, replaceRows, selectRows } from './bulk';
 import { getEditTime } from './editTime';
 import type { Executor } from './openDatabase';
 import { folders } from './schema';
 
 export async function selectFolders(executor: Executor): Promise<Folder[]> {
-  return executor.select().from(folders).where(isNull(folders.deletedAt));
+  return selectRows(executor, folders, isNull(folders.deletedAt));
 }
 
 export async function selectFolderTree(executor: Executor): Promise<FolderTree> {

@@ -6,7 +6,7 @@ import { createTestDevice } from '../../../dev/testing/createTestDevice';
 import { isPendingUpload } from '../../domain/photo';
 import { openDatabase } from '../openDatabase';
 import { selectPhotoTotalsByFolder } from '../photoListQueries';
-import { deletePhotoRows, selectPhotosInFolders } from '../photoQueries';
+import { deletePhotoRows, savePhotos, selectPhotosInFolders } from '../photoQueries';
 import { photos } from '../schema';
 
 const FOLDER_IDS = ['kitchen', 'fence'];
@@ -28,10 +28,7 @@ function applyWrite(executor, { index, values }) {
   if (values === null) {
     return deletePhotoRows(executor, [id]);
   }
-  return executor
-    .insert(photos)
-    .values({ ...buildPhoto({ id, takenAt: index, ...values }), noteSearchKey: '' })
-    .onConflictDoUpdate({ target: photos.id, set: values });
+  return savePhotos(executor, [buildPhoto({ id, takenAt: index, ...values })]);
 }
 
 it("keeps each folder's totals equal to its rows after any inserts, updates and deletes", async () => {
