@@ -13,7 +13,7 @@ export function Gradient({ stops }: GradientProps): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0.33" y1="-0.08" x2="0.67" y2="1.08">
             {stops.map(({ offset, color }) => (
@@ -21,7 +21,7 @@ export function Gradient({ stops }: GradientProps): ReactElement {
             ))}
           </LinearGradient>
         </Defs>
-        <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

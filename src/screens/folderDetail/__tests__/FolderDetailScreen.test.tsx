@@ -54,6 +54,14 @@ it('leaves the photos that a filter hides out of the selection', async () => {
   expect(await screen.findByText('1 selected')).toBeOnTheScreen();
 });
 
+it('selects the photos of pages that are not loaded', async () => {
+  await openJob({ photos: Array.from({ length: 300 }, () => ({})) });
+
+  await selectAllPhotos(300);
+
+  expect(screen.getByText('Deselect all')).toBeOnTheScreen();
+});
+
 describe('the delete sheet', () => {
   async function openDeleteSheet(photos) {
     const library = await openJob({ photos });
