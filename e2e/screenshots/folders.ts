@@ -103,7 +103,9 @@ test('signed in', async ({ samplePhone }) => {
   const { page } = samplePhone;
   await openFolder(page, 'Kitchen Refit');
   await samplePhone.signIn(`${randomUUID()}@example.com`, 'Sam Reyes');
-  await expect(page.getByRole('button', { name: /by Sam Reyes$/ })).toHaveCount(8, { timeout: UPLOAD_TIMEOUT_MS });
+  await expect(page.getByRole('button', { name: /by Sam Reyes$/ })).toHaveCount(8, {
+    timeout: UPLOAD_TIMEOUT_MS,
+  });
   await selectPhotos(page, 2);
   await page.getByRole('button', { name: 'Delete' }).click();
   await saveScreenshots(samplePhone, 'folder-selection-delete-synced');

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export type ToastTone = 'success' | 'warning' | 'danger';
+type ToastTone = 'success' | 'warning' | 'danger';
 
-export interface Toast {
+interface Toast {
   id: number;
   message: string;
   tone: ToastTone;
