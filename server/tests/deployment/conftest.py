@@ -15,8 +15,8 @@ async def start_server(settings, owner_client, tmp_path):
     """
     async with AsyncExitStack() as stack:
 
-        async def start_server(executable=SCRIPTS_DIRECTORY / "jobroll", **overrides):
-            server = ServerProcess(executable, build_environment(settings) | overrides, tmp_path)
+        async def start_server(script_path=SCRIPTS_DIRECTORY / "jobroll", **overrides):
+            server = ServerProcess(script_path, build_environment(settings) | overrides, tmp_path)
             server.client.headers["Authorization"] = owner_client.headers["Authorization"]
             await stack.enter_async_context(server.client)
             stack.push_async_callback(server.kill_process)

@@ -12,6 +12,7 @@ import httpx
 
 from dev.mailbox import LOOPBACK_HOST
 
+# Run these with sys.executable: `poetry -C server install` gives them a relative shebang.
 SCRIPTS_DIRECTORY = Path(sys.executable).parent
 PROJECT_DIRECTORY = Path(__file__).parents[2]
 TIMEOUT_SECONDS = 60
@@ -48,8 +49,8 @@ def build_environment(settings):
 
 
 class ServerProcess:
-    def __init__(self, executable, environment, working_directory):
-        self.executable = executable
+    def __init__(self, script_path, environment, working_directory):
+        self.script_path = script_path
         self.environment = environment
         self.working_directory = working_directory
         self.log_path = working_directory / "server.log"
@@ -59,7 +60,7 @@ class ServerProcess:
         """Let the server choose its port: one chosen in advance can be taken before it binds."""
         with self.log_path.open("wb") as log_file:
             self.process = await asyncio.create_subprocess_exec(
-                *(self.executable, "serve", "--port=0"),
+                *(sys.executable, self.script_path, "serve", "--port=0"),
                 env=self.environment,
                 cwd=self.working_directory,
                 stdout=log_file,

@@ -1,5 +1,6 @@
 import os
 import shlex
+import sys
 import tomllib
 from pathlib import Path
 
@@ -16,6 +17,7 @@ async def test_generated_requests_cause_no_server_error(server, tmp_path):
     await create_photo(server.client, folder, id=dictionaries["photo_ids"]["values"][0])
 
     exit_code, output = await run_command(
+        sys.executable,
         SCRIPTS_DIRECTORY / "schemathesis",
         f"--config-file={CONFIG_PATH}",
         "run",

@@ -1,4 +1,5 @@
 import re
+import sys
 
 import pytest
 
@@ -8,9 +9,8 @@ from tests.deployment.server_process import SCRIPTS_DIRECTORY, build_environment
 
 
 async def run_serve_command(environment, working_directory):
-    return await run_command(
-        SCRIPTS_DIRECTORY / "jobroll", "serve", "--port=0", env=environment, cwd=working_directory
-    )
+    command = [sys.executable, SCRIPTS_DIRECTORY / "jobroll", "serve", "--port=0"]
+    return await run_command(*command, env=environment, cwd=working_directory)
 
 
 async def test_serve_names_every_missing_setting(tmp_path):

@@ -48,12 +48,12 @@ def test_wheel_omits_dev_package(install_directory):
 async def test_installed_wheel_migrates_and_serves(
     install_directory, start_server, settings, mailbox, tmp_path
 ):
-    executable = install_directory / "bin" / "jobroll"
+    script_path = install_directory / "bin" / "jobroll"
     async with create_temporary_database() as database_url:
         overrides = {"PYTHONPATH": str(install_directory), "DATABASE_URL": database_url}
         environment = build_environment(settings) | overrides
-        await run_checked_command(executable, "migrate", env=environment, cwd=tmp_path)
-        client = (await start_server(executable, **overrides)).client
+        await run_checked_command(script_path, "migrate", env=environment, cwd=tmp_path)
+        client = (await start_server(script_path, **overrides)).client
 
         await sign_in_client(client, mailbox, "sam@example.com")
         link = await create_link(client, await create_folder(client, "Deck"))
