@@ -12,6 +12,7 @@ from jobroll.rate_limits import RateLimitCounter
 from jobroll.scheduler import delete_expired_rows, run_cleanup, schedule_cleanup
 from tests.deployment.server_process import TIMEOUT_SECONDS, run_command
 from tests.expiry import advance_time
+from tests.interleaving import run_until_blocked
 
 RUN_CLEANUP_SCRIPT = """
 import asyncio, sys
@@ -46,6 +47,16 @@ async def test_only_expired_rows_are_deleted(owner_client, session_factory, age,
             for model in (SignInToken, RateLimitCounter, UserSession)
         ]
     assert row_counts == expected_counts
+
+
+async def test_cleanup_does_not_wait_for_locked_row(owner_client, session_factory):
+    await advance_time(session_factory, SESSION_LIFETIME)
+
+    async with session_factory.begin() as session:
+        await session.execute(select(UserSession).with_for_update())
+        cleanup = await run_until_blocked(session_factory, delete_expired_rows(session_factory))
+
+        assert cleanup.done()
 
 
 async def test_other_process_skips_cleanup_while_one_runs(database_url):

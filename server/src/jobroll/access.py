@@ -16,7 +16,7 @@ from jobroll.folders.schemas import FolderField
 from jobroll.links.models import IS_LINK_ACTIVE, ShareLink
 from jobroll.photos.models import IS_UPLOADED, Photo
 from jobroll.photos.schemas import PhotoField
-from jobroll.sync.locks import get_owner_ids, lock_trees
+from jobroll.sync.locks import check_trees_locked, get_owner_ids, lock_trees
 from jobroll.teams.models import IS_MEMBERSHIP_ACTIVE, Membership
 
 # A statement that uses these conditions is executed with {"caller_id": …}.
@@ -156,6 +156,7 @@ async def get_photo_access(session: AsyncSession, user_id: UUID, photo_id: UUID)
 
 
 async def get_audience(session: AsyncSession, folder: Folder) -> set[UUID]:
-    """Return the ids of the users who can see `folder`."""
+    """Return the ids of the users who can see `folder`, whose tree must be locked."""
+    check_trees_locked(session, [folder.owner_id])
     crew_ids = await session.scalars(SELECT_CREW_IDS, {"path": folder.path})
     return {folder.owner_id, *(user_id for user_id in crew_ids if user_id is not None)}

@@ -83,3 +83,11 @@ async def open_autocommit_session(session_factory: SessionFactory) -> AsyncItera
     async with session_factory() as session:
         await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         yield session
+
+
+@asynccontextmanager
+async def open_snapshot_session(session_factory: SessionFactory) -> AsyncIterator[AsyncSession]:
+    """For reads that must agree with each other: every statement sees the same commits."""
+    async with session_factory.begin() as session:
+        await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        yield session

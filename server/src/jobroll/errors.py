@@ -55,6 +55,13 @@ class ServiceUnavailableError(ApiError):
     status_code = 503
 
 
+class ConcurrentChangeError(ServiceUnavailableError):
+    """Another request interfered with this one, and a retry can succeed."""
+
+    def __init__(self, detail: str) -> None:
+        super().__init__("concurrent_change", f"{detail}; retry")
+
+
 class DatabaseUnavailableError(ServiceUnavailableError):
     def __init__(self, cause: Exception) -> None:
         super().__init__(

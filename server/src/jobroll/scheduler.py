@@ -7,7 +7,7 @@ from datetime import UTC
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from apscheduler.triggers.cron import CronTrigger
-from sqlalchemy import delete, func
+from sqlalchemy import delete, func, select, tuple_
 
 from jobroll.accounts.models import SignInToken, UserSession
 from jobroll.database import SessionFactory, open_connection
@@ -24,8 +24,15 @@ logger = structlog.get_logger()
 
 async def delete_expired_rows(session_factory: SessionFactory) -> None:
     for model in (SignInToken, UserSession, RateLimitCounter):
+        primary_key = model.__mapper__.primary_key
+        # Waiting for a row could deadlock with a sign-in, which locks several in another order.
+        expired_keys = (
+            select(*primary_key)
+            .where(model.expires_at <= func.now())
+            .with_for_update(skip_locked=True)
+        )
         async with session_factory.begin() as session:
-            await session.execute(delete(model).where(model.expires_at <= func.now()))
+            await session.execute(delete(model).where(tuple_(*primary_key).in_(expired_keys)))
 
 
 async def run_cleanup(database_url: str, tasks: Sequence[CleanupTask]) -> None:

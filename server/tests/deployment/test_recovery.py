@@ -1,10 +1,8 @@
-import asyncio
 import resource
 from contextlib import contextmanager
 
 import httpx
 import pytest
-from sqlalchemy import text
 
 from jobroll.config import MEBIBYTE
 from jobroll.sync.locks import lock_trees
@@ -16,9 +14,10 @@ from tests.deployment.connections import (
     subscribe_to_events,
 )
 from tests.deployment.database_proxy import DatabaseProxy
-from tests.deployment.server_process import POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS
+from tests.interleaving import run_until_blocked
 from tests.library import (
     JPEG,
+    build_jpeg,
     create_folder,
     create_photo,
     download_file,
@@ -27,11 +26,6 @@ from tests.library import (
     get_json,
     list_files,
     upload_file,
-)
-
-COUNT_BLOCKED_LOCKS = text(
-    "SELECT count(*) FROM pg_locks WHERE NOT granted"
-    " AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
 )
 
 
@@ -57,12 +51,6 @@ def simulate_full_disk():
         yield
     finally:
         resource.setrlimit(resource.RLIMIT_FSIZE, (soft_limit, hard_limit))
-
-
-async def wait_until_blocking(session):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not await session.scalar(COUNT_BLOCKED_LOCKS):
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 async def test_acknowledged_photo_survives_kill(server, owner_client, folder):
@@ -105,7 +93,16 @@ async def test_upload_succeeds_after_disk_has_space_again(owner_client, large_ph
     assert (await download_file(owner_client, large_photo)).content == LARGE_JPEG
 
 
-async def test_requests_return_503_until_database_is_back(server, database_proxy):
+async def test_rendition_on_full_disk_returns_503(owner_client, folder):
+    photo = await create_photo(owner_client, folder, build_jpeg(icc_profile=bytes(2 * MEBIBYTE)))
+
+    with simulate_full_disk():
+        response = await download_file(owner_client, photo, params={"size": "preview"})
+
+    assert get_error(response) == (503, "storage_unavailable")
+
+
+async def test_requests_return_503_until_database_restarts(server, database_proxy):
     get_json(await server.client.get("/me"))
 
     database_proxy.stop_server()
@@ -121,8 +118,9 @@ async def test_transaction_interrupted_by_database_stop_returns_503(
 ):
     async with session_factory.begin() as session:
         await lock_trees(session, [owner_client.user.id])
-        request = asyncio.create_task(edit_folder(server.client, folder, name="Renamed"))
-        await wait_until_blocking(session)
+        request = await run_until_blocked(
+            session_factory, edit_folder(server.client, folder, name="Renamed")
+        )
 
         database_proxy.stop_server()
 

@@ -93,6 +93,11 @@ class TestPhotoMovedOut:
     async def test_is_gone_from_its_urls(self, client, link, photo, query):
         assert (await client.get(f"{link['url']}/photos/{photo['id']}{query}")).status_code == 404
 
+    async def test_download_shows_the_unavailable_page(self, client, link, photo):
+        response = await client.get(f"{link['url']}/photos/{photo['id']}")
+
+        assert "This link is no longer available" in response.text
+
     async def test_is_gone_from_the_zip(self, client, link):
         response = await client.get(f"{link['url']}/download")
 

@@ -4,11 +4,12 @@ from uuid import uuid4
 import pytest
 from PIL import Image
 
+from tests.interleaving import run_after_call
 from tests.library import (
     JPEG,
     build_jpeg,
     create_photo,
-    create_photo_record,
+    delete_photo,
     download_file,
     get_error,
     get_json,
@@ -60,9 +61,7 @@ async def test_undecodable_jpeg_is_kept_but_has_no_rendition(owner_client, folde
     assert (await download_file(owner_client, photo)).content == content
 
 
-async def test_download_before_the_upload_returns_404(owner_client, folder):
-    record = await create_photo_record(owner_client, folder)
-
+async def test_download_before_the_upload_returns_404(owner_client, record):
     assert (await download_file(owner_client, record)).status_code == 404
 
 
@@ -75,9 +74,18 @@ async def test_download_of_a_lost_file_returns_404(owner_client, photo, media_st
     assert get_error(response) == (404, "file_not_found")
 
 
-async def test_verify_lists_only_uploaded_photos(owner_client, folder, photo):
-    record = await create_photo_record(owner_client, folder)
+@pytest.mark.parametrize("params", [{}, {"size": "thumbnail"}, {"size": "preview"}])
+async def test_download_during_a_deletion_returns_404(
+    owner_client, photo, media_store, monkeypatch, params
+):
+    run_after_call(monkeypatch, media_store, "get_file", delete_photo(owner_client, photo))
 
+    response = await download_file(owner_client, photo, params=params)
+
+    assert get_error(response) == (404, "file_not_found")
+
+
+async def test_verify_lists_only_uploaded_photos(owner_client, photo, record):
     stored_photos = await verify_photos(owner_client, photo, record, {"id": str(uuid4())})
 
     assert stored_photos == [{"id": photo["id"], "sha256": photo["sha256"]}]

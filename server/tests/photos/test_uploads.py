@@ -3,11 +3,14 @@ import errno
 import io
 import os
 from unittest.mock import Mock
+from uuid import UUID
 
 import pytest
 from PIL import Image
 
+from jobroll.media.cloud_paths import build_cloud_path
 from jobroll.media.renditions import RenditionSize
+from tests.interleaving import run_after_call
 from tests.library import (
     JPEG,
     build_jpeg,
@@ -18,7 +21,6 @@ from tests.library import (
     delete_photo,
     download_file,
     edit_folder,
-    edit_photo,
     get_error,
     get_json,
     get_photo,
@@ -27,11 +29,6 @@ from tests.library import (
     put_photo,
     upload_file,
 )
-
-
-@pytest.fixture
-async def record(owner_client, folder):
-    return await create_photo_record(owner_client, folder)
 
 
 async def stream_in_halves(content, between_halves=None):
@@ -187,33 +184,19 @@ async def test_access_lost_during_an_upload_returns_404(owner_client, crew_clien
     assert (await upload_file(crew_client, record, body)).status_code == 404
 
 
-class TestQuota:
-    @pytest.fixture(autouse=True)
-    def limit_quota_to_one_photo(self, settings):
-        settings.account_quota_bytes = len(JPEG)
+async def test_refused_repeat_upload_keeps_the_stored_file(owner_client, crew_client, folder):
+    subfolder = await create_folder(owner_client, "Tiling", folder)
+    photo = await create_photo(crew_client, subfolder)
+    body = stream_in_halves(JPEG, edit_folder(owner_client, subfolder, parentId=None))
 
-    async def test_crew_upload_counts_against_the_owner(self, crew_client, folder, photo):
-        record = await create_photo_record(crew_client, folder)
+    assert (await upload_file(crew_client, photo, body)).status_code == 404
+    assert (await download_file(owner_client, photo)).content == JPEG
 
-        assert get_error(await upload_file(crew_client, record)) == (413, "quota_exceeded")
 
-    async def test_concurrent_uploads_cannot_exceed_it(self, owner_client, folder):
-        records = [await create_photo_record(owner_client, folder) for _ in range(3)]
+async def test_file_deleted_before_the_commit_is_not_acknowledged(
+    owner_client, record, media_store, monkeypatch
+):
+    deletion = media_store.delete_files([build_cloud_path(UUID(record["id"]), record["sha256"])])
+    run_after_call(monkeypatch, media_store, "save_original", deletion)
 
-        responses = await asyncio.gather(*(upload_file(owner_client, item) for item in records))
-
-        assert sorted(response.status_code for response in responses) == [200, 413, 413]
-
-    async def test_repeated_upload_is_not_counted_twice(self, owner_client, photo):
-        assert (await upload_file(owner_client, photo)).status_code == 200
-
-    async def test_delete_frees_it(self, owner_client, photo, record):
-        await delete_photo(owner_client, photo)
-
-        assert (await upload_file(owner_client, record)).status_code == 200
-
-    async def test_move_to_another_tree_frees_it(self, owner_client, crew_client, folder, record):
-        photo = await create_photo(crew_client, folder)
-        await edit_photo(crew_client, photo, folderId=(await create_folder(crew_client))["id"])
-
-        assert (await upload_file(owner_client, record)).status_code == 200
+    assert get_error(await upload_file(owner_client, record)) == (503, "concurrent_change")

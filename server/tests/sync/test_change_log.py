@@ -3,14 +3,13 @@
 import asyncio
 from uuid import UUID
 
-from sqlalchemy import text
-
 from jobroll.access import lock_folder_access
 from jobroll.folders import service as folder_service
 from jobroll.folders.schemas import FolderRequest
 from jobroll.photos import service as photo_service
 from jobroll.photos.schemas import PhotoRequest
 from jobroll.sync.change_log import record_membership_change
+from tests.interleaving import run_after_call, run_until_blocked
 from tests.library import (
     add_crew,
     build_edit,
@@ -23,23 +22,9 @@ from tests.library import (
     get_error,
     get_ids,
     pull_changes,
+    put_folder,
     upload_file,
 )
-
-SELECT_IS_BLOCKED = text("""
-    SELECT count(*) > 0 FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-""")
-
-
-async def run_until_blocked(session_factory, coroutine):
-    """Start `coroutine`, and return its task once it has finished or waits for a lock."""
-    task = asyncio.create_task(coroutine)
-    while not task.done():
-        async with session_factory.begin() as session:
-            if await session.scalar(SELECT_IS_BLOCKED):
-                break
-    return task
 
 
 async def test_cursor_never_skips_a_slow_transaction(
@@ -85,11 +70,11 @@ async def test_edit_of_a_photo_that_moves_to_another_tree_meanwhile_returns_503(
 
     async with session_factory.begin() as session:
         await photo_service.put_photo(
-            session, settings, crew_client.user, UUID(photo["id"]), PhotoRequest(**move)
+            session, settings, crew_client.user.id, UUID(photo["id"]), PhotoRequest(**move)
         )
         edit = await run_until_blocked(session_factory, edit_photo(owner_client, photo, note="x"))
 
-    assert get_error(await edit) == (503, "concurrent_move")
+    assert get_error(await edit) == (503, "concurrent_change")
 
 
 async def test_concurrent_moves_between_two_trees_do_not_deadlock(
@@ -107,3 +92,12 @@ async def test_concurrent_moves_between_two_trees_do_not_deadlock(
     responses = await asyncio.gather(*moves)
 
     assert {response.status_code for response in responses} == {200}
+
+
+async def test_write_under_a_folder_created_after_locking_returns_503(owner_client, monkeypatch):
+    parent = build_folder()
+    run_after_call(monkeypatch, folder_service, "lock_trees", put_folder(owner_client, parent))
+
+    response = await put_folder(owner_client, build_folder(parentId=parent["id"]))
+
+    assert get_error(response) == (503, "concurrent_change")

@@ -2,6 +2,8 @@ import asyncio
 
 import pytest
 
+from jobroll.teams import invites
+from tests.interleaving import run_after_call, run_until_blocked
 from tests.library import (
     create_folder,
     create_photo,
@@ -161,3 +163,29 @@ async def test_cancel_during_accept_leaves_no_access(owner_client, invitee_clien
     )
 
     assert (await download_file(invitee_client, photo)).status_code == 404
+
+
+async def test_mail_failure_during_accept_keeps_membership(
+    owner_client, invitee_client, folder, mailbox, session_factory, monkeypatch
+):
+    send_started_event, fail_event = asyncio.Event(), asyncio.Event()
+
+    async def refuse_mail(_server, _session, _envelope):
+        send_started_event.set()
+        await fail_event.wait()
+        return "451 Try again later"
+
+    async def fail_invite_request():
+        fail_event.set()
+        await invite_request
+
+    mailbox.handle_DATA = refuse_mail
+    invite_request = asyncio.create_task(send_invite(owner_client, folder, "dana@example.com"))
+    await send_started_event.wait()
+    [invite] = await list_invites(invitee_client)
+    failure = run_until_blocked(session_factory, fail_invite_request())
+    run_after_call(monkeypatch, invites, "lock_membership", failure)
+
+    response = await accept_invite(invitee_client, invite)
+
+    assert (response.status_code, (await invite_request).status_code) == (200, 503)

@@ -21,7 +21,7 @@ class EncodedImage(NamedTuple):
 def encode_logo(uploaded_content: bytes) -> EncodedImage:
     try:
         with Image.open(io.BytesIO(uploaded_content), formats=["PNG", "JPEG"]) as original:
-            image = scale_upright(original)
+            image = resize_and_orient_image(original)
     except Image.DecompressionBombError as error:
         raise ContentTooLargeError("logo_too_large", f"file: {error}") from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -39,7 +39,7 @@ def encode_logo(uploaded_content: bytes) -> EncodedImage:
     return EncodedImage(output.getvalue(), f"image/{image_format}")
 
 
-def scale_upright(original: Image.Image) -> Image.Image:
+def resize_and_orient_image(original: Image.Image) -> Image.Image:
     dimensions = fit_dimensions(original.size, LONG_EDGE_PIXELS)
     original.draft(None, dimensions)
     if original.width * original.height > MAX_DECODED_PIXELS:

@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jobroll.accounts.logo_image import encode_logo
 from jobroll.accounts.models import Logo, User
-from jobroll.accounts.service import lock_user
 from jobroll.config import Settings
 from jobroll.errors import ContentTooLargeError, NotFoundError
+from jobroll.sync.locks import lock_user
 
 # One thread bounds the memory that decoded logos take in one process.
 encoder_executor = ThreadPoolExecutor(1, "logo")

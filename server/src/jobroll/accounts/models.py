@@ -20,6 +20,10 @@ class User(Base):
     business_email: Mapped[str] = mapped_column(server_default="")
     logo_sha256: Mapped[str | None]
 
+    @property
+    def display_name_or_email(self) -> str:
+        return self.display_name or self.email
+
 
 class Logo(Base):
     __tablename__ = "logos"

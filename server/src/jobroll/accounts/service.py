@@ -7,16 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from jobroll.accounts.models import User
 from jobroll.accounts.schemas import ProfileUpdate
-from jobroll.errors import UnauthorizedError
 from jobroll.folders.account_library import delete_library, rename_uploader
-
-
-async def lock_user(session: AsyncSession, user_id: UUID) -> User:
-    # key_share selects FOR NO KEY UPDATE, which does not block inserts that reference the user.
-    user = await session.get(User, user_id, with_for_update={"key_share": True})
-    if user is None:
-        raise UnauthorizedError(f"user_id={user_id} was deleted")
-    return user
+from jobroll.sync.locks import lock_user
 
 
 async def update_profile(session: AsyncSession, user_id: UUID, update: ProfileUpdate) -> User:

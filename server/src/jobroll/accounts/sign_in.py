@@ -106,7 +106,13 @@ async def verify_code(
 
 async def sign_in_user(session: AsyncSession, email: str) -> SessionResponse:
     """Create a session for the verified `email`, and its user at the first sign-in."""
-    await session.execute(insert(User).values(email=email).on_conflict_do_nothing())
-    user = (await session.scalars(select(User).filter_by(email=email))).one()
+    # The update changes nothing. It returns an existing row and locks it against deletion.
+    users = await session.scalars(
+        insert(User)
+        .values(email=email)
+        .on_conflict_do_update(index_elements=[User.email], set_={"created_at": User.created_at})
+        .returning(User)
+    )
+    user = users.one()
     session_token = await create_user_session(session, user.id)
     return SessionResponse(session_token=session_token, user=UserResponse.model_validate(user))

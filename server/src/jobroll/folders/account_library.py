@@ -4,7 +4,7 @@ from collections import defaultdict
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, union, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jobroll.access import get_audience
@@ -12,7 +12,7 @@ from jobroll.folders.models import Folder
 from jobroll.photos.deletion import delete_photo_records
 from jobroll.photos.models import IS_UPLOADED, Photo
 from jobroll.sync.change_log import Change, build_subtree_changes, record_changes
-from jobroll.sync.locks import lock_trees
+from jobroll.sync.locks import lock_account
 from jobroll.teams.models import IS_MEMBERSHIP_ACTIVE, Membership
 
 
@@ -44,17 +44,6 @@ async def get_library_usage(session: AsyncSession, user_id: UUID) -> LibraryUsag
     return LibraryUsage(*(int(value) for value in result.one()))
 
 
-async def lock_related_trees(session: AsyncSession, user_id: UUID) -> None:
-    """Lock the user's own tree, and each tree where the user is crew or has photos."""
-    owner_ids = await session.scalars(
-        union(
-            select(Folder.owner_id).join(Membership).where(Membership.user_id == user_id),
-            select(Folder.owner_id).join(Photo).where(Photo.uploader_id == user_id),
-        )
-    )
-    await lock_trees(session, [user_id, *owner_ids])
-
-
 async def build_photo_changes(
     session: AsyncSession, condition: ColumnElement[bool]
 ) -> list[Change]:
@@ -71,8 +60,8 @@ async def build_photo_changes(
 
 
 async def rename_uploader(session: AsyncSession, user_id: UUID, name: str) -> None:
-    """Copy a new display name to the user's photos. Call it before writing the user's row."""
-    await lock_related_trees(session, user_id)
+    """Copy a new display name to the user's photos. Call it before `lock_user`."""
+    await lock_account(session, user_id)
     has_previous_name = (Photo.uploader_id == user_id) & (Photo.uploader_name != name)
     changes = await build_photo_changes(session, has_previous_name)
     await session.execute(update(Photo).where(has_previous_name).values(uploader_name=name))
@@ -103,7 +92,7 @@ async def delete_library(session: AsyncSession, user_id: UUID) -> list[str]:
 
     The caller deletes the user in the same transaction, and the returned cloud paths after it.
     """
-    await lock_related_trees(session, user_id)
+    await lock_account(session, user_id)
     changes = await build_deletion_changes(session, user_id)
     own_folder_ids = select(Folder.id).where(Folder.owner_id == user_id)
     cloud_paths = await delete_photo_records(session, Photo.folder_id.in_(own_folder_ids))

@@ -13,7 +13,7 @@ from jobroll.sync.change_log import Change, record_changes
 from jobroll.teams.models import Membership
 
 
-async def check_empty(session: AsyncSession, folder: Folder) -> None:
+async def check_folder_empty(session: AsyncSession, folder: Folder) -> None:
     has_subfolders = exists().where(Folder.parent_id == folder.id, Folder.deleted_at.is_(None))
     has_photos = exists().where(Photo.folder_id == folder.id, IS_UPLOADED)
     if await session.scalar(select(has_subfolders | has_photos)):
@@ -24,7 +24,7 @@ async def delete_folder(session: AsyncSession, access: FolderAccess, deleted_at:
     """Delete an empty folder. There is no cascade, so nobody deletes a photo they never saw."""
     folder = access.folder
     require_permission(await can_delete_folder(session, access), f"delete folder_id={folder.id}")
-    await check_empty(session, folder)
+    await check_folder_empty(session, folder)
     audience = await get_audience(session, folder)
 
     # Only records without a file remain. Their uploads get 404, and the phone recovers them.

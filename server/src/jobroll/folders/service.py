@@ -21,7 +21,7 @@ from jobroll.folders.schemas import FOLDER_FIELDS, FolderField, FolderRequest, F
 from jobroll.folders.tree import check_depth, set_parent_and_name
 from jobroll.sync.change_log import Change, commit_redelivery, record_changes
 from jobroll.sync.last_write_wins import build_field_times, cap_at_server_time
-from jobroll.sync.locks import get_owner_ids, lock_trees
+from jobroll.sync.locks import get_owner_ids, lock_trees, lock_user
 
 
 async def put_folder(
@@ -56,11 +56,12 @@ async def get_parent(session: AsyncSession, user_id: UUID, parent_id: UUID | Non
 async def create_folder(
     session: AsyncSession, user_id: UUID, folder_id: UUID, request: FolderRequest
 ) -> None:
+    creator = await lock_user(session, user_id)
     parent = await get_parent(session, user_id, request.parent_id)
     updated_at = cap_at_server_time(request.updated_at)
     folder = Folder(
         id=folder_id,
-        owner_id=parent.owner_id if parent else user_id,
+        owner_id=parent.owner_id if parent else creator.id,
         path=[*parent.path, folder_id] if parent else [folder_id],
         site_lat=request.site_lat,
         site_lng=request.site_lng,
@@ -92,11 +93,7 @@ async def edit_folder(
 ) -> None:
     folder = access.folder
     edited_at = cap_at_server_time(request.updated_at)
-    fields = {
-        field
-        for field in get_permitted_fields(access, request)
-        if not folder.has_later_edit(field, edited_at)
-    }
+    fields = folder.drop_superseded_fields(get_permitted_fields(access, request), edited_at)
     if not fields:
         return
 

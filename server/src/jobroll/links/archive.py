@@ -13,11 +13,15 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from zipstream import ZipStream  # type: ignore[import-untyped]
 
-from jobroll.access import FolderNotFoundError
-from jobroll.database import SessionFactory, open_autocommit_session
+from jobroll.database import SessionFactory, open_autocommit_session, open_snapshot_session
 from jobroll.folders.models import Folder
 from jobroll.folders.tree import get_subtree, is_in_subtree
-from jobroll.links.scope import find_covered_folder, get_covered_photo, get_link_scope
+from jobroll.links.scope import (
+    OutOfScopeError,
+    find_covered_folder,
+    get_covered_photo,
+    get_link_scope,
+)
 from jobroll.links.zip_names import SiblingNames, sanitize_entry_name
 from jobroll.media.responses import DOWNLOAD_CHUNK_BYTES, build_attachment_header
 from jobroll.media.store import MediaStore
@@ -45,7 +49,7 @@ async def list_photos(session: AsyncSession, folder_id: UUID) -> list[ArchivedPh
     return [ArchivedPhoto._make(row) for row in rows]
 
 
-def drop_lost_photos(
+def drop_missing_files(
     media_store: MediaStore, photos: Iterable[ArchivedPhoto]
 ) -> list[ArchivedPhoto]:
     """One file that is missing on disk would otherwise abort every download of its folder."""
@@ -99,17 +103,15 @@ async def stream_archive(
 async def build_archive_response(
     session_factory: SessionFactory, media_store: MediaStore, link_id: str, folder_id: UUID | None
 ) -> StreamingResponse:
-    async with session_factory.begin() as session:
-        # One snapshot, so that the folder of each photo is in `subtree`.
-        await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    async with open_snapshot_session(session_factory) as session:
         scope = await get_link_scope(session, link_id)
         folder = await find_covered_folder(session, scope, folder_id)
         if folder is None:
-            raise FolderNotFoundError(folder_id or scope.root.id)
+            raise OutOfScopeError
         subtree = await get_subtree(session, folder.id)
         photos = await list_photos(session, folder.id)
 
-    photos = await asyncio.to_thread(drop_lost_photos, media_store, photos)
+    photos = await asyncio.to_thread(drop_missing_files, media_store, photos)
     archive = await asyncio.to_thread(build_archive, media_store, subtree, photos)
     headers = {
         "Content-Length": str(len(archive)),

@@ -6,7 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from jobroll.accounts.logos import get_logo
-from jobroll.database import open_autocommit_session
+from jobroll.database import open_autocommit_session, open_snapshot_session
 from jobroll.dependencies import SessionDep, SessionFactoryDep
 from jobroll.i18n.translator import TranslatorDep
 from jobroll.links.archive import build_archive_response
@@ -25,21 +25,25 @@ from jobroll.media.responses import (
 from jobroll.pages.rendering import PAGE_HEADERS
 
 MAX_PAGE_NUMBER = 1_000_000
+HTML_CONTENT = {"text/html": {"schema": {"type": "string"}}}
 
 router = APIRouter(
     prefix="/s/{link_id}",
     tags=["share page"],
     default_response_class=Response,
-    responses={410: {"description": "The link is unavailable", "content": {"text/html": {}}}},
+    responses={
+        404: {"description": "The link does not cover the record", "content": HTML_CONTENT},
+        410: {"description": "The link is unavailable", "content": HTML_CONTENT},
+    },
 )
 
 FolderParameter = Annotated[UUID | None, Query(alias="folder")]
 
 
-@router.get("", responses={200: {"content": {"text/html": {}}}})
+@router.get("", responses={200: {"content": HTML_CONTENT}})
 async def get_share_page(
     link_id: str,
-    session: SessionDep,
+    session_factory: SessionFactoryDep,
     translator: TranslatorDep,
     folder_id: FolderParameter = None,
     tag: TagFilter | None = None,
@@ -47,7 +51,8 @@ async def get_share_page(
     photo_id: Annotated[UUID | None, Query(alias="photo")] = None,
 ) -> Response:
     location = PageLocation(link_id, folder_id, tag, page)
-    return await render_share_page(session, translator, location, photo_id)
+    async with open_snapshot_session(session_factory) as session:
+        return await render_share_page(session, translator, location, photo_id)
 
 
 @router.get("/photos/{photo_id}", responses={200: {"content": JPEG_CONTENT}})

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from jobroll.access import LINK_COVERS_FOLDER, LINK_COVERS_PHOTO, PhotoNotFoundError
+from jobroll.access import LINK_COVERS_FOLDER, LINK_COVERS_PHOTO
 from jobroll.folders.models import Folder
 from jobroll.links.models import IS_LINK_ACTIVE, LINK_ID_PATTERN, ShareLink
 from jobroll.photos.models import Photo
@@ -27,10 +27,17 @@ SELECT_COVERED_PHOTO = SELECT_COVERED_PHOTOS.where(Photo.id == bindparam("photo_
 class LinkUnavailableError(Exception):
     """The link is revoked, expired, deleted or unknown. A recipient cannot tell which."""
 
+    status_code = 410
+
+
+class OutOfScopeError(LinkUnavailableError):
+    """The link is active, but does not cover the requested photo or folder."""
+
+    status_code = 404
+
 
 @dataclass(frozen=True)
 class LinkScope:
-    link_id: str
     root: Folder
     expires_at: datetime | None
 
@@ -41,7 +48,7 @@ async def get_link_scope(session: AsyncSession, link_id: str) -> LinkScope:
     row = (await session.execute(SELECT_LINK_SCOPE, {"link_id": link_id})).one_or_none()
     if row is None:
         raise LinkUnavailableError
-    return LinkScope(link_id, *row)
+    return LinkScope(*row)
 
 
 async def find_covered_folder(
@@ -54,15 +61,10 @@ async def find_covered_folder(
     return (await session.scalars(SELECT_COVERED_FOLDER, parameters)).one_or_none()
 
 
-async def find_covered_photo(
-    session: AsyncSession, scope: LinkScope, photo_id: UUID
-) -> Photo | None:
-    parameters = {"link_root_id": scope.root.id, "photo_id": photo_id}
-    return (await session.scalars(SELECT_COVERED_PHOTO, parameters)).one_or_none()
-
-
 async def get_covered_photo(session: AsyncSession, link_id: str, photo_id: UUID) -> Photo:
-    photo = await find_covered_photo(session, await get_link_scope(session, link_id), photo_id)
+    scope = await get_link_scope(session, link_id)
+    parameters = {"link_root_id": scope.root.id, "photo_id": photo_id}
+    photo = await session.scalar(SELECT_COVERED_PHOTO, parameters)
     if photo is None:
-        raise PhotoNotFoundError(photo_id)
+        raise OutOfScopeError
     return photo

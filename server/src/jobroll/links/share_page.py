@@ -43,5 +43,6 @@ async def render_share_page(
     return render_page("share/page.html", translator, context)
 
 
-async def handle_link_unavailable(request: Request, _error: LinkUnavailableError) -> Response:
-    return render_page("share/unavailable.html", await get_translator(request), {}, 410)
+async def handle_link_unavailable(request: Request, error: LinkUnavailableError) -> Response:
+    translator = await get_translator(request)
+    return render_page("share/unavailable.html", translator, {}, error.status_code)

@@ -6,10 +6,11 @@ from urllib.parse import quote
 
 from fastapi import Request, Response
 from fastapi.responses import FileResponse
+from starlette.types import Receive, Scope, Send
 
 from jobroll.config import MEBIBYTE
 from jobroll.media.renditions import RenditionSize
-from jobroll.media.store import MediaStore
+from jobroll.media.store import MediaStore, StoredFileNotFoundError
 
 # Each chunk is a round trip to a thread. Starlette's default is 64 KiB.
 DOWNLOAD_CHUNK_BYTES = MEBIBYTE
@@ -23,6 +24,15 @@ class StoredFile(NamedTuple):
 
 class JpegFileResponse(FileResponse):
     chunk_size = DOWNLOAD_CHUNK_BYTES
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except RuntimeError as error:
+            # Starlette's error for a file that was deleted after the route returned.
+            if isinstance(error.__context__, FileNotFoundError):
+                raise StoredFileNotFoundError from error
+            raise
 
 
 def build_attachment_header(file_name: str) -> str:
@@ -40,6 +50,9 @@ async def build_file_response(
     path = await media_store.get_file(file.cloud_path, size)
     if size is RenditionSize.THUMBNAIL:
         # Streaming takes several round trips to a thread, which cost more than this small read.
-        content = await asyncio.to_thread(path.read_bytes)
+        try:
+            content = await asyncio.to_thread(path.read_bytes)
+        except FileNotFoundError as error:
+            raise StoredFileNotFoundError from error
         return Response(content, headers=headers, media_type="image/jpeg")
     return JpegFileResponse(path, headers=headers, media_type="image/jpeg")

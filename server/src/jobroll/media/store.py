@@ -8,12 +8,17 @@ from contextlib import contextmanager
 from pathlib import Path
 from uuid import uuid4
 
-from jobroll.errors import NotFoundError
+from jobroll.errors import NotFoundError, ServiceUnavailableError
 from jobroll.media.renditions import RenditionSize, write_rendition
 from jobroll.media.uploads import ExpectedFile, receive_upload
 
 # Bounds the memory that decoded images take in one process.
 RENDITION_THREAD_COUNT = 2
+
+
+class StoredFileNotFoundError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("file_not_found", "the photo's file is not in MEDIA_DIRECTORY")
 
 
 def fsync_path(path: Path) -> None:
@@ -31,7 +36,7 @@ def create_directory_durably(directory: Path) -> None:
         fsync_path(directory.parent)
 
 
-def move_durably(source_path: Path, destination_path: Path) -> None:
+def move_file_durably(source_path: Path, destination_path: Path) -> None:
     """After a power failure, `destination_path` is either absent or complete."""
     fsync_path(source_path)
     create_directory_durably(destination_path.parent)
@@ -57,15 +62,15 @@ class MediaStore:
         """Return once the verified file is on disk. A failure leaves no partial file."""
         with self._reserve_temporary_path() as temporary_path:
             await receive_upload(chunks, temporary_path, expected)
-            await asyncio.to_thread(move_durably, temporary_path, self.get_path(cloud_path))
+            await asyncio.to_thread(move_file_durably, temporary_path, self.get_path(cloud_path))
 
     async def get_file(self, cloud_path: str, size: RenditionSize | None) -> Path:
         """Return the path of the original, or of a rendition, which is created on first use."""
         path = self.get_path(cloud_path, size)
         if path.exists():
             return path
-        if size is None or not self.get_path(cloud_path).exists():
-            raise NotFoundError("file_not_found", f"cloud_path={cloud_path} is not on disk")
+        if size is None:
+            raise StoredFileNotFoundError
         await asyncio.get_running_loop().run_in_executor(
             self._rendition_executor, self._create_rendition, cloud_path, size
         )
@@ -92,14 +97,23 @@ class MediaStore:
         if rendition_path.exists():
             return
         with self._reserve_temporary_path() as temporary_path:
-            write_rendition(self.get_path(cloud_path), temporary_path, size)
-            move_durably(temporary_path, rendition_path)
+            try:
+                write_rendition(self.get_path(cloud_path), temporary_path, size)
+            except FileNotFoundError as error:
+                raise StoredFileNotFoundError from error
+            move_file_durably(temporary_path, rendition_path)
 
     @contextmanager
     def _reserve_temporary_path(self) -> Iterator[Path]:
-        self.temporary_directory.mkdir(parents=True, exist_ok=True)
+        """Every write runs in this context, which turns a full or failing disk into a 503."""
         path = self.temporary_directory / uuid4().hex
         try:
-            yield path
-        finally:
-            path.unlink(missing_ok=True)
+            self.temporary_directory.mkdir(parents=True, exist_ok=True)
+            try:
+                yield path
+            finally:
+                path.unlink(missing_ok=True)
+        except OSError as error:
+            raise ServiceUnavailableError(
+                "storage_unavailable", f"cannot write to MEDIA_DIRECTORY: {error.strerror}"
+            ) from error

@@ -45,7 +45,7 @@ async def put_photo(
     settings: SettingsDep,
 ) -> PhotoResponse:
     """Creates or edits a record. For each editable field, the latest `updatedAt` wins."""
-    photo = await service.put_photo(session, settings, user, photo_id, body)
+    photo = await service.put_photo(session, settings, user.id, photo_id, body)
     return PhotoResponse.model_validate(photo)
 
 

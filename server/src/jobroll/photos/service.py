@@ -16,16 +16,15 @@ from jobroll.access import (
     get_folder_access,
     require_permission,
 )
-from jobroll.accounts.models import User
 from jobroll.config import Settings
 from jobroll.folders.models import Folder
 from jobroll.media.uploads import check_pixel_count
-from jobroll.photos.limits import check_photo_bytes
+from jobroll.photos.limits import check_photo_bytes, check_quota
 from jobroll.photos.models import Photo, PhotoTombstone
 from jobroll.photos.schemas import PHOTO_FIELDS, PhotoField, PhotoRequest
 from jobroll.sync.change_log import Change, commit_redelivery, record_changes
 from jobroll.sync.last_write_wins import build_field_times, cap_at_server_time
-from jobroll.sync.locks import get_owner_ids, lock_photo_tree
+from jobroll.sync.locks import get_owner_ids, lock_photo_tree, lock_user
 
 SELECT_IS_ID_USED = select(
     exists().where(Photo.id == bindparam("photo_id"))
@@ -34,31 +33,32 @@ SELECT_IS_ID_USED = select(
 
 
 async def put_photo(
-    session: AsyncSession, settings: Settings, user: User, photo_id: UUID, request: PhotoRequest
+    session: AsyncSession, settings: Settings, user_id: UUID, photo_id: UUID, request: PhotoRequest
 ) -> Photo:
     await lock_photo_tree(session, photo_id, await get_owner_ids(session, [request.folder_id]))
-    access = await find_photo_access(session, user.id, photo_id)
+    access = await find_photo_access(session, user_id, photo_id)
     if access is not None:
-        await edit_photo(session, user.id, access, request)
+        await edit_photo(session, settings, user_id, access, request)
         return access.photo
     if request.changed_fields or await session.scalar(SELECT_IS_ID_USED, {"photo_id": photo_id}):
         raise PhotoNotFoundError(photo_id)
-    return await create_photo(session, settings, user, photo_id, request)
+    return await create_photo(session, settings, user_id, photo_id, request)
 
 
 async def create_photo(
-    session: AsyncSession, settings: Settings, user: User, photo_id: UUID, request: PhotoRequest
+    session: AsyncSession, settings: Settings, user_id: UUID, photo_id: UUID, request: PhotoRequest
 ) -> Photo:
     """Create the record. It enters the change log when its file is uploaded."""
-    await get_folder_access(session, user.id, request.folder_id)
+    uploader = await lock_user(session, user_id)
+    await get_folder_access(session, user_id, request.folder_id)
     check_photo_bytes(settings, request.bytes)
     check_pixel_count(request.width, request.height, settings.max_photo_pixels)
     updated_at = cap_at_server_time(request.updated_at)
     photo = Photo(
         **request.model_dump(by_alias=False, exclude={"updated_at", "changed_fields"}),
         id=photo_id,
-        uploader_id=user.id,
-        uploader_name=user.display_name or user.email,
+        uploader_id=user_id,
+        uploader_name=uploader.display_name_or_email,
         updated_at=updated_at,
         field_updated_at=build_field_times(PHOTO_FIELDS, updated_at),
     )
@@ -77,21 +77,21 @@ def get_permitted_fields(access: PhotoAccess, request: PhotoRequest) -> set[Phot
 
 
 async def edit_photo(
-    session: AsyncSession, user_id: UUID, access: PhotoAccess, request: PhotoRequest
+    session: AsyncSession,
+    settings: Settings,
+    user_id: UUID,
+    access: PhotoAccess,
+    request: PhotoRequest,
 ) -> None:
     photo = access.photo
     edited_at = cap_at_server_time(request.updated_at)
-    fields = {
-        field
-        for field in get_permitted_fields(access, request)
-        if not photo.has_later_edit(field, edited_at)
-    }
+    fields = photo.drop_superseded_fields(get_permitted_fields(access, request), edited_at)
     if not fields:
         return
 
     audience = await get_audience(session, access.folder)
     if "folderId" in fields and request.folder_id != photo.folder_id:
-        destination = await move_photo(session, user_id, access, request.folder_id)
+        destination = await move_photo(session, settings, user_id, access, request.folder_id)
         audience |= await get_audience(session, destination)
     if "tag" in fields:
         photo.tag = request.tag
@@ -107,7 +107,7 @@ async def edit_photo(
 
 
 async def move_photo(
-    session: AsyncSession, user_id: UUID, access: PhotoAccess, folder_id: UUID
+    session: AsyncSession, settings: Settings, user_id: UUID, access: PhotoAccess, folder_id: UUID
 ) -> Folder:
     """Move the photo to `folder_id` and return that folder."""
     photo = access.photo
@@ -118,6 +118,8 @@ async def move_photo(
         raise FolderNotFoundError(folder_id)
     photo.folder_id = folder_id
     if photo.uploaded_at is not None:
+        if destination.folder.owner_id != access.folder.owner_id:
+            await check_quota(session, settings, destination.folder.owner_id, photo.bytes)
         access.folder.subtract_from_totals(photo.bytes)
         destination.folder.add_to_totals(photo.bytes)
     return destination.folder

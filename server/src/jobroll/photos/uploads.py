@@ -6,18 +6,19 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 import structlog
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jobroll.access import PhotoAccess, get_audience, get_photo_access, require_permission
 from jobroll.config import Settings
 from jobroll.database import SessionFactory
-from jobroll.errors import ApiError, ServiceUnavailableError
+from jobroll.errors import ApiError, ConcurrentChangeError
 from jobroll.media.cloud_paths import build_cloud_path
 from jobroll.media.renditions import RenditionSize
 from jobroll.media.store import MediaStore
 from jobroll.media.uploads import ExpectedFile, check_byte_count
 from jobroll.photos.limits import check_photo_bytes, check_quota
-from jobroll.photos.models import Photo
+from jobroll.photos.models import IS_UPLOADED, Photo
 from jobroll.sync.change_log import Change, record_changes
 from jobroll.sync.locks import lock_photo_tree
 
@@ -43,8 +44,17 @@ async def upload_photo_file(
 
     async with session_factory.begin() as session:
         await lock_photo_tree(session, upload.photo_id)
-        # The record, the caller's access and the quota can all change while the body streams.
-        access = await authorize_upload(session, settings, upload)
+        try:
+            # The record, the caller's access and the quota can all change while the body streams.
+            access = await authorize_upload(session, settings, upload)
+        except ApiError:
+            # No quota would count the file of a refused upload.
+            if not await is_photo_uploaded(session, upload.photo_id):
+                await media_store.delete_files([cloud_path])
+            raise
+        # A refused upload of the same photo can have deleted the file, under the same lock.
+        if not media_store.has_original(cloud_path, access.photo.bytes):
+            raise ConcurrentChangeError(f"the file of photo_id={upload.photo_id} was deleted")
         if access.photo.uploaded_at is None:
             await publish_photo(session, access, cloud_path)
     return access.photo
@@ -60,6 +70,10 @@ async def authorize_upload(
     return access
 
 
+async def is_photo_uploaded(session: AsyncSession, photo_id: UUID) -> bool:
+    return bool(await session.scalar(select(exists().where(Photo.id == photo_id, IS_UPLOADED))))
+
+
 async def store_file(
     settings: Settings, media_store: MediaStore, photo: Photo, upload: Upload
 ) -> str:
@@ -68,12 +82,7 @@ async def store_file(
         check_photo_bytes(settings, upload.content_length)
         check_byte_count(upload.content_length, expected)
     cloud_path = build_cloud_path(photo.id, photo.sha256)
-    try:
-        await media_store.save_original(cloud_path, upload.chunks, expected)
-    except OSError as error:
-        raise ServiceUnavailableError(
-            "storage_unavailable", f"cannot write to MEDIA_DIRECTORY: {error.strerror}"
-        ) from error
+    await media_store.save_original(cloud_path, upload.chunks, expected)
     return cloud_path
 
 
@@ -92,5 +101,5 @@ async def create_thumbnail(media_store: MediaStore, photo: Photo) -> None:
         await media_store.get_file(
             build_cloud_path(photo.id, photo.sha256), RenditionSize.THUMBNAIL
         )
-    except (ApiError, OSError) as error:
+    except ApiError as error:
         logger.warning("thumbnail_failed", photo_id=str(photo.id), error=str(error))

@@ -41,13 +41,13 @@ async def send_changes(
     websocket: WebSocket,
     session_factory: SessionFactory,
     session_token: str,
-    changed: asyncio.Event,
+    change_event: asyncio.Event,
 ) -> None:
     while True:
         # The first message covers the changes between the phone's last pull and its subscription.
         await websocket.send_json({"type": "changed"})
-        await changed.wait()
-        changed.clear()
+        await change_event.wait()
+        change_event.clear()
         # Raises after a sign-out. The shield keeps a disconnect from cancelling a running query.
         await asyncio.shield(get_user_id(session_factory, session_token))
 
@@ -58,9 +58,9 @@ async def exchange_messages(
     async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
         payload = await receive_payload(websocket)
     session_token = AuthenticationMessage.model_validate_json(payload).session_token
-    with listener.subscribe_user(await get_user_id(session_factory, session_token)) as changed:
+    with listener.subscribe_user(await get_user_id(session_factory, session_token)) as change_event:
         async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(send_changes(websocket, session_factory, session_token, changed))
+            tasks.create_task(send_changes(websocket, session_factory, session_token, change_event))
             tasks.create_task(answer_pings(websocket))
 
 

@@ -2,9 +2,12 @@
 
 from collections.abc import Iterable
 from datetime import UTC, datetime
+from typing import TypeVar
 
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
+
+FieldT = TypeVar("FieldT", bound=str)
 
 
 class EditableRecord:
@@ -14,9 +17,11 @@ class EditableRecord:
     # Epoch milliseconds of the last edit, by the field's name in the API.
     field_updated_at: Mapped[dict[str, int]] = mapped_column(JSONB)
 
-    def has_later_edit(self, field: str, edited_at: datetime) -> bool:
+    def drop_superseded_fields(self, fields: Iterable[FieldT], edited_at: datetime) -> set[FieldT]:
+        """Return the `fields` that have no edit after `edited_at`."""
+        edited_at_ms = convert_to_epoch_ms(edited_at)
         # A tie goes to the later request: two edits can be capped to the same millisecond.
-        return self.field_updated_at.get(field, 0) > convert_to_epoch_ms(edited_at)
+        return {field for field in fields if self.field_updated_at.get(field, 0) <= edited_at_ms}
 
     def mark_edited(self, fields: Iterable[str], edited_at: datetime) -> None:
         self.field_updated_at = self.field_updated_at | build_field_times(fields, edited_at)

@@ -63,8 +63,8 @@ class ChangeListener:
     async def _listen_until_disconnected(self) -> None:
         connection = await open_connection(self._database_url)
         try:
-            disconnected = asyncio.Event()
-            connection.add_termination_listener(lambda _connection: disconnected.set())
+            disconnect_event = asyncio.Event()
+            connection.add_termination_listener(lambda _connection: disconnect_event.set())
             await connection.add_listener(
                 NOTIFICATION_CHANNEL,
                 lambda _connection, _pid, _channel, user_id: self._notify_user(str(user_id)),
@@ -75,7 +75,7 @@ class ChangeListener:
             while True:
                 with suppress(TimeoutError):
                     async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
-                        await disconnected.wait()
+                        await disconnect_event.wait()
                 # Raises on a closed connection, and on one that the network dropped silently.
                 await connection.execute("SELECT 1", timeout=HEARTBEAT_TIMEOUT_SECONDS)
         finally:

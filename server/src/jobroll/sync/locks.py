@@ -1,17 +1,26 @@
 """Tree locks. One lock covers all folders, photos, memberships and links of one owner.
 
-A transaction calls one of these functions once, before it reads access or audience.
+To prevent deadlocks, a transaction takes its locks in this order:
+
+1. All of its trees, in one call, before it reads access or audience.
+2. The caller's row in `users`.
+3. The audience's counters (`jobroll.sync.change_log`).
 """
 
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import BigInteger, bindparam, func, select
+from sqlalchemy import BigInteger, bindparam, func, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from jobroll.errors import ServiceUnavailableError
+from jobroll.accounts.models import User
+from jobroll.errors import ConcurrentChangeError, UnauthorizedError
 from jobroll.folders.models import Folder
 from jobroll.photos.models import Photo
+from jobroll.teams.models import Membership
+
+# The key in `AsyncSession.info` that lists the trees which the session has locked.
+LOCKED_OWNER_IDS_KEY = "locked_owner_ids"
 
 ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(bindparam("key", type_=BigInteger)))
 SELECT_FOLDER_OWNER = select(Folder.owner_id).where(Folder.id == bindparam("folder_id"))
@@ -20,9 +29,21 @@ SELECT_PHOTO_OWNER = select(Folder.owner_id).join(Photo).where(Photo.id == bindp
 
 async def lock_trees(session: AsyncSession, owner_ids: Iterable[UUID]) -> None:
     """Hold each owner's lock until the transaction ends. The id order prevents deadlocks."""
-    for owner_id in sorted(set(owner_ids)):
+    sorted_owner_ids = sorted(set(owner_ids))
+    for owner_id in sorted_owner_ids:
         key = int.from_bytes(owner_id.bytes[:8], signed=True)
         await session.execute(ACQUIRE_LOCK, {"key": key})
+    session.info[LOCKED_OWNER_IDS_KEY] = sorted_owner_ids
+
+
+def check_trees_locked(session: AsyncSession, owner_ids: Iterable[UUID]) -> None:
+    """Raise if a record was created in, or moved to, a tree after the locks were chosen.
+
+    Locking that tree now would break the lock order, so the client retries.
+    """
+    for owner_id in owner_ids:
+        if owner_id not in session.info[LOCKED_OWNER_IDS_KEY]:
+            raise ConcurrentChangeError("a record entered a tree that this request has not locked")
 
 
 async def get_owner_ids(session: AsyncSession, folder_ids: Iterable[UUID]) -> set[UUID]:
@@ -37,9 +58,27 @@ async def lock_photo_tree(
 ) -> None:
     """Lock the tree that contains the photo, if it exists, and the trees of `other_owner_ids`."""
     parameters = {"photo_id": photo_id}
-    owner_ids = {*await session.scalars(SELECT_PHOTO_OWNER, parameters), *other_owner_ids}
-    await lock_trees(session, owner_ids)
-    # Unlike a folder, a photo can move to another tree while this transaction waits. Locking that
-    # tree now would break the lock order, so the client retries.
-    if not owner_ids.issuperset(await session.scalars(SELECT_PHOTO_OWNER, parameters)):
-        raise ServiceUnavailableError("concurrent_move", f"photo_id={photo_id} moved; retry")
+    owner_ids = await session.scalars(SELECT_PHOTO_OWNER, parameters)
+    await lock_trees(session, [*owner_ids, *other_owner_ids])
+    check_trees_locked(session, await session.scalars(SELECT_PHOTO_OWNER, parameters))
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    """Return the caller's current row. It can be renamed or deleted after the authentication."""
+    # key_share selects FOR NO KEY UPDATE, which does not block inserts that reference the user.
+    user = await session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None:
+        raise UnauthorizedError(f"user_id={user_id} was deleted")
+    return user
+
+
+async def lock_account(session: AsyncSession, user_id: UUID) -> None:
+    """Lock the user's row, their own tree, and each tree where they are crew or have photos."""
+    select_owner_ids = union(
+        select(Folder.owner_id).join(Membership).where(Membership.user_id == user_id),
+        select(Folder.owner_id).join(Photo).where(Photo.uploader_id == user_id),
+    )
+    await lock_trees(session, [user_id, *await session.scalars(select_owner_ids)])
+    # Accepting an invite locks this row too, so the user cannot join a tree after the check.
+    await lock_user(session, user_id)
+    check_trees_locked(session, await session.scalars(select_owner_ids))

@@ -4,7 +4,8 @@ from fastapi import APIRouter, Query, Response, WebSocket
 from pydantic import BeforeValidator
 
 from jobroll.accounts.dependencies import CurrentUser
-from jobroll.dependencies import SessionDep, SessionFactoryDep
+from jobroll.database import open_snapshot_session
+from jobroll.dependencies import SessionFactoryDep
 from jobroll.schemas import MIN_TIMESTAMP, Timestamp
 from jobroll.sync import service
 from jobroll.sync.events import serve_events
@@ -20,9 +21,12 @@ Cursor = Annotated[
 
 
 @router.get("", response_model=SyncResponse)
-async def pull_changes(user: CurrentUser, session: SessionDep, since: Cursor = None) -> Response:
+async def pull_changes(
+    user: CurrentUser, session_factory: SessionFactoryDep, since: Cursor = None
+) -> Response:
     """Returns up to 1,000 records that changed for the caller after `since`."""
-    content = await service.pull_changes(session, user.id, since or MIN_TIMESTAMP)
+    async with open_snapshot_session(session_factory) as session:
+        content = await service.pull_changes(session, user.id, since or MIN_TIMESTAMP)
     return Response(content, media_type="application/json")
 
 

@@ -30,9 +30,7 @@ SELECT_PAGE = select(
 
 
 async def pull_changes(session: AsyncSession, user_id: UUID, since: datetime) -> str:
-    """Return the JSON of a SyncResponse."""
-    # The change log and the records must come from one snapshot.
-    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    """Return the JSON of a SyncResponse. `session` must read from one snapshot."""
     parameters = {"user_id": user_id, "since": since, "page_size": PAGE_SIZE}
     result = await session.execute(SELECT_PAGE, parameters)
     folder_ids, photo_ids, last_updated_at, change_count = result.one()

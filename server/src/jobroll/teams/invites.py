@@ -17,6 +17,7 @@ from jobroll.i18n.translator import Translator
 from jobroll.mail.mailer import Mail, Mailer
 from jobroll.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
 from jobroll.sync.change_log import notify_invite_change, record_membership_change
+from jobroll.sync.locks import lock_trees, lock_user
 from jobroll.teams.members import MembershipNotFoundError, build_crew_response, lock_membership
 from jobroll.teams.models import Membership
 from jobroll.teams.schemas import InviteResponse, MemberResponse
@@ -47,6 +48,7 @@ async def send_invite(
         await mailer.send_mail(build_invite_mail(mailer.translator, owner, access.folder, email))
     except ApiError:
         async with session_factory.begin() as session:
+            await lock_trees(session, [owner.id])
             await session.execute(
                 delete(Membership).filter_by(id=new_membership_id, status="pending")
             )
@@ -72,13 +74,9 @@ async def get_or_create_membership(
     return memberships.one()
 
 
-def get_owner_name(owner: User) -> str:
-    return owner.display_name or owner.email
-
-
 def build_invite_mail(translator: Translator, owner: User, folder: Folder, email: str) -> Mail:
     context = {
-        "owner_name": get_owner_name(owner),
+        "owner_name": owner.display_name_or_email,
         "owner_email": owner.email,
         "folder_name": folder.name,
         "email": email,
@@ -104,7 +102,7 @@ async def list_invites(session: AsyncSession, user: User) -> list[InviteResponse
             id=membership.id,
             folder_id=folder.id,
             folder_name=folder.name,
-            owner_name=get_owner_name(owner),
+            owner_name=owner.display_name_or_email,
             owner_email=owner.email,
             created_at=membership.created_at,
         )
@@ -117,6 +115,7 @@ async def accept_invite(session: AsyncSession, user: User, membership_id: UUID) 
     if membership.invited_email != user.email:
         raise MembershipNotFoundError(membership_id)
     if membership.status == "pending":
+        await lock_user(session, user.id)
         membership.status = "active"
         membership.user_id = user.id
         membership.joined_at = datetime.now(UTC)

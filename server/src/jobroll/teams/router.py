@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from jobroll.accounts.dependencies import CurrentUser
+from jobroll.database import open_snapshot_session
 from jobroll.dependencies import SessionDep, SessionFactoryDep, SettingsDep
 from jobroll.mail.mailer import MailerDep
 from jobroll.teams import invites, members
@@ -28,10 +29,11 @@ async def send_invite(
 
 @router.get("/folders/{folder_id}/members")
 async def list_members(
-    folder_id: UUID, user: CurrentUser, session: SessionDep
+    folder_id: UUID, user: CurrentUser, session_factory: SessionFactoryDep
 ) -> list[MemberResponse]:
     """Lists the owner, the crew and pending invites, including those of visible ancestors."""
-    return await members.list_members(session, user.id, folder_id)
+    async with open_snapshot_session(session_factory) as session:
+        return await members.list_members(session, user.id, folder_id)
 
 
 @router.get("/invites")
