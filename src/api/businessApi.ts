@@ -13,7 +13,7 @@ const PROFILE_KEYS: Record<BusinessTextField, keyof Schemas['ProfileUpdate']> = 
   email: 'businessEmail',
 };
 
-export interface ServerBusiness {
+interface ServerBusiness {
   text: BusinessText;
   logoSha256: string | null;
 }

@@ -11,7 +11,7 @@ export interface ArchiveEntry<Item extends Photo = Photo> {
 }
 
 /** Every path is relative to the root of the archive. */
-export interface ArchivePlan<Item extends Photo> {
+interface ArchivePlan<Item extends Photo> {
   /** Each parent before its children, empty directories included. */
   directoryPaths: string[];
   entries: ArchiveEntry<Item>[];

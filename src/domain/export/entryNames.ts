@@ -21,7 +21,7 @@ export function sanitizeName(name: string): string {
 }
 
 /** Gives the children of one directory safe names that differ even when case is ignored. */
-export interface NameAllocator {
+interface NameAllocator {
   allocateDirectoryName: (name: string) => string;
   allocateFileName: (name: string) => string;
 }

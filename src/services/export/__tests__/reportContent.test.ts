@@ -33,6 +33,7 @@ it.each([1, 2, 4] as const)(
         folderId: (await addFolder({ parentId: folder.id, name: 'Plumbing' })).id,
         tag: 'before',
         note: 'Corroded joints, slow leak.',
+        fileName: 'JOB_20300808_000000_WWWW.jpg',
         takenAt: Date.parse('2026-03-10T23:30:00-07:00'),
         utcOffsetMinutes: -420,
         uploaderName: 'Dana Moss',

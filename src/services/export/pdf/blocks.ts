@@ -79,11 +79,6 @@ export function centerBlock(block: Block, size: Size): Block {
   return { ...size, draw: (pdf, x, y) => block.draw(pdf, x + offsetX, y + offsetY) };
 }
 
-export function padBlock(block: Block, horizontal: number, vertical: number): Block {
-  const { width, height } = block;
-  return centerBlock(block, { width: width + 2 * horizontal, height: height + 2 * vertical });
-}
-
 export function addBackground(block: Block, color: ColorName, radius: number): Block {
   return {
     ...block,

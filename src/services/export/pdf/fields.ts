@@ -6,11 +6,11 @@ import { TEXT_STYLES, type TextStyle } from './textStyles';
 
 const LABEL_WIDTH = 58;
 /** Narrower than this, a label and a capture's file name do not fit side by side. */
-const MIN_TABLE_WIDTH = 230;
+const MIN_TABLE_WIDTH = 235;
 const MAX_VALUE_LINE_COUNT = 4;
 const MIN_COLUMN_GAP = 20;
 const MAX_COLUMN_GAP = 72;
-const MAX_COLUMN_WIDTH = 175;
+const MAX_COLUMN_WIDTH = 180;
 
 /** A field with an empty value is left out. */
 export interface Field {

@@ -14,7 +14,8 @@ const GAP = 18;
 const HEADING_GAP = 14;
 const MAX_HEADING_HEIGHT = 42;
 const GRID_CAPTION_GAP = 7;
-const MIN_SIDE_CAPTION_WIDTH = 168;
+/** Fits the widest capture file name on one line. */
+const MIN_SIDE_CAPTION_WIDTH = 177;
 /** Of the height that a photo and the caption below it share. */
 const MAX_CAPTION_FRACTION = 0.55;
 
