@@ -16,7 +16,7 @@ const TINY_SCENE = new Uint8Array(readFileSync(path.join(__dirname, 'tiny-scene.
 
 /** A phone that runs the real app, sync engine included, and that a fault can kill at any time. */
 export class ModelPhone {
-  readonly device = createTestDevice({ cameraScene: TINY_SCENE });
+  readonly device = createTestDevice({ cameraScene: TINY_SCENE, isInForeground: false });
   readonly faults = new FaultInjector(() => this.killApp());
   private readonly uploadedPaths = new Set<string>();
   private context: ServiceContext | null = null;

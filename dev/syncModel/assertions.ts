@@ -1,4 +1,4 @@
-import { compact, keyBy, omit, uniqBy } from 'es-toolkit';
+import { compact, keyBy, omit, sumBy, uniqBy } from 'es-toolkit';
 import assert from 'node:assert/strict';
 
 import { downloadPhotoFile } from '../../src/api/fileApi';
@@ -8,6 +8,7 @@ import { countUnfinishedJobs } from '../../src/database/syncActivityQueries';
 import { AppError } from '../../src/domain/AppError';
 import { getApiClient } from '../../src/services/account/session';
 import { resolvePath } from '../../src/services/library/photoPaths';
+import { listFolderSummaries } from '../../src/services/library/readLibrary';
 import { getUser, listFolders, listPhotos, type TestPhone } from '../testing/testPhone';
 import type { LibraryModel } from './LibraryModel';
 
@@ -55,6 +56,20 @@ export async function assertAgreesWithServer(phone: TestPhone): Promise<void> {
       .filter(({ syncState }) => syncState !== 'local')
       .map((photo) => omit(photo, ['localPath', 'thumbnailPath', 'syncState', 'deletedAt'])),
     server.photos,
+  );
+}
+
+export async function assertFolderCounts(phone: TestPhone): Promise<void> {
+  const roots = (await listFolderSummaries(phone.context)).filter(
+    ({ parentId }) => parentId === null,
+  );
+  assert.equal(
+    sumBy(roots, ({ photoCount }) => photoCount),
+    (await listPhotos(phone)).length,
+  );
+  assert.equal(
+    sumBy(roots, ({ pendingUploadCount }) => pendingUploadCount),
+    0,
   );
 }
 

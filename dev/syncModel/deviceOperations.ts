@@ -73,6 +73,12 @@ export const DEVICE_OPERATIONS: Record<string, Operation> = {
       await runSync(context);
     },
   },
+  // In the foreground, an online phone also holds a WebSocket.
+  setForeground: {
+    weight: 3,
+    run: ({ chooseOne, device }) =>
+      device.state.setState({ isInForeground: chooseOne([true, true, false]) }),
+  },
   setClock: {
     weight: 3,
     run: ({ chooseOne, device }) =>

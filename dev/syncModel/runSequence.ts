@@ -11,6 +11,7 @@ import {
 import { waitUntil } from '../testing/waitUntil';
 import {
   assertAgreesWithServer,
+  assertFolderCounts,
   assertNoLeak,
   assertNoLoss,
   assertNoUnexpectedError,
@@ -93,6 +94,7 @@ async function runSteps(steps: Step[]): Promise<void> {
     for (const app of apps) {
       await assertNoUnfinishedJob(app);
       await assertAgreesWithServer(app);
+      await assertFolderCounts(app);
       assertNoUnexpectedError(app);
     }
   } catch (cause) {

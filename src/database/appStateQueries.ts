@@ -11,6 +11,7 @@ interface AppStateValues {
   account: Account;
   business: BusinessRecord;
   folderChoice: FolderChoice;
+  libraryVerifiedAt: number;
   recoveryFolderId: string;
   sessionStatus: SessionStatus;
   signInRequest: SignInRequest;

@@ -74,9 +74,14 @@ export async function selectStorageTotals(executor: Executor): Promise<StorageTo
   };
 }
 
-export async function selectLocalPhotoIds(executor: Executor): Promise<string[]> {
-  const isLocal = eq(photos.syncState, 'local');
-  return getIds(await executor.select({ id: photos.id }).from(photos).where(isLocal));
+export async function selectPhotoIdsInState(
+  executor: Executor,
+  syncState: SyncState,
+): Promise<string[]> {
+  const hasState = eq(photos.syncState, syncState);
+  return getIds(
+    await executor.select({ id: photos.id }).from(photos).where(and(hasState, IS_PHOTO_VISIBLE)),
+  );
 }
 
 export function measureReleasablePhotos(

@@ -54,6 +54,7 @@ async function saveSession(
     await writeAppState(transaction, 'account', account);
     await writeAppState(transaction, 'sessionStatus', 'active');
     await writeAppState(transaction, 'signInRequest', null);
+    await writeAppState(transaction, 'libraryVerifiedAt', null);
   });
   sessionStore.setState({ account, sessionToken, isSessionExpired: false });
 }

@@ -4,7 +4,7 @@ import {
   selectPhotosByIds,
   selectPhotosPairedWith,
 } from '../../database/photoQueries';
-import { selectLocalPhotoIds } from '../../database/photoStorageQueries';
+import { selectPhotoIdsInState } from '../../database/photoStorageQueries';
 import type { Photo } from '../../domain/photo';
 import { getIds } from '../../domain/records';
 import type { ServiceContext } from '../ServiceContext';
@@ -50,5 +50,5 @@ export function backUpPhotos(context: ServiceContext, photoIds: string[]): Promi
 }
 
 export async function backUpAllPhotos(context: ServiceContext): Promise<number> {
-  return backUpPhotos(context, await selectLocalPhotoIds(context.database.reader));
+  return backUpPhotos(context, await selectPhotoIdsInState(context.database.reader, 'local'));
 }

@@ -27,6 +27,14 @@ export async function queueFolderCreation(
   }
 }
 
+/** `folders` lists parents first. The server ignores the creation of a folder that it has. */
+export function queueFolderRecreation(transaction: Executor, folders: Folder[]): Promise<void> {
+  return insertSyncJobs(
+    transaction,
+    folders.map((folder) => buildMetadataJob(folder, [])),
+  );
+}
+
 /** Writes the edit and, unless the folder is local-only, its sync job. */
 export async function recordFolderEdit(
   transaction: Executor,

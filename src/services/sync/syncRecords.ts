@@ -4,6 +4,7 @@ import { pullChanges } from './pullChanges';
 import { pushRecords } from './pushRecords';
 import { releaseOriginals } from './releaseOriginals';
 import { canCallServer } from './syncConditions';
+import { verifyLibraryIfDue } from './verifyPhotos';
 
 async function readServerState(context: ServiceContext): Promise<void> {
   const { connectionStore, platform, syncRuntime } = context;
@@ -13,6 +14,7 @@ async function readServerState(context: ServiceContext): Promise<void> {
       syncRuntime.isPullRequested = false;
       await pullChanges(context);
       connectionStore.setState({ pullError: null, lastPulledAt: platform.clock.getTime() });
+      await verifyLibraryIfDue(context);
     }
     await releaseOriginals(context);
   } catch (error) {
