@@ -123,7 +123,9 @@ async function saveCloudStates(phone: Phone) {
   await getButton(page, 'Compare').click();
   await page.getByText('No Before photo to pair').waitFor();
   await saveScreenshot(page, 'compare-pair-empty');
-  await getButton(page, 'Dismiss').click({ position: { x: 200, y: 100 } });
+  // The backdrop, above the sheet.
+  await page.mouse.click(160, 130);
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
   await deleteShownPhoto(page, 'Cloud only');
   await page.getByRole('alert').waitFor({ state: 'hidden' });
