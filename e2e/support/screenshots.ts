@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Phone } from './Phone';
 
 const MAX_ATTEMPT_COUNT = 6;
+const NARROW_VIEWPORT = { width: 320, height: 568 };
 
 /** Saves the current screen as screenshots/NAME-dark.png and screenshots/NAME-light.png. */
 export async function saveScreenshots(phone: Phone, name: string): Promise<void> {
@@ -10,6 +11,14 @@ export async function saveScreenshots(phone: Phone, name: string): Promise<void>
     await phone.setState({ colorScheme });
     await saveStableScreenshot(phone.page, `screenshots/${name}-${colorScheme}.png`);
   }
+}
+
+/** Saves the current screen on the smallest phone as screenshots/NAME-320.png. */
+export async function saveNarrowScreenshot({ page }: Phone, name: string): Promise<void> {
+  const viewport = page.viewportSize() ?? NARROW_VIEWPORT;
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await saveStableScreenshot(page, `screenshots/${name}-320.png`);
+  await page.setViewportSize(viewport);
 }
 
 /** Repeats until two captures are equal. A screen with a spinner keeps its last capture. */

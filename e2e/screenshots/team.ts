@@ -1,0 +1,61 @@
+import { createEmail, pressSheetButton } from '../support/account';
+import { expect, test } from '../support/fixtures';
+import { createJob, openFolder, returnToJobs } from '../support/folders';
+import { saveNarrowScreenshot, saveScreenshots } from '../support/screenshots';
+import { addPhotos, QUOTA_REFUSAL, waitForBackup } from '../support/sync';
+import { acceptInvite, createLink, inviteCrew, openNewTeam, sendInvites } from '../support/team';
+import { getButton, JOB_NAME, PHOTO_FILE_URL, signInNewUser } from '../support/viewer';
+
+test('owner and crew', async ({ phone: owner, openPhone }) => {
+  const { page } = owner;
+  const crew = await openPhone('crew');
+  await openNewTeam(owner);
+  await inviteCrew(owner, crew);
+  await saveScreenshots(crew, 'folder-list-invite');
+
+  await acceptInvite(crew.page);
+  await sendInvites(page, createEmail('lee'));
+  await createLink(owner);
+  await expect(page.getByRole('alert')).toBeHidden();
+  await saveScreenshots(owner, 'team');
+  await saveNarrowScreenshot(owner, 'team');
+
+  await getButton(page, 'Revoke').click();
+  await saveScreenshots(owner, 'team-revoke');
+
+  await pressSheetButton(page, 'Cancel');
+  await page.getByRole('button', { name: /Pending$/ }).click();
+  await saveScreenshots(owner, 'team-invite-options');
+
+  await openFolder(crew.page, JOB_NAME);
+  await getButton(crew.page, 'Team').click();
+  await crew.page.getByText('Dana Moss (you)').waitFor();
+  await saveScreenshots(crew, 'team-crew');
+
+  await getButton(crew.page, 'Leave this folder').click();
+  await saveScreenshots(crew, 'team-leave');
+});
+
+test('share links', async ({ phone }) => {
+  const { page } = phone;
+  await createJob(page, JOB_NAME);
+  await getButton(page, 'Share link').click();
+  await saveScreenshots(phone, 'team-signed-out');
+
+  await getButton(page, 'Back').click();
+  await returnToJobs(page);
+  await signInNewUser(phone);
+  await waitForBackup(page);
+  await phone.setState({ connectionType: 'offline' });
+  await openFolder(page, JOB_NAME);
+  await addPhotos(phone, 1);
+  await getButton(page, 'Share link').click();
+  await saveScreenshots(phone, 'team-offline');
+
+  await page.route(PHOTO_FILE_URL, (route) => route.fulfill(QUOTA_REFUSAL));
+  await phone.setState({ connectionType: 'wifi' });
+  await createLink(phone);
+  await expect(page.getByRole('alert')).toBeHidden();
+  await saveScreenshots(phone, 'team-links');
+  await saveNarrowScreenshot(phone, 'team-links');
+});

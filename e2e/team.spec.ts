@@ -1,0 +1,168 @@
+import { waitForMail } from '../dev/devServerClient';
+import { createEmail, pressSheetButton } from './support/account';
+import { SERVER_URL } from './support/environment';
+import { expect, test } from './support/fixtures';
+import {
+  chooseFolderOption,
+  createJob,
+  getFolderButton,
+  getPhotoTiles,
+  openFolder,
+  returnToJobs,
+} from './support/folders';
+import { addPhotos, waitForBackup } from './support/sync';
+import {
+  createSharedJob,
+  getInviteCard,
+  getInviteField,
+  inviteCrew,
+  openNewTeam,
+  removeCrew,
+  sendInvites,
+} from './support/team';
+import { getButton, JOB_NAME, openPhoto, signInNewUser } from './support/viewer';
+
+test("acceptance 9: the owner sees a crew member's photo, name and upload time", async ({
+  phone: owner,
+  openPhone,
+}) => {
+  const crew = await openPhone('crew');
+  await createSharedJob(owner, crew);
+  await getButton(owner.page, 'Back').click();
+
+  await openFolder(crew.page, JOB_NAME);
+  await addPhotos(crew, 1);
+
+  await expect(getPhotoTiles(owner.page)).toContainText(['DM']);
+  await openPhoto(owner.page);
+  await expect(owner.page.getByText(/^Dana Moss · \d+ \w+, \d\d:\d\d$/)).toBeVisible();
+});
+
+test('several addresses are invited at once', async ({ phone }) => {
+  const { page } = phone;
+  const [firstEmail, secondEmail] = [createEmail('lee'), createEmail('kim')];
+  await openNewTeam(phone);
+
+  await sendInvites(page, `${firstEmail.toUpperCase()} ${secondEmail}`);
+
+  await expect(page.getByRole('button', { name: /Pending$/ })).toContainText([
+    firstEmail,
+    secondEmail,
+  ]);
+  expect((await waitForMail(SERVER_URL, secondEmail)).subject).toContain(JOB_NAME);
+});
+
+test('a refused address stays in the field with its reason', async ({ phone }) => {
+  const { page } = phone;
+  const ownEmail = await signInNewUser(phone);
+  await createJob(page, JOB_NAME);
+  await getButton(page, 'Invite').click();
+
+  await sendInvites(page, `${ownEmail}, ${createEmail('lee')}`);
+
+  await expect(page.getByText(`${ownEmail}: This person is already on the team.`)).toBeVisible();
+  await expect(getInviteField(page)).toHaveValue(ownEmail);
+  await expect(page.getByRole('button', { name: /Pending$/ })).toHaveCount(1);
+});
+
+test("a cancelled invite leaves the invitee's folder list", async ({ phone: owner, openPhone }) => {
+  const crew = await openPhone('crew');
+  await openNewTeam(owner);
+  const email = await inviteCrew(owner, crew);
+
+  await owner.page.getByRole('button', { name: email }).click();
+  await pressSheetButton(owner.page, 'Cancel invite');
+
+  await expect(getInviteCard(crew.page)).toBeHidden();
+});
+
+test("a declined invite leaves the owner's member list", async ({ phone: owner, openPhone }) => {
+  const crew = await openPhone('crew');
+  await openNewTeam(owner);
+  const pendingRow = owner.page.getByRole('button', { name: await inviteCrew(owner, crew) });
+  await expect(pendingRow).toBeVisible();
+
+  await getButton(crew.page, 'Decline').click();
+
+  await expect(getInviteCard(crew.page)).toBeHidden();
+  await expect(pendingRow).toBeHidden();
+});
+
+test('crew see a read-only team, and can leave it', async ({ phone: owner, openPhone }) => {
+  const crew = await openPhone('crew');
+  const { page } = crew;
+  await createSharedJob(owner, crew);
+  await openFolder(page, JOB_NAME);
+
+  await getButton(page, 'Team').click();
+  await expect(page.getByText('Dana Moss (you)')).toBeVisible();
+  await expect(page.getByRole('button')).toHaveText(['', 'Leave this folder']);
+
+  await getButton(page, 'Leave this folder').click();
+  await pressSheetButton(page, 'Leave');
+  await expect(page.getByRole('heading', { name: 'Create your first job folder' })).toBeVisible();
+});
+
+test('a removed member is told where their offline photo went', async ({
+  phone: owner,
+  openPhone,
+}) => {
+  const crew = await openPhone('crew');
+  await createSharedJob(owner, crew);
+  await openFolder(crew.page, JOB_NAME);
+  await crew.setState({ connectionType: 'offline' });
+  await addPhotos(crew, 1);
+  await returnToJobs(crew.page);
+  await removeCrew(owner.page);
+
+  await crew.setState({ connectionType: 'wifi' });
+
+  await expect(crew.page.getByRole('alert')).toContainText("It's safe in “Recovered photos”.");
+  await expect(getFolderButton(crew.page, 'Recovered photos')).toContainText('1 photo');
+  await expect(getFolderButton(crew.page, JOB_NAME)).toBeHidden();
+});
+
+test('a refused folder deletion is undone with a message', async ({ phone: owner, openPhone }) => {
+  const crew = await openPhone('crew');
+  await createSharedJob(owner, crew);
+  await getButton(owner.page, 'Back').click();
+  await owner.setState({ connectionType: 'offline' });
+  await openFolder(crew.page, JOB_NAME);
+  await addPhotos(crew, 1);
+  await returnToJobs(crew.page);
+  await waitForBackup(crew.page);
+  await chooseFolderOption(owner.page, 'Delete');
+  await owner.page
+    .getByRole('dialog', { name: /^Delete/ })
+    .getByRole('button')
+    .last()
+    .click();
+  await expect(owner.page.getByRole('heading', { name: 'Jobs' })).toBeVisible();
+
+  await owner.setState({ connectionType: 'wifi' });
+
+  await expect(owner.page.getByRole('alert')).toContainText(`“${JOB_NAME}” was undone.`);
+  await expect(getFolderButton(owner.page, JOB_NAME)).toContainText('1 photo');
+});
+
+test('signed out, "Team and share" shows "Sign in to use"', async ({ phone }) => {
+  await createJob(phone.page, JOB_NAME);
+
+  await getButton(phone.page, 'Share link').click();
+
+  await expect(phone.page.getByRole('heading', { name: 'Sign in to use' })).toBeVisible();
+});
+
+test('"Needs connection" gives way to the members after a reconnect', async ({ phone }) => {
+  const { page } = phone;
+  await signInNewUser(phone);
+  await createJob(page, JOB_NAME);
+  await phone.setState({ connectionType: 'offline' });
+
+  await getButton(page, 'Invite').click();
+  await expect(page.getByText('Needs connection')).toBeVisible();
+
+  await phone.setState({ connectionType: 'wifi' });
+  await expect(page.getByText('Dana Moss (you)')).toBeVisible();
+  await expect(page.getByText('Needs connection')).toBeHidden();
+});
