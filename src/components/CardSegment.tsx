@@ -15,7 +15,14 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, !isFirst && styles.clipped, isLast && styles.lastFrame]}>
+    <View
+      style={[
+        styles.frame,
+        !(isFirst && isLast) && styles.clipped,
+        isFirst && styles.firstFrame,
+        isLast && styles.lastFrame,
+      ]}
+    >
       <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
         {!isFirst && <Divider />}
         {children}
@@ -25,9 +32,10 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  frame: { paddingHorizontal: GUTTER },
-  // Keeps the shadow off the segment above.
+  frame: { paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
+  // Keeps the shadow off the adjacent segments, which a recycling list paints in any order.
   clipped: { overflow: 'hidden' },
+  firstFrame: { marginTop: -GUTTER, paddingTop: GUTTER },
   lastFrame: { paddingBottom: GAP },
   segment: { backgroundColor: colors.surface, boxShadow: shadows.card },
   first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
