@@ -52,6 +52,11 @@ test('idle and waiting', async ({ phone }) => {
 
   await page.route(`${SERVER_URL}/**`, (route) => route.abort());
   await addPhotos(phone, 1);
-  await page.getByText('Next try at').waitFor();
+  await page.getByText('Waiting to try again').waitFor();
+  await saveScreenshots(phone, 'sync-retrying');
+
+  await phone.setState({ isInForeground: false });
+  await phone.setState({ isInForeground: true });
+  await page.getByText("The server isn't answering").waitFor();
   await saveScreenshots(phone, 'sync-server-unavailable');
 });

@@ -1,4 +1,4 @@
-import { and, count, eq, isNotNull, ne, or, sql } from 'drizzle-orm';
+import { and, count, eq, gt, isNotNull, ne, or, sql } from 'drizzle-orm';
 
 import type { Photo } from '../domain/photo';
 import type { SyncJob, SyncJobState } from '../domain/syncJob';
@@ -64,5 +64,14 @@ export async function countUnfinishedJobs(executor: Executor): Promise<number> {
     .select({ jobCount: count() })
     .from(syncJobs)
     .where(ne(syncJobs.state, 'done'));
+  return row?.jobCount ?? 0;
+}
+
+/** The queued jobs that have failed an attempt and wait for the next. */
+export async function countDelayedJobs(executor: Executor): Promise<number> {
+  const [row] = await executor
+    .select({ jobCount: count() })
+    .from(syncJobs)
+    .where(and(eq(syncJobs.state, 'queued'), gt(syncJobs.nextAttemptAt, 0)));
   return row?.jobCount ?? 0;
 }

@@ -27,6 +27,7 @@ const ICON_PROPS = {
   offline: { icon: WifiOff, tone: 'warning' },
   waitingForWifi: { icon: Wifi, tone: 'warning' },
   serverUnavailable: { icon: CloudOff, tone: 'warning' },
+  retrying: { icon: CloudAlert, tone: 'warning' },
   failed: { icon: CloudAlert, tone: 'danger' },
   idle: { icon: Cloud, tone: 'neutral' },
   backedUp: { icon: CloudCheck, tone: 'success' },

@@ -7,6 +7,7 @@ export type SyncStatus =
   | 'offline'
   | 'waitingForWifi'
   | 'serverUnavailable'
+  | 'retrying'
   | 'failed'
   | 'idle'
   | 'backedUp';
@@ -17,7 +18,7 @@ interface SyncConditions {
 }
 
 export function getSyncStatus(
-  { itemCounts, activeUpload, localPhotoCount, unfinishedJobCount }: SyncSummary,
+  { itemCounts, activeUpload, localPhotoCount, unfinishedJobCount, delayedJobCount }: SyncSummary,
   { blocker, hasPullError }: SyncConditions,
 ): SyncStatus {
   if (unfinishedJobCount === 0) {
@@ -31,6 +32,9 @@ export function getSyncStatus(
   }
   if (hasPullError && itemCounts.running === 0) {
     return 'serverUnavailable';
+  }
+  if (delayedJobCount > 0 && itemCounts.running === 0) {
+    return 'retrying';
   }
   return activeUpload.photoCount > 0 ? 'uploading' : 'syncing';
 }

@@ -1,5 +1,6 @@
 import { measurePhotosInStates, type PhotoVolume } from '../../database/photoStorageQueries';
 import {
+  countDelayedJobs,
   countSyncActivityItems,
   countUnfinishedJobs,
   selectSyncActivityPage,
@@ -24,6 +25,7 @@ export interface SyncSummary {
   localPhotoCount: number;
   /** Also counts the edits that the list leaves out. */
   unfinishedJobCount: number;
+  delayedJobCount: number;
 }
 
 export async function getSyncActivityPage(
@@ -41,5 +43,6 @@ export async function getSyncSummary({ database }: ServiceContext): Promise<Sync
     activeUpload: await measurePhotosInStates(database.reader, ['queued', 'uploading']),
     localPhotoCount: (await measurePhotosInStates(database.reader, ['local'])).photoCount,
     unfinishedJobCount: await countUnfinishedJobs(database.reader),
+    delayedJobCount: await countDelayedJobs(database.reader),
   };
 }

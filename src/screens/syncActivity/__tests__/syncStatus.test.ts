@@ -5,13 +5,21 @@ const ONLINE = { blocker: null, hasPullError: false };
 const OFFLINE = { blocker: 'offline', hasPullError: false } as const;
 const SERVER_DOWN = { blocker: null, hasPullError: true };
 
-function buildSummary({ queued = 0, running = 0, failed = 0, edits = 0, local = 0 }): SyncSummary {
+function buildSummary({
+  queued = 0,
+  running = 0,
+  failed = 0,
+  edits = 0,
+  local = 0,
+  delayed = 0,
+}): SyncSummary {
   const all = queued + running + failed;
   return {
     itemCounts: { all, queued, running, failed, done: 0 },
     activeUpload: { photoCount: queued + running, bytes: queued + running },
     localPhotoCount: local,
     unfinishedJobCount: all + edits,
+    delayedJobCount: delayed,
   };
 }
 
@@ -23,6 +31,8 @@ describe('getSyncStatus', () => {
     ['syncing', { edits: 1 }, ONLINE],
     ['uploading', { queued: 1, failed: 1 }, ONLINE],
     ['uploading', { running: 1 }, SERVER_DOWN],
+    ['uploading', { queued: 1, delayed: 1, running: 1 }, ONLINE],
+    ['retrying', { queued: 1, delayed: 1 }, ONLINE],
     ['failed', { failed: 1 }, ONLINE],
     ['offline', { edits: 1 }, OFFLINE],
     ['waitingForWifi', { queued: 1 }, { ...ONLINE, blocker: 'waitingForWifi' } as const],
