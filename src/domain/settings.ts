@@ -1,4 +1,5 @@
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from './export/exportOptions';
+import type { Language } from './language';
 import type { PhotoTag } from './photo';
 
 export interface Settings {
@@ -6,6 +7,8 @@ export interface Settings {
   watermarkDefault: boolean;
   defaultTag: PhotoTag;
   uploadOnWifiOnly: boolean;
+  /** Null follows the phone's language. */
+  language: Language | null;
   exportOptions: ExportOptions;
 }
 
@@ -14,5 +17,6 @@ export const DEFAULT_SETTINGS: Settings = {
   watermarkDefault: true,
   defaultTag: 'none',
   uploadOnWifiOnly: false,
+  language: null,
   exportOptions: DEFAULT_EXPORT_OPTIONS,
 };

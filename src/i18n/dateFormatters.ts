@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, upperFirst } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import { type CaptureTime, getWallClockDate } from '../domain/captureTime';
@@ -52,7 +52,8 @@ export function createDateFormatters(locale: string, t: TFunction, clock: Clock)
   }
 
   function formatInStyle(time: Time, style: DateStyle): string {
-    return getFormat(style).format(toWallClockDate(time));
+    // Spanish weekdays are lowercase, and here they stand beside "Hoy" and "Ayer".
+    return upperFirst(getFormat(style).format(toWallClockDate(time)));
   }
 
   function getAgeInDays(time: Time): number {

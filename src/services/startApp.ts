@@ -5,12 +5,14 @@ import { startCaptureQueue } from './capture/captureQueue';
 import { deleteOldExports } from './export/exportFiles';
 import { deleteObsoleteFiles } from './library/photoRemoval';
 import { createServiceContext, type ServiceContext } from './ServiceContext';
+import { startLanguageTracking } from './startLanguageTracking';
 import { startSync } from './sync/startSync';
 
 const startsByPlatform = new WeakMap<Platform, Promise<ServiceContext>>();
 
 async function startServices(platform: Platform): Promise<ServiceContext> {
   const context = await createServiceContext(platform);
+  startLanguageTracking(context);
   await restoreSession(context);
   await startSignInLinkListener(context);
   await deleteObsoleteFiles(context);

@@ -4,8 +4,8 @@ import { getFormatters } from '../formatters';
 const NOW = Date.parse('2026-03-20T12:00:00Z');
 const BERLIN_OFFSET_MINUTES = 60;
 
-function createFormatters(countryCode = 'GB') {
-  const i18n = createI18n({ getLanguageTags: () => ['en'], getCountryCode: () => countryCode });
+function createFormatters(countryCode = 'GB', language = 'en') {
+  const i18n = createI18n({ getLanguageTags: () => [language], getCountryCode: () => countryCode });
   return getFormatters(i18n, {
     getTime: () => NOW,
     getUtcOffsetMinutes: () => BERLIN_OFFSET_MINUTES,
@@ -67,4 +67,16 @@ it.each([
 
 it("uses the region's decimal separator", () => {
   expect(createFormatters('DE').formatBytes(9_640_000)).toBe('9,6 MB');
+});
+
+it("names the month in the app's language", () => {
+  expect(createFormatters('US', 'es').formatDayHeading(Date.parse('2025-12-18T12:00:00Z'))).toBe(
+    '18 de diciembre de 2025',
+  );
+});
+
+it('capitalizes a Spanish weekday that starts a heading', () => {
+  expect(createFormatters('ES', 'es').formatDayHeading(Date.parse('2026-03-16T12:00:00Z'))).toBe(
+    'Lunes, 16 de marzo',
+  );
 });

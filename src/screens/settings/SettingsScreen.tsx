@@ -18,6 +18,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { BusinessDetailsRow } from '../businessDetails/BusinessDetailsRow';
 import { AccountRow } from './AccountRow';
 import { DefaultTagRow } from './DefaultTagRow';
+import { LanguageRow } from './LanguageRow';
 import { PrivacyRow } from './PrivacyRow';
 import { StorageRow } from './StorageRow';
 
@@ -70,6 +71,10 @@ export function SettingsScreen(): ReactElement {
 
         <SectionHeader title={t('settings.app')} />
         <ListCard>
+          <LanguageRow
+            language={settings.language}
+            onChange={(language) => saveSettings({ language })}
+          />
           <PrivacyRow />
           <ListRow
             icon={Info}

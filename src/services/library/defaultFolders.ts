@@ -2,6 +2,7 @@ import { selectFolderTree, updateFolders } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
 import { findFolderByName } from '../../domain/folderName';
 import { getChildren } from '../../domain/folderTree';
+import { LANGUAGES } from '../../domain/language';
 import { isFolderOwner } from '../../domain/permissions';
 import { getActor, type ServiceContext } from '../ServiceContext';
 import { recordNewFolder } from './editFolders';
@@ -12,13 +13,17 @@ export async function findOrCreateDefaultFolder(
   transaction: Executor,
   kind: 'unsorted' | 'recovered',
 ): Promise<string> {
-  const name = context.i18n.t(`folders.defaultNames.${kind}`);
+  const { t } = context.i18n;
+  const nameKey = `folders.defaultNames.${kind}` as const;
   const ownRoots = getChildren(await selectFolderTree(transaction), null).filter((root) =>
     isFolderOwner(getActor(context), root),
   );
-  const folder = findFolderByName(ownRoots, name);
+  // A folder keeps the name that it was created with when the language changes.
+  const folder = [t(nameKey), ...LANGUAGES.map((language) => t(nameKey, { lng: language }))]
+    .map((name) => findFolderByName(ownRoots, name))
+    .find((match) => match !== undefined);
   if (folder === undefined) {
-    return recordNewFolder(context, transaction, { parentId: null, name });
+    return recordNewFolder(context, transaction, { parentId: null, name: t(nameKey) });
   }
   // An archived folder would hide the photos that arrive in it.
   await updateFolders(transaction, [folder.id], { archivedAt: null });
