@@ -7,7 +7,7 @@ import { isStoredOnServer, type Photo } from './photo';
 export const DELETE_SCOPES = ['device', 'cloud', 'both'] as const;
 export type DeleteScope = (typeof DELETE_SCOPES)[number];
 
-export type DeleteRestriction =
+type DeleteRestriction =
   'notOwner' | 'notUploader' | 'notUploaded' | 'notOnDevice' | 'onlyCopy' | 'signedOut';
 
 export interface DeletePlan {

@@ -7,7 +7,7 @@ export interface TransferRequest {
   onProgress: (transferredBytes: number) => void;
 }
 
-export interface UploadRequest extends TransferRequest {
+interface UploadRequest extends TransferRequest {
   /** A background upload cannot be stopped when the device leaves Wi-Fi. */
   continuesInBackground: boolean;
 }

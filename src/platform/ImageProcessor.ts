@@ -7,7 +7,7 @@ export type SkiaApi = typeof Skia;
  * directive too and must be defined above its caller. Input and output are plain data and
  * Uint8Array values.
  */
-export type SkiaTask<Input, Output> = (skia: SkiaApi, input: Input) => Output;
+type SkiaTask<Input, Output> = (skia: SkiaApi, input: Input) => Output;
 
 export interface ResizeRequest {
   /** An upright JPEG. */

@@ -1,4 +1,4 @@
-export interface ZipRequest {
+interface ZipRequest {
   /** Its children become the archive's top-level entries. */
   sourceDirectory: string;
   /** Must not exist. */

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppError } from '../domain/AppError';
 import type { ConnectionType } from '../platform/Network';
 
-export interface ConnectionState {
+interface ConnectionState {
   connectionType: ConnectionType;
   /** Why the latest pull failed, or null when it succeeded. */
   pullError: AppError | null;
