@@ -26,7 +26,7 @@ const ERROR_CODES_BY_SERVER_CODE: Record<string, ErrorCode> = {
   quota_exceeded: 'quota_exceeded',
   rate_limited: 'rate_limited',
   size_mismatch: 'file_damaged',
-  storage_full: 'server_storage_full',
+  storage_unavailable: 'server_storage_full',
   too_many_wrong_codes: 'sign_in_code_locked',
   unauthorized: 'signed_out',
 };
