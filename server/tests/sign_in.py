@@ -3,6 +3,8 @@
 import re
 from dataclasses import dataclass
 
+EMAIL = "sam@example.com"
+
 
 @dataclass(frozen=True)
 class MailedCredentials:
@@ -10,8 +12,12 @@ class MailedCredentials:
     code: str
 
 
+async def request_sign_in(client, email=EMAIL):
+    return await client.post("/auth/request", json={"email": email})
+
+
 async def request_credentials(client, mailbox, email):
-    response = await client.post("/auth/request", json={"email": email})
+    response = await request_sign_in(client, email)
     assert response.status_code == 202, response.text
     text = mailbox.list_mails()[0].text
     return MailedCredentials(

@@ -3,14 +3,30 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, PositiveInt, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from email_validator import validate_email
+from pydantic import AfterValidator, BeforeValidator, Field, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 KIBIBYTE = 1024
 MEBIBYTE = 1024 * KIBIBYTE
 # Decimal, as the app shows the quota.
 GIGABYTE = 1000**3
 
+
+def split_list(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+def normalize_allowlist_entry(entry: str) -> str:
+    """Return an address, or the domain of `example.com`, `@example.com` or `*@example.com`."""
+    local_part, _, domain = entry.lower().rpartition("@")
+    is_domain = local_part in ("", "*")
+    address = validate_email(f"{local_part or '*'}@{domain}", check_deliverability=False)
+    return address.domain if is_domain else address.normalized
+
+
+AllowlistEntry = Annotated[str, AfterValidator(normalize_allowlist_entry)]
+Allowlist = Annotated[set[AllowlistEntry] | None, NoDecode, BeforeValidator(split_list)]
 Origin = Annotated[
     str, Field(pattern=r"^https?://[^/?#\s]+/?$"), AfterValidator(lambda url: url.rstrip("/"))
 ]
@@ -30,6 +46,7 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     media_directory: Path
     public_url: Origin
+    sign_up_allowlist: Allowlist = None
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     trusted_proxies: str = "127.0.0.1,::1"
     shutdown_timeout_seconds: PositiveInt = 25

@@ -45,11 +45,15 @@ def validate_timestamp(timestamp: datetime) -> datetime:
     return timestamp.astimezone(UTC)
 
 
-def normalize_email(email: str) -> str:
+def lowercase_text(value: object) -> object:
+    return value.lower() if isinstance(value, str) else value
+
+
+def reject_encoded_word(email: str) -> str:
     # Mail software decodes an RFC 2047 word, and could deliver to an address other than `email`.
     if "=?" in email:
         raise ValueError("email contains '=?'")
-    return email.lower()
+    return email
 
 
 def strip_whitespace(value: object) -> object:
@@ -59,4 +63,7 @@ def strip_whitespace(value: object) -> object:
 Text = Annotated[str, AfterValidator(validate_text)]
 TrimmedText = Annotated[Text, BeforeValidator(strip_whitespace)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(validate_timestamp)]
-EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]
+# Lower-casing can lengthen an address, so it precedes the validation.
+EmailAddress = Annotated[
+    EmailStr, BeforeValidator(lowercase_text), AfterValidator(reject_encoded_word)
+]

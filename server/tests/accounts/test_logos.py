@@ -45,7 +45,7 @@ async def test_logo_is_upright_and_downscaled(owner_client):
 
 
 @pytest.mark.parametrize("image_format", ["PNG", "JPEG"])
-async def test_logo_loses_its_metadata(owner_client, image_format):
+async def test_logo_metadata_is_stripped(owner_client, image_format):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (51.0, 27.0, 15.5)}
 

@@ -8,16 +8,11 @@ from sqlalchemy import select
 from jobroll.accounts.models import SignInToken
 from tests.conftest import PUBLIC_URL
 from tests.expiry import advance_time
-from tests.sign_in import request_credentials
-
-EMAIL = "sam@example.com"
-
-
-async def request_sign_in(client, email=EMAIL):
-    return await client.post("/auth/request", json={"email": email})
+from tests.library import get_error
+from tests.sign_in import EMAIL, request_credentials, request_sign_in
 
 
-async def test_mail_holds_link_and_code_in_text_and_html(client, mailbox):
+async def test_mail_contains_link_and_code_in_text_and_html(client, mailbox):
     credentials = await request_credentials(client, mailbox, EMAIL)
 
     [mail] = mailbox.list_mails(EMAIL)
@@ -32,7 +27,7 @@ async def test_token_has_32_bytes(client, mailbox):
     assert len(base64.urlsafe_b64decode(credentials.token + "=")) == 32
 
 
-async def test_database_holds_neither_token_nor_code(client, mailbox, session_factory):
+async def test_database_contains_neither_token_nor_code(client, mailbox, session_factory):
     credentials = await request_credentials(client, mailbox, EMAIL)
 
     async with session_factory() as session:
@@ -76,6 +71,7 @@ async def test_typed_address_is_normalized(client, mailbox, typed_email):
         "sam@example.com\r\nBcc: lee@example.com",
         "=?utf-8?q?lee?=@example.com",
         "s" * 300 + "@example.com",
+        pytest.param("İ" * 60 + f"@{'a' * 63}.example.com", id="too long in lower case"),
     ],
 )
 async def test_invalid_address_returns_422_naming_email(client, mailbox, email):
@@ -127,7 +123,7 @@ async def test_stopped_smtp_server_returns_503(client, mailbox):
 
     response = await request_sign_in(client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+    assert get_error(response) == (503, "mail_unavailable")
 
 
 async def test_unsent_mail_does_not_count_against_address(client, mailbox, settings):

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from jobroll.accounts.models import UserSession
 from jobroll.accounts.sessions import SESSION_LIFETIME
 from tests.expiry import advance_time
+from tests.library import get_error
 from tests.sign_in import sign_in_client
 
 
@@ -15,10 +16,10 @@ from tests.sign_in import sign_in_client
 async def test_invalid_authorization_returns_401(client, authorization):
     response = await client.get("/me", headers={"Authorization": authorization})
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")
+    assert get_error(response) == (401, "unauthorized")
 
 
-async def test_database_does_not_hold_session_token(owner_client, session_factory):
+async def test_database_does_not_contain_session_token(owner_client, session_factory):
     async with session_factory() as session:
         row = (await session.execute(select(UserSession.__table__))).one()
 

@@ -4,9 +4,9 @@ from datetime import timedelta
 import pytest
 
 from tests.expiry import advance_time
-from tests.sign_in import request_credentials, sign_in_client
+from tests.library import get_error
+from tests.sign_in import EMAIL, request_credentials, sign_in_client
 
-EMAIL = "sam@example.com"
 WRONG_CODE = "0000-0000"
 
 
@@ -43,7 +43,7 @@ async def test_later_sign_in_returns_existing_user(client, mailbox, owner_client
 async def test_unknown_token_returns_400(client, credentials):
     response = await verify_token(client, credentials.token[::-1])
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_token")
+    assert get_error(response) == (400, "invalid_token")
 
 
 async def test_concurrent_uses_of_one_mail_create_one_session(client, credentials):
@@ -71,7 +71,7 @@ async def test_code_expires_after_15_minutes(client, credentials, session_factor
 
     response = await verify_code(client, credentials.code)
 
-    assert (response.status_code, response.json()["code"]) == (400, "invalid_code")
+    assert get_error(response) == (400, "invalid_code")
 
 
 async def test_token_works_after_mail_scanner_opens_link(client, credentials):
@@ -121,7 +121,7 @@ async def test_code_is_disabled_after_five_wrong_codes(client, credentials):
 
     response = await verify_code(client, credentials.code)
 
-    assert (response.status_code, response.json()["code"]) == (400, "too_many_wrong_codes")
+    assert get_error(response) == (400, "too_many_wrong_codes")
 
 
 async def test_link_works_after_five_wrong_codes(client, credentials):

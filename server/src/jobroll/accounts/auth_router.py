@@ -10,6 +10,7 @@ from jobroll.accounts.schemas import (
     TokenCredentials,
 )
 from jobroll.accounts.sessions import delete_user_session
+from jobroll.accounts.sign_in_mail import send_sign_in_mail
 from jobroll.dependencies import SessionDep, SessionFactoryDep, SettingsDep
 from jobroll.i18n.translator import TranslatorDep
 from jobroll.mail.mailer import MailerDep
@@ -28,7 +29,7 @@ async def request_sign_in(
 ) -> None:
     """Mails a link and a code. The response is the same for known and new addresses."""
     ip_address = request.client.host if request.client else "unknown"
-    await sign_in.send_sign_in_mail(session_factory, settings, mailer, body.email, ip_address)
+    await send_sign_in_mail(session_factory, settings, mailer, body.email, ip_address)
 
 
 @router.get("/open", include_in_schema=False)

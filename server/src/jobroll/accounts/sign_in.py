@@ -1,6 +1,4 @@
-"""Sign-in by a mailed link or code."""
-
-from datetime import UTC, datetime, timedelta
+"""`POST /auth/verify`: exchanges a mailed token or code for a session."""
 
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -9,57 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from jobroll.accounts.models import SignInToken, User
 from jobroll.accounts.schemas import SessionResponse, UserResponse
 from jobroll.accounts.sessions import create_user_session
-from jobroll.accounts.tokens import generate_code, generate_token, hash_code, hash_secret
+from jobroll.accounts.tokens import hash_code, hash_secret
 from jobroll.config import Settings
 from jobroll.database import SessionFactory
-from jobroll.errors import ApiError, BadRequestError
-from jobroll.mail.mailer import Mail, Mailer
-from jobroll.rate_limits import RateLimit, consume_rate_limit, refund_rate_limit
-
-TOKEN_LIFETIME_MINUTES = 15
-RATE_LIMIT_WINDOW = timedelta(minutes=15)
-
-
-async def send_sign_in_mail(
-    session_factory: SessionFactory, settings: Settings, mailer: Mailer, email: str, ip_address: str
-) -> None:
-    ip_limit = RateLimit(
-        "sign_in_mails_per_ip", settings.max_sign_in_mails_per_ip, RATE_LIMIT_WINDOW
-    )
-    address_limit = RateLimit(
-        "sign_in_mails_per_address", settings.max_sign_in_mails_per_address, RATE_LIMIT_WINDOW
-    )
-    token, code = generate_token(), generate_code()
-    # Committed before the mail is sent, so that a slow SMTP server holds no connection.
-    async with session_factory.begin() as session:
-        await consume_rate_limit(session, ip_limit, ip_address)
-        await consume_rate_limit(session, address_limit, email)
-        session.add(
-            SignInToken(
-                token_hash=hash_secret(token),
-                code_hash=hash_code(code),
-                email=email,
-                expires_at=datetime.now(UTC) + timedelta(minutes=TOKEN_LIFETIME_MINUTES),
-            )
-        )
-
-    mail = Mail(
-        recipient=email,
-        subject=mailer.translator.translate("signIn.title"),
-        template_stem="sign_in",
-        context={
-            "link": f"{settings.public_url}/auth/open#token={token}",
-            "code": code,
-            "lifetime_minutes": TOKEN_LIFETIME_MINUTES,
-        },
-    )
-    try:
-        await mailer.send_mail(mail)
-    except ApiError:
-        async with session_factory.begin() as session:
-            await refund_rate_limit(session, address_limit, email)
-            await session.execute(delete(SignInToken).filter_by(token_hash=hash_secret(token)))
-        raise
+from jobroll.errors import BadRequestError
 
 
 async def verify_token(session_factory: SessionFactory, token: str) -> SessionResponse:
