@@ -4,6 +4,7 @@ import hashlib
 import io
 import itertools
 import json
+import struct
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -49,6 +50,12 @@ def build_jpeg(size=(64, 48), color="teal", **save_options):
 
 
 JPEG = build_jpeg()
+
+
+def build_jpeg_with_declared_size(width, height, **save_options):
+    """Return a small JPEG whose frame header declares `width` by `height` pixels."""
+    content = build_jpeg((64, 48), **save_options)
+    return content.replace(struct.pack(">HH", 48, 64), struct.pack(">HH", height, width), 1)
 
 
 def build_folder(**overrides):

@@ -183,7 +183,7 @@ async def test_only_members_pull_the_photo(tree, create_caller, role):
     assert page["photos"] == ([tree.photo] if role in MEMBER_ROLES else [])
 
 
-async def test_crew_never_learn_the_id_of_an_ancestor(tree, create_caller):
+async def test_crew_never_receive_the_id_of_an_ancestor(tree, create_caller):
     page = await pull_changes(await create_caller("job_crew"))
 
     assert get_ids(page["folders"]) == get_ids([tree.job, tree.empty, tree.nested])

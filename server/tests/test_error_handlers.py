@@ -1,5 +1,7 @@
 import pytest
 
+from tests.library import get_error
+
 
 @pytest.mark.parametrize(
     "body",
@@ -18,7 +20,7 @@ async def test_malformed_json_returns_client_error(client, body):
 async def test_unknown_path_returns_404_with_code(client):
     response = await client.get("/unknown")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_unhandled_exception_returns_500_without_its_message(app, client):
@@ -28,5 +30,5 @@ async def test_unhandled_exception_returns_500_without_its_message(app, client):
 
     response = await client.get("/failure")
 
-    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+    assert get_error(response) == (500, "internal_error")
     assert "private value" not in response.text

@@ -59,7 +59,7 @@ async def test_cleanup_does_not_wait_for_locked_row(owner_client, session_factor
         assert cleanup.done()
 
 
-async def test_other_process_skips_cleanup_while_one_runs(database_url):
+async def test_other_process_skips_cleanup_while_lock_is_held(database_url):
     results = []
 
     async def check_other_process():

@@ -1,4 +1,4 @@
-"""Who may see and change what. Every service asks this module.
+"""Authorization rules. Every service checks access through this module.
 
 A record that the caller cannot see is 404. One that they can see but not change is 403.
 """

@@ -11,6 +11,7 @@ from jobroll.config import Settings
 from jobroll.database import create_engine, create_session_factory
 from jobroll.links.service import delete_inactive_links
 from jobroll.logs import configure_logging
+from jobroll.media.decoders import limit_image_decoders
 from jobroll.media.store import MediaStore
 from jobroll.middleware.body_limit import BodyLimitMiddleware
 from jobroll.middleware.request_log import RequestLogMiddleware
@@ -20,6 +21,7 @@ from jobroll.sync.listener import ChangeListener
 
 
 def create_app(settings: Settings, media_store: MediaStore | None = None) -> FastAPI:
+    limit_image_decoders(settings.max_photo_pixels)
     media_store = media_store or MediaStore(settings.media_directory)
     change_listener = ChangeListener(settings.database_url)
     engine = create_engine(settings)
@@ -36,7 +38,7 @@ def create_app(settings: Settings, media_store: MediaStore | None = None) -> Fas
         async with AsyncExitStack() as stack:
             stack.push_async_callback(engine.dispose)
             stack.enter_context(schedule_cleanup(settings.database_url, cleanup_tasks))
-            await stack.enter_async_context(change_listener.run_in_background())
+            await stack.enter_async_context(change_listener.run_background_task())
             yield
 
     app = create_api(manage_resources)

@@ -16,7 +16,7 @@ async def test_request_is_logged_with_its_id_and_route(server, folder):
     )
 
 
-async def test_log_holds_no_secret(start_server, owner_client, folder, mailbox):
+async def test_log_contains_no_secret(start_server, owner_client, folder, mailbox):
     server = await start_server(LOG_LEVEL="DEBUG")
     credentials = await request_credentials(server.client, mailbox, "sam@example.com")
     await server.client.get("/auth/open", params={"token": credentials.token})

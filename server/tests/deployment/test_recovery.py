@@ -127,7 +127,7 @@ async def test_transaction_interrupted_by_database_stop_returns_503(
         assert get_error(await request) == (503, "database_unavailable")
 
 
-async def test_change_during_database_outage_is_announced_afterwards(
+async def test_change_during_database_outage_sends_event_after_reconnect(
     server, database_proxy, owner_client
 ):
     async with subscribe_to_events(server, owner_client.session_token) as websocket:

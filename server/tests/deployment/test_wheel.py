@@ -35,7 +35,7 @@ async def install_directory(tmp_path_factory):
     return install_directory
 
 
-def test_wheel_holds_every_package_file(install_directory):
+def test_wheel_contains_every_package_file(install_directory):
     expected = list_package_files(PROJECT_DIRECTORY / "src" / "jobroll")
 
     assert list_package_files(install_directory / "jobroll") == expected

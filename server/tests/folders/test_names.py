@@ -9,7 +9,7 @@ def test_get_name_key_matches_the_shared_cases(case):
     assert get_name_key(case["name"]) == case["key"]
 
 
-def test_make_name_unique_takes_the_first_free_number():
+def test_make_name_unique_appends_the_first_unused_number():
     assert make_name_unique("Roof", {"roof", "roof (2)"}) == "Roof (3)"
 
 

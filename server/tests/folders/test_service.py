@@ -137,3 +137,9 @@ async def test_invalid_field_returns_422_with_its_name(owner_client, field, valu
 
     assert response.status_code == 422
     assert field in response.json()["detail"]
+
+
+async def test_validation_stops_at_the_first_invalid_changed_field(owner_client):
+    response = await put_folder(owner_client, build_folder(changedFields=["id", "ownerId"]))
+
+    assert response.json()["detail"].count("changedFields") == 1

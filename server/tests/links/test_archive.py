@@ -41,7 +41,7 @@ async def test_later_photo_with_the_same_name_is_numbered(client, owner_client, 
     assert (await download_archive(client, link)).read("Kitchen Refit/a (2).jpg") == content
 
 
-async def test_archive_of_a_subfolder_starts_there(client, owner_client, folder, photo, link):
+async def test_archive_of_a_subfolder_has_it_as_root(client, owner_client, folder, photo, link):
     subfolder = await create_folder(owner_client, "Tiling", folder)
 
     assert (await download_archive(client, link, folder=subfolder["id"])).namelist() == ["Tiling/"]
@@ -84,7 +84,7 @@ async def test_file_name_is_encoded_in_the_header(
     assert response.headers["Content-Disposition"] == f"attachment; filename*=UTF-8''{expected}"
 
 
-async def test_lost_file_does_not_break_the_archive(client, link, photo, media_store):
+async def test_missing_file_does_not_break_the_archive(client, link, photo, media_store):
     media_store.get_path(photo["cloudPath"]).unlink()
 
     assert (await download_archive(client, link)).namelist() == ["Kitchen Refit/"]

@@ -14,7 +14,7 @@ from jobroll.links.formatting import Formatter
         ("es", 4_560_000_000, "4,6 GB"),
     ],
 )
-def test_format_bytes(language, byte_count, expected):
+def test_format_bytes_uses_decimal_units_of_the_locale(language, byte_count, expected):
     assert Formatter(language).format_bytes(byte_count) == expected
 
 

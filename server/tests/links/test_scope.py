@@ -83,14 +83,14 @@ class TestPhotoMovedOut:
     async def move_photo_out(self, owner_client, link, photo):
         await edit_photo(owner_client, photo, folderId=(await create_folder(owner_client))["id"])
 
-    async def test_is_gone_from_the_page(self, client, link, photo):
+    async def test_page_omits_the_photo(self, client, link, photo):
         response = await client.get(link["url"], params={"photo": photo["id"]})
 
         assert response.status_code == 200
         assert photo["id"] not in response.text
 
     @pytest.mark.parametrize("query", ["", "?size=thumbnail", "?size=preview"])
-    async def test_is_gone_from_its_urls(self, client, link, photo, query):
+    async def test_file_urls_return_404(self, client, link, photo, query):
         assert (await client.get(f"{link['url']}/photos/{photo['id']}{query}")).status_code == 404
 
     async def test_download_shows_the_unavailable_page(self, client, link, photo):
@@ -98,14 +98,14 @@ class TestPhotoMovedOut:
 
         assert "This link is no longer available" in response.text
 
-    async def test_is_gone_from_the_zip(self, client, link):
+    async def test_zip_omits_the_photo(self, client, link):
         response = await client.get(f"{link['url']}/download")
 
         assert response.status_code == 200
         assert JPEG not in response.content
 
 
-async def test_subfolder_moved_out_takes_its_photos(client, owner_client, folder, link):
+async def test_photo_of_a_moved_out_subfolder_returns_404(client, owner_client, folder, link):
     subfolder = await create_folder(owner_client, "Tiling", folder)
     photo = await create_photo(owner_client, subfolder)
 

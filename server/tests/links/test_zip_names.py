@@ -22,7 +22,7 @@ def test_file_names_match_the_shared_cases(case):
     assert [siblings.add_file(name) for name in case["names"]] == case["expected"]
 
 
-def test_file_does_not_take_the_name_of_a_directory():
+def test_file_name_that_clashes_with_a_directory_is_numbered():
     siblings = SiblingNames()
     siblings.add_directory("a.jpg")
 

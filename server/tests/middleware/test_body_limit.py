@@ -1,4 +1,5 @@
 from jobroll.config import KIBIBYTE
+from tests.library import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 CHUNK = b" " * (64 * KIBIBYTE)
@@ -29,7 +30,7 @@ async def test_content_length_over_limit_is_refused_unread(client, settings):
 
     response = await client.post("/auth/request", content=body, headers=headers)
 
-    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert get_error(response) == (413, "body_too_large")
     assert body.read_bytes == 0
 
 
@@ -38,5 +39,5 @@ async def test_chunked_body_is_refused_at_first_chunk_over_limit(client, setting
 
     response = await client.post("/auth/request", content=body, headers=JSON_HEADERS)
 
-    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert get_error(response) == (413, "body_too_large")
     assert body.read_bytes == settings.max_json_body_bytes + len(CHUNK)

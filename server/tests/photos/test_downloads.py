@@ -8,6 +8,7 @@ from tests.interleaving import run_after_call
 from tests.library import (
     JPEG,
     build_jpeg,
+    build_jpeg_with_declared_size,
     create_photo,
     delete_photo,
     download_file,
@@ -51,8 +52,15 @@ async def test_rendition_has_its_long_edge(owner_client, folder, size, expected_
     assert Image.open(io.BytesIO(response.content)).size == expected_dimensions
 
 
-async def test_undecodable_jpeg_is_kept_but_has_no_rendition(owner_client, folder):
-    content = build_jpeg((800, 600))[:-2000]
+@pytest.mark.parametrize(
+    "content",
+    [
+        build_jpeg((800, 600))[:-2000],
+        build_jpeg_with_declared_size(12_000, 10_000, progressive=True),
+    ],
+    ids=["truncated", "above the decoder's memory limit"],
+)
+async def test_undecodable_jpeg_is_kept_but_has_no_rendition(owner_client, folder, content):
     photo = await create_photo(owner_client, folder, content)
 
     thumbnail = await download_file(owner_client, photo, params={"size": "thumbnail"})
@@ -66,7 +74,7 @@ async def test_download_before_the_upload_returns_404(owner_client, record):
 
 
 @pytest.mark.parametrize("params", [{}, {"size": "preview"}])
-async def test_download_of_a_lost_file_returns_404(owner_client, photo, media_store, params):
+async def test_download_of_a_missing_file_returns_404(owner_client, photo, media_store, params):
     media_store.get_path(photo["cloudPath"]).unlink()
 
     response = await download_file(owner_client, photo, params=params)
@@ -91,7 +99,7 @@ async def test_verify_lists_only_uploaded_photos(owner_client, photo, record):
     assert stored_photos == [{"id": photo["id"], "sha256": photo["sha256"]}]
 
 
-async def test_verify_omits_a_lost_file(owner_client, photo, media_store):
+async def test_verify_omits_a_missing_file(owner_client, photo, media_store):
     media_store.get_path(photo["cloudPath"]).unlink()
 
     assert await verify_photos(owner_client, photo) == []

@@ -81,10 +81,10 @@ async def test_edit_from_a_fast_clock_does_not_block_later_edits(owner_client, p
     assert response.json()["note"] == "Later"
 
 
-async def test_capture_facts_never_change(owner_client, photo):
-    changed_facts = {"fileName": "other.jpg", "takenAt": format_time(5), "lat": 1, "lng": 2}
+async def test_capture_fields_are_immutable(owner_client, photo):
+    capture_fields = {"fileName": "other.jpg", "takenAt": format_time(5), "lat": 1, "lng": 2}
 
-    assert get_json(await put_photo(owner_client, photo | changed_facts)) == photo
+    assert get_json(await put_photo(owner_client, photo | capture_fields)) == photo
 
 
 async def test_pair_and_markup_are_stored(owner_client, photo):
@@ -169,3 +169,9 @@ async def test_invalid_field_returns_422_with_its_name(owner_client, folder, fie
 
     assert response.status_code == 422
     assert field in response.json()["detail"]
+
+
+async def test_validation_stops_at_the_first_invalid_changed_field(owner_client, folder):
+    response = await put_photo(owner_client, build_photo(folder, changedFields=["id", "sha256"]))
+
+    assert response.json()["detail"].count("changedFields") == 1

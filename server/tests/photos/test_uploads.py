@@ -10,10 +10,12 @@ from PIL import Image
 
 from jobroll.media.cloud_paths import build_cloud_path
 from jobroll.media.renditions import RenditionSize
+from jobroll.media.uploads import MAX_JPEG_HEADER_BYTES
 from tests.interleaving import run_after_call
 from tests.library import (
     JPEG,
     build_jpeg,
+    build_jpeg_with_declared_size,
     build_photo,
     create_folder,
     create_photo,
@@ -76,7 +78,7 @@ async def test_wrong_content_is_refused_and_leaves_no_file(
     assert list_files(settings.media_directory) == []
 
 
-async def test_endless_body_is_refused(owner_client, record):
+async def test_unbounded_body_is_refused(owner_client, record):
     async def stream_forever():
         while True:
             yield bytes(65536)
@@ -102,12 +104,19 @@ async def test_png_is_refused(owner_client, folder):
     assert get_error(response) == (422, "invalid_jpeg")
 
 
-async def test_pixel_limit_applies_to_the_file_not_the_record(owner_client, folder, settings):
-    settings.max_photo_pixels = 10_000
-    content = build_jpeg((101, 100))
-    record = await create_photo_record(owner_client, folder, content, width=1, height=1)
+@pytest.mark.parametrize("dimensions", [(12_000, 10_001), (65_000, 65_000)])
+async def test_pixel_limit_applies_to_the_file_not_the_record(owner_client, folder, dimensions):
+    content = build_jpeg_with_declared_size(*dimensions)
+    record = await create_photo_record(owner_client, folder, content)
 
     assert get_error(await upload_file(owner_client, record, content)) == (413, "photo_too_large")
+
+
+async def test_oversized_jpeg_header_is_refused(owner_client, folder):
+    content = build_jpeg(icc_profile=bytes(MAX_JPEG_HEADER_BYTES))
+    record = await create_photo_record(owner_client, folder, content)
+
+    assert get_error(await upload_file(owner_client, record, content)) == (422, "invalid_jpeg")
 
 
 async def test_failed_write_returns_503_and_a_retry_stores_the_file(
@@ -150,7 +159,7 @@ async def test_other_content_does_not_replace_a_stored_file(owner_client, photo)
     assert (await download_file(owner_client, photo)).content == JPEG
 
 
-async def test_repeated_upload_restores_a_lost_file(owner_client, photo, media_store):
+async def test_repeated_upload_restores_a_missing_file(owner_client, photo, media_store):
     media_store.get_path(photo["cloudPath"]).unlink()
 
     await upload_file(owner_client, photo)

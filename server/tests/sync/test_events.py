@@ -117,7 +117,7 @@ async def test_invalid_first_message_closes_the_socket(websocket, message):
     assert await websocket.receive_message() == POLICY_VIOLATION
 
 
-async def test_silent_client_is_closed_after_the_timeout(app, monkeypatch):
+async def test_unauthenticated_client_is_closed_after_the_timeout(app, monkeypatch):
     monkeypatch.setattr(events, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
 
     assert await WebSocketClient(app).receive_message() == POLICY_VIOLATION

@@ -35,7 +35,9 @@ async def move_subtree(
     audience = await get_audience(session, folder)
     # Users who gain or lose the subtree need its photos too. The others only need the new depths.
     changes = await build_subtree_changes(session, folder.id, audience ^ previous_audience)
-    changes.append(Change("folder", [item.id for item in subtree], audience & previous_audience))
+    subtree_ids = [descendant.id for descendant in subtree]
+    changes.append(Change("folder", subtree_ids, audience & previous_audience))
+    # Crew of a descendant are in neither audience, but the depths of their folders change too.
     nested_memberships = await session.execute(
         select(Membership.folder_id, Membership.user_id)
         .join(Folder)
@@ -43,6 +45,8 @@ async def move_subtree(
     )
     for shared_folder_id, user_id in nested_memberships:
         if user_id is not None and user_id not in audience:
-            folder_ids = [item.id for item in subtree if shared_folder_id in item.path]
+            folder_ids = [
+                descendant.id for descendant in subtree if shared_folder_id in descendant.path
+            ]
             changes.append(Change("folder", folder_ids, [user_id]))
     return changes

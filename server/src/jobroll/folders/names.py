@@ -12,7 +12,7 @@ def get_name_key(name: str) -> str:
 
 
 def make_name_unique(name: str, sibling_keys: Container[str]) -> str:
-    """Return `name`, or the first free `name (n)`, truncated to MAX_NAME_LENGTH."""
+    """Return `name`, or the first unused `name (n)`, truncated to MAX_NAME_LENGTH."""
     candidate = name
     number = 1
     while get_name_key(candidate) in sibling_keys:

@@ -24,6 +24,7 @@ class FolderRequest(Schema):
     deleted_at: Timestamp | None
     changed_fields: list[FolderField] | None = Field(
         default=None,
+        fail_fast=True,
         description="Empty: create only. Not empty: edit only. Absent: create, or edit all fields.",
     )
 

@@ -1,4 +1,4 @@
-"""The words of mail and pages, from `locales/<language>/<namespace>.json`."""
+"""The message catalogs of mail and pages, from `locales/<language>/<namespace>.json`."""
 
 import json
 import re

@@ -3,25 +3,11 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from jobroll.accounts.dependencies import CurrentUser
-from jobroll.config import Settings
 from jobroll.dependencies import SessionDep, SettingsDep
 from jobroll.links import service
-from jobroll.links.models import ShareLink
 from jobroll.links.schemas import LinkRequest, LinkResponse
 
 router = APIRouter(tags=["links"])
-
-
-def build_link_response(settings: Settings, link: ShareLink) -> LinkResponse:
-    return LinkResponse(
-        id=link.id,
-        url=f"{settings.public_url}/s/{link.id}",
-        folder_id=link.folder_id,
-        created_by=link.created_by,
-        created_at=link.created_at,
-        expires_at=link.expires_at,
-        revoked=link.revoked,
-    )
 
 
 @router.post("/folders/{folder_id}/links")
@@ -33,7 +19,7 @@ async def create_link(
     settings: SettingsDep,
 ) -> LinkResponse:
     link = await service.create_link(session, user.id, folder_id, body.expires_in_days)
-    return build_link_response(settings, link)
+    return service.build_link_response(settings, link)
 
 
 @router.get("/folders/{folder_id}/links")
@@ -42,7 +28,7 @@ async def list_links(
 ) -> list[LinkResponse]:
     """Lists the links that are neither revoked nor expired, newest first."""
     links = await service.list_links(session, user.id, folder_id)
-    return [build_link_response(settings, link) for link in links]
+    return [service.build_link_response(settings, link) for link in links]
 
 
 @router.delete("/links/{link_id}", status_code=204)

@@ -1,4 +1,4 @@
-"""What a link exposes. Every request under `/s/` starts here, and nothing is cached."""
+"""The records that a link exposes. Every request under `/s/` queries them; nothing is cached."""
 
 from dataclasses import dataclass
 from datetime import datetime

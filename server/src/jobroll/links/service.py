@@ -14,9 +14,23 @@ from jobroll.access import (
     lock_folder_access,
     require_owner,
 )
+from jobroll.config import Settings
 from jobroll.database import SessionFactory
 from jobroll.errors import NotFoundError
 from jobroll.links.models import IS_LINK_ACTIVE, LINK_ID_BYTE_COUNT, LINK_ID_PATTERN, ShareLink
+from jobroll.links.schemas import LinkResponse
+
+
+def build_link_response(settings: Settings, link: ShareLink) -> LinkResponse:
+    return LinkResponse(
+        id=link.id,
+        url=f"{settings.public_url}/s/{link.id}",
+        folder_id=link.folder_id,
+        created_by=link.created_by,
+        created_at=link.created_at,
+        expires_at=link.expires_at,
+        revoked=link.revoked,
+    )
 
 
 async def create_link(

@@ -4,9 +4,12 @@ import asyncio
 import hashlib
 from collections.abc import AsyncIterable, AsyncIterator
 from dataclasses import dataclass
+from mmap import ACCESS_READ, mmap
 from pathlib import Path
+from typing import BinaryIO, cast
 
 import aiofiles
+from PIL import Image
 from PIL.JpegImagePlugin import JpegImageFile
 
 from jobroll.config import MEBIBYTE
@@ -14,6 +17,8 @@ from jobroll.errors import ContentTooLargeError, UnprocessableError
 
 # Each write is a round trip to a thread, so small network chunks are written together.
 MIN_WRITE_BYTES = MEBIBYTE
+# Pillow parses a header in Python, which takes many seconds for millions of empty segments.
+MAX_JPEG_HEADER_BYTES = 4 * MEBIBYTE
 
 
 @dataclass(frozen=True)
@@ -39,12 +44,19 @@ def check_pixel_count(width: int, height: int, max_pixel_count: int) -> None:
 
 
 def read_jpeg_dimensions(path: Path) -> tuple[int, int]:
-    """Parse the header only. Unlike Image.open, this applies no pixel limit of Pillow's."""
-    with path.open("rb") as file:
+    """Parse the header, which must end within MAX_JPEG_HEADER_BYTES."""
+    byte_count = min(path.stat().st_size, MAX_JPEG_HEADER_BYTES)
+    with path.open("rb") as file, mmap(file.fileno(), byte_count, access=ACCESS_READ) as header:
         try:
-            return JpegImageFile(file).size
+            return JpegImageFile(cast(BinaryIO, header)).size
+        except Image.DecompressionBombError as error:
+            raise ContentTooLargeError(
+                "photo_too_large", "body exceeds MAX_PHOTO_PIXELS"
+            ) from error
         except (SyntaxError, OSError, ValueError) as error:
-            raise UnprocessableError("invalid_jpeg", f"body is not a JPEG: {error}") from error
+            raise UnprocessableError(
+                "invalid_jpeg", f"body has no valid JPEG header in its first {byte_count} bytes"
+            ) from error
 
 
 async def batch_chunks(chunks: AsyncIterable[bytes]) -> AsyncIterator[list[bytes]]:

@@ -1,4 +1,4 @@
-"""Scheduled removal of the files that a crash or a failed request leaves behind."""
+"""Scheduled removal of the files that a crash or a failed request orphans."""
 
 import asyncio
 import time

@@ -41,6 +41,7 @@ class PhotoRequest(Schema):
     updated_at: Timestamp
     changed_fields: list[PhotoField] | None = Field(
         default=None,
+        fail_fast=True,
         description="Empty: create only. Not empty: edit only. Absent: create, or edit all fields.",
     )
 

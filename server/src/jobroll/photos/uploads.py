@@ -36,7 +36,7 @@ class Upload:
 async def upload_photo_file(
     session_factory: SessionFactory, settings: Settings, media_store: MediaStore, upload: Upload
 ) -> Photo:
-    """Return once file and record are durable. A repeated upload restores a lost file."""
+    """Return once file and record are durable. A repeated upload restores a missing file."""
     async with session_factory.begin() as session:
         access = await authorize_upload(session, settings, upload)
 

@@ -31,7 +31,7 @@ class ChangeListener:
         self._events_by_user_id: defaultdict[str, set[asyncio.Event]] = defaultdict(set)
 
     @asynccontextmanager
-    async def run_in_background(self) -> AsyncIterator[None]:
+    async def run_background_task(self) -> AsyncIterator[None]:
         task = asyncio.create_task(self._listen_forever())
         try:
             yield
@@ -41,7 +41,7 @@ class ChangeListener:
 
     @contextmanager
     def subscribe_user(self, user_id: UUID) -> Iterator[asyncio.Event]:
-        """Yield an event that is set whenever the user's change log may have grown."""
+        """Yield an event that is set whenever the user's change log may have new rows."""
         event = asyncio.Event()
         events = self._events_by_user_id[str(user_id)]
         events.add(event)
