@@ -40,7 +40,10 @@ export function FailedCapturesBanner({ style }: FailedCapturesBannerProps): Reac
           tone="warning"
           title={t('failedCaptures.waiting', { count: retryableCodes.length })}
           message={t(`failedCaptures.${retryableCause}`)}
-          action={{ label: t('common.retry'), onPress: () => void retryFailedCaptures(context) }}
+          action={{
+            label: t('common.retry'),
+            onPress: () => void retryFailedCaptures(context, 'manual'),
+          }}
           style={style}
         />
       )}

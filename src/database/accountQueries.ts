@@ -1,6 +1,6 @@
 import { eq, isNull, or } from 'drizzle-orm';
 
-import type { User } from '../domain/account';
+import { buildUploaderFields, type User } from '../domain/account';
 import type { Photo } from '../domain/photo';
 import type { Executor } from './openDatabase';
 import { PHOTO_COLUMNS } from './photoQueries';
@@ -11,7 +11,7 @@ export async function assignLibraryToUser(executor: Executor, user: User): Promi
   await executor.update(folders).set({ ownerId: user.id }).where(isNull(folders.ownerId));
   await executor
     .update(photos)
-    .set({ uploaderId: user.id, uploaderName: user.displayName || user.email })
+    .set(buildUploaderFields(user))
     .where(or(isNull(photos.uploaderId), eq(photos.uploaderId, user.id)));
 }
 

@@ -86,6 +86,7 @@ export const MIGRATIONS: string[][] = [
       utc_offset_minutes INTEGER NOT NULL,
       position TEXT,
       watermarked INTEGER NOT NULL,
+      interrupted_attempt_count INTEGER NOT NULL,
       is_processed INTEGER NOT NULL
     )`,
     `CREATE TABLE sync_jobs (
@@ -116,15 +117,14 @@ export const MIGRATIONS: string[][] = [
     'CREATE TABLE obsolete_files (path TEXT PRIMARY KEY NOT NULL)',
     'CREATE TABLE app_state (key TEXT PRIMARY KEY NOT NULL, value TEXT)',
   ],
+  // Pairs, markup, the archive and note search.
   [
     'ALTER TABLE photos ADD COLUMN paired_photo_id TEXT',
+    'ALTER TABLE captures ADD COLUMN paired_photo_id TEXT',
     'CREATE INDEX photos_by_pair ON photos (paired_photo_id) WHERE paired_photo_id IS NOT NULL',
     "ALTER TABLE photos ADD COLUMN markup TEXT NOT NULL DEFAULT '[]'",
     'ALTER TABLE folders ADD COLUMN archived_at INTEGER',
-  ],
-  [
     `CREATE INDEX photos_with_note ON photos (taken_at, id, note_search_key, deleted_at)
       WHERE note_search_key <> '' AND deleted_at IS NULL`,
   ],
-  ['ALTER TABLE captures ADD COLUMN paired_photo_id TEXT'],
 ];

@@ -76,6 +76,7 @@ export const captures = sqliteTable('captures', {
   utcOffsetMinutes: integer().notNull(),
   position: text({ mode: 'json' }).$type<Position>(),
   watermarked: integer({ mode: 'boolean' }).notNull(),
+  interruptedAttemptCount: integer().notNull(),
   isProcessed: integer({ mode: 'boolean' }).notNull(),
   pairedPhotoId: text(),
 });

@@ -1,4 +1,5 @@
 import { AppError } from './AppError';
+import type { Photo } from './photo';
 import { parseLine } from './text';
 
 export const MAX_DISPLAY_NAME_LENGTH = 80;
@@ -52,6 +53,13 @@ export function isSameAccount(a: Account, b: Account): boolean {
 
 export function isSamePerson(a: Account, b: Account): boolean {
   return a.serverUrl === b.serverUrl && a.user.email === b.user.email;
+}
+
+/** `user` is null before the first sign-in. */
+export function buildUploaderFields(user: User | null): Pick<Photo, 'uploaderId' | 'uploaderName'> {
+  return user === null
+    ? { uploaderId: null, uploaderName: null }
+    : { uploaderId: user.id, uploaderName: user.displayName || user.email };
 }
 
 export function parseDisplayName(input: string): string {

@@ -14,6 +14,8 @@ export interface Capture extends CaptureTime {
   pairedPhotoId: string | null;
   position: Position | null;
   watermarked: boolean;
+  /** The consecutive attempts at processing during which the process ended. */
+  interruptedAttemptCount: number;
   /** True between the photo's commit and the removal of the raw file. */
   isProcessed: boolean;
 }

@@ -48,7 +48,7 @@ async function adoptOrphans(
   if (photos.every((photo) => foldersById.has(photo.folderId))) {
     return photos;
   }
-  const folderId = await findOrCreateDefaultFolder(context, transaction, 'recovered');
+  const { id: folderId } = await findOrCreateDefaultFolder(context, transaction, 'recovered');
   return photos.map((photo) => (foldersById.has(photo.folderId) ? photo : { ...photo, folderId }));
 }
 

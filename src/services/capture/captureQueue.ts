@@ -4,16 +4,20 @@ import { deleteCaptureRows, selectCaptures } from '../../database/captureQueries
 import { getIds } from '../../domain/records';
 import type { ServiceContext } from '../ServiceContext';
 import { diagnoseCaptureError } from './captureErrors';
-import { deleteCapture, processCapture } from './processCapture';
+import { type AttemptTrigger, deleteCapture, processCapture } from './processCapture';
 import { listRawFiles, type RawFile } from './rawFiles';
 
 /** Resolves after the attempt. Never rejects: a failed capture stays in the store with its error. */
-export function enqueueCapture(context: ServiceContext, { id, takenAt }: RawFile): Promise<void> {
+export function enqueueCapture(
+  context: ServiceContext,
+  { id, takenAt }: RawFile,
+  trigger: AttemptTrigger,
+): Promise<void> {
   const { captureStore } = context;
   captureStore.putCapture({ id, takenAt, error: null });
   return captureStore.mutex.runExclusive(async () => {
     try {
-      await processCapture(context, { id, takenAt });
+      await processCapture(context, { id, takenAt }, trigger);
       captureStore.removeCapture(id);
     } catch (cause) {
       const error = await diagnoseCaptureError(context, id, cause);
@@ -22,10 +26,13 @@ export function enqueueCapture(context: ServiceContext, { id, takenAt }: RawFile
   });
 }
 
-export async function retryFailedCaptures(context: ServiceContext): Promise<void> {
+export async function retryFailedCaptures(
+  context: ServiceContext,
+  trigger: AttemptTrigger,
+): Promise<void> {
   const { captures } = context.captureStore.getState();
   const failedCaptures = captures.filter(({ error }) => error !== null);
-  await Promise.all(failedCaptures.map((capture) => enqueueCapture(context, capture)));
+  await Promise.all(failedCaptures.map((capture) => enqueueCapture(context, capture, trigger)));
 }
 
 /** Deletes the raw files that hold no readable image. The user has confirmed it. */
@@ -46,7 +53,7 @@ async function resumeCaptures(context: ServiceContext): Promise<void> {
   const rows = await selectCaptures(database.reader);
   const rawFiles = await listRawFiles(platform.files);
   for (const rawFile of rawFiles) {
-    void enqueueCapture(context, rawFile);
+    void enqueueCapture(context, rawFile, 'automatic');
   }
   const abandonedRows = differenceBy(rows, rawFiles, ({ id }) => id);
   if (abandonedRows.length > 0) {
@@ -62,7 +69,7 @@ export async function startCaptureQueue(context: ServiceContext): Promise<void> 
   // The user frees storage in another app.
   appLifecycle.subscribe((isInForeground) => {
     if (isInForeground) {
-      void retryFailedCaptures(context);
+      void retryFailedCaptures(context, 'automatic');
     }
   });
   try {

@@ -1,4 +1,4 @@
-import { deleteCaptureRows, findCapture } from '../../database/captureQueries';
+import { deleteCaptureRows, findCapture, upsertCapture } from '../../database/captureQueries';
 import { AppError } from '../../domain/AppError';
 import type { Capture } from '../../domain/capture';
 import { addExif } from '../../domain/exif';
@@ -9,7 +9,11 @@ import { type RawFile, resolveRawPath } from './rawFiles';
 import { type PhotoFiles, recordCapturedPhoto } from './recordCapturedPhoto';
 import { renderPhoto } from './renderPhoto';
 
-/** Stands in for a row that a kill or a full disk kept from being committed. */
+const MAX_INTERRUPTED_ATTEMPT_COUNT = 2;
+
+export type AttemptTrigger = 'automatic' | 'manual';
+
+/** Replaces a row whose commit a kill or a full disk prevented. */
 function buildRecoveredCapture({ platform }: ServiceContext, rawFile: RawFile): Capture {
   return {
     ...rawFile,
@@ -20,6 +24,7 @@ function buildRecoveredCapture({ platform }: ServiceContext, rawFile: RawFile): 
     pairedPhotoId: null,
     position: null,
     watermarked: false,
+    interruptedAttemptCount: 0,
     isProcessed: false,
   };
 }
@@ -44,7 +49,8 @@ async function writePhotoFiles(
     );
   }
 
-  const jpegBytes = addExif(rendered.jpegBytes, capture);
+  const { width, height } = rendered;
+  const jpegBytes = addExif(rendered.jpegBytes, { ...capture, width, height });
   const localPath = getOriginalPath(capture.id);
   const thumbnailPath = getThumbnailPath(capture.id);
   try {
@@ -58,11 +64,27 @@ async function writePhotoFiles(
   return {
     localPath,
     thumbnailPath,
-    width: rendered.width,
-    height: rendered.height,
+    width,
+    height,
     bytes: jpegBytes.length,
     sha256: await files.computeSha256(resolvePath(files, localPath)),
   };
+}
+
+/** A native crash runs no JavaScript, so the attempt counts as interrupted until it has ended. */
+async function runCountedAttempt(context: ServiceContext, capture: Capture): Promise<PhotoFiles> {
+  const saveCount = (interruptedAttemptCount: number): Promise<void> =>
+    context.database.runTransaction((transaction) =>
+      upsertCapture(transaction, { ...capture, interruptedAttemptCount }),
+    );
+
+  await saveCount(capture.interruptedAttemptCount + 1);
+  try {
+    return await writePhotoFiles(context, capture);
+  } catch (error) {
+    await saveCount(0);
+    throw error;
+  }
 }
 
 /** The file goes first: a raw file without its row would be recovered as another photo. */
@@ -75,12 +97,24 @@ export async function deleteCapture(
 }
 
 /** Turns a raw file into a photo. It can be repeated after a kill or a failure at any step. */
-export async function processCapture(context: ServiceContext, rawFile: RawFile): Promise<void> {
+export async function processCapture(
+  context: ServiceContext,
+  rawFile: RawFile,
+  trigger: AttemptTrigger,
+): Promise<void> {
   const capture =
     (await findCapture(context.database.reader, rawFile.id)) ??
     buildRecoveredCapture(context, rawFile);
-  if (!capture.isProcessed) {
-    await recordCapturedPhoto(context, capture, await writePhotoFiles(context, capture));
+  const { id, interruptedAttemptCount, isProcessed } = capture;
+  if (!isProcessed) {
+    // A file that crashes the decoder would otherwise crash the app at every launch.
+    if (trigger === 'automatic' && interruptedAttemptCount >= MAX_INTERRUPTED_ATTEMPT_COUNT) {
+      throw new AppError(
+        'capture_failed',
+        `captureId=${id} has interruptedAttemptCount=${interruptedAttemptCount}`,
+      );
+    }
+    await recordCapturedPhoto(context, capture, await runCountedAttempt(context, capture));
   }
   await deleteCapture(context, rawFile);
 }

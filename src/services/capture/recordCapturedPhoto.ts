@@ -4,7 +4,8 @@ import { readAppState } from '../../database/appStateQueries';
 import { upsertCapture } from '../../database/captureQueries';
 import { findFolder } from '../../database/folderQueries';
 import { insertPhotos } from '../../database/photoQueries';
-import type { User } from '../../domain/account';
+import { insertSyncNotice } from '../../database/syncNoticeQueries';
+import { buildUploaderFields, type User } from '../../domain/account';
 import { buildPhotoFileName, type Capture } from '../../domain/capture';
 import type { Photo } from '../../domain/photo';
 import { findOrCreateDefaultFolder } from '../library/defaultFolders';
@@ -39,8 +40,7 @@ function buildPhotoFields(
     lng: position?.lng ?? null,
     accuracyM: position?.accuracyM ?? null,
     watermarked,
-    uploaderId: user?.id ?? null,
-    uploaderName: user?.displayName ?? null,
+    ...buildUploaderFields(user),
     uploadedAt: null,
     updatedAt: takenAt,
     deletedAt: null,
@@ -64,8 +64,13 @@ export function recordCapturedPhoto(
       await recordNewPhotos(transaction, [{ ...fields, folderId: folder.id, syncState: 'queued' }]);
     } else {
       // The user did not choose this folder or account, so the photo is not uploaded to it.
-      const folderId = await findOrCreateDefaultFolder(context, transaction, 'recovered');
+      const { id: folderId, name } = await findOrCreateDefaultFolder(
+        context,
+        transaction,
+        'recovered',
+      );
       await insertPhotos(transaction, [{ ...fields, folderId, syncState: 'local' }]);
+      await insertSyncNotice(transaction, { kind: 'photoRecovered', reason: null, name, count: 1 });
     }
     await upsertCapture(transaction, { ...capture, isProcessed: true });
   });

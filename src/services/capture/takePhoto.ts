@@ -19,13 +19,19 @@ export type CaptureOptions = Pick<
 
 function recordCapture(
   context: ServiceContext,
-  facts: Omit<Capture, 'userId' | 'isProcessed'>,
+  facts: Omit<Capture, 'userId' | 'interruptedAttemptCount' | 'isProcessed'>,
 ): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const userId = (await readAppState(transaction, 'account'))?.user.id ?? null;
     const folderId =
-      facts.folderId ?? (await findOrCreateDefaultFolder(context, transaction, 'unsorted'));
-    await upsertCapture(transaction, { ...facts, folderId, userId, isProcessed: false });
+      facts.folderId ?? (await findOrCreateDefaultFolder(context, transaction, 'unsorted')).id;
+    await upsertCapture(transaction, {
+      ...facts,
+      folderId,
+      userId,
+      interruptedAttemptCount: 0,
+      isProcessed: false,
+    });
     await updateFolders(transaction, [folderId], { lastUsedAt: facts.takenAt });
   });
 }
@@ -69,7 +75,7 @@ export async function takePhoto(
     const error = await diagnoseCaptureError(context, id, rowResult.reason);
     context.captureStore.putCapture({ id, takenAt, error });
   } else {
-    void enqueueCapture(context, { id, takenAt });
+    void enqueueCapture(context, { id, takenAt }, 'automatic');
   }
   return id;
 }

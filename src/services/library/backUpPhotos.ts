@@ -5,6 +5,7 @@ import {
   selectPhotosPairedWith,
 } from '../../database/photoQueries';
 import { selectPhotoIdsInState } from '../../database/photoStorageQueries';
+import { buildUploaderFields } from '../../domain/account';
 import type { Photo } from '../../domain/photo';
 import { getIds } from '../../domain/records';
 import type { ServiceContext } from '../ServiceContext';
@@ -17,12 +18,11 @@ export async function queueUnderNewIds(
   transaction: Executor,
   photos: Photo[],
 ): Promise<void> {
-  const user = sessionStore.getState().account?.user;
+  const user = sessionStore.getState().account?.user ?? null;
   const newIds = createNewIds(photos);
   const newPhotos = photos.map((photo): Photo => ({
     ...assignNewPhotoId(photo, newIds),
-    uploaderId: user?.id ?? null,
-    uploaderName: user?.displayName ?? null,
+    ...buildUploaderFields(user),
     syncState: 'queued',
   }));
   await deletePhotoRows(transaction, getIds(photos));

@@ -1,5 +1,6 @@
 import { selectFolderTree, updateFolders } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
+import type { Folder } from '../../domain/folder';
 import { findFolderByName } from '../../domain/folderName';
 import { getChildren } from '../../domain/folderTree';
 import { LANGUAGES } from '../../domain/language';
@@ -7,12 +8,12 @@ import { isFolderOwner } from '../../domain/permissions';
 import { getActor, type ServiceContext } from '../ServiceContext';
 import { recordNewFolder } from './editFolders';
 
-/** Resolves to the id of the user's own root folder for photos that have no other folder. */
+/** Resolves to the user's own root folder for photos that have no other folder. */
 export async function findOrCreateDefaultFolder(
   context: ServiceContext,
   transaction: Executor,
   kind: 'unsorted' | 'recovered',
-): Promise<string> {
+): Promise<Pick<Folder, 'id' | 'name'>> {
   const { t } = context.i18n;
   const nameKey = `folders.defaultNames.${kind}` as const;
   const ownRoots = getChildren(await selectFolderTree(transaction), null).filter((root) =>
@@ -23,9 +24,10 @@ export async function findOrCreateDefaultFolder(
     .map((name) => findFolderByName(ownRoots, name))
     .find((match) => match !== undefined);
   if (folder === undefined) {
-    return recordNewFolder(context, transaction, { parentId: null, name: t(nameKey) });
+    const name = t(nameKey);
+    return { id: await recordNewFolder(context, transaction, { parentId: null, name }), name };
   }
   // An archived folder would hide the photos that arrive in it.
   await updateFolders(transaction, [folder.id], { archivedAt: null });
-  return folder.id;
+  return folder;
 }

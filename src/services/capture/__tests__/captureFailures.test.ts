@@ -8,6 +8,7 @@ import { writeAppState } from '../../../database/appStateQueries';
 import { selectCaptures } from '../../../database/captureQueries';
 import { findFolder } from '../../../database/folderQueries';
 import { photos, syncJobs } from '../../../database/schema';
+import { selectSyncNoticeTotals } from '../../../database/syncNoticeQueries';
 import { deleteFolder } from '../../library/deleteFolder';
 import { createFolder } from '../../library/editFolders';
 import { createServiceContext } from '../../ServiceContext';
@@ -108,6 +109,44 @@ describe('a killed app', () => {
   });
 });
 
+describe('a file that crashes the decoder', () => {
+  async function crashAtLaunch() {
+    const platform = device.relaunchApp();
+    const crash = new Promise((resolve) => {
+      platform.imageProcessor.runSkiaTask = () => new Promise(() => resolve(device.killApp()));
+    });
+    await startCaptureQueue(await createServiceContext(platform));
+    await crash;
+  }
+
+  beforeEach(async () => {
+    await context.captureStore.mutex.acquire();
+    await pressShutter(device, context, { folderId });
+    await crashAtLaunch();
+    await crashAtLaunch();
+    await relaunchApp();
+  });
+
+  it('is kept, but not decoded, at the launch after the second crash', () => {
+    expect(listErrorCodes()).toEqual(['capture_failed']);
+    expect(listDirectories()).toEqual(['captures']);
+  });
+
+  it('is not decoded when the app returns to the foreground', async () => {
+    device.state.setState({ isInForeground: false });
+    device.state.setState({ isInForeground: true });
+    await waitForCaptureQueue(context);
+
+    expect(listErrorCodes()).toEqual(['capture_failed']);
+  });
+
+  it('is decoded when the user retries it', async () => {
+    await retryFailedCaptures(context, 'manual');
+
+    expect(await selectRows(photos)).toMatchObject([{ folderId }]);
+  });
+});
+
 describe('a full disk', () => {
   it('refuses the third shot and leaves two photos and no partial file or row', async () => {
     await captureTestPhoto(device, context, { folderId });
@@ -153,7 +192,7 @@ describe('a full disk', () => {
     jest.spyOn(context.database, 'runTransaction').mockRejectedValueOnce(new Error('SQLITE_FULL'));
     const id = await pressShutter(device, context, { folderId });
 
-    await retryFailedCaptures(context);
+    await retryFailedCaptures(context, 'manual');
 
     expect(await selectRows(photos)).toMatchObject([{ id, syncState: 'local' }]);
   });
@@ -170,7 +209,8 @@ describe('an undecodable JPEG', () => {
     expect(await captureTestPhoto(device, context, { folderId })).toMatchObject({ folderId });
   });
 
-  it('is kept and reported again after a restart', async () => {
+  it('is kept and reported again after each restart', async () => {
+    await relaunchApp();
     await relaunchApp();
 
     expect(listErrorCodes()).toEqual(['capture_undecodable']);
@@ -208,6 +248,16 @@ describe('a change between the shutter and processing', () => {
     );
 
     await expectRecoveredPhoto();
+  });
+
+  it('tells the user where a recovered photo is', async () => {
+    await captureAround(() =>
+      deleteFolder(context, { folderId, scope: 'both', confirmedPhotoIds: [] }),
+    );
+
+    expect(await selectSyncNoticeTotals(context.database.reader)).toMatchObject([
+      { kind: 'photoRecovered', name: 'Recovered photos', count: 1 },
+    ]);
   });
 
   it("does not queue one account's photo for the next account", async () => {

@@ -124,6 +124,20 @@ describe('EXIF', () => {
     });
   });
 
+  it('holds the fields that the Exif standard requires', async () => {
+    expect((await captureExif()).exif).toMatchObject({
+      XResolution: { value: [72, 1] },
+      YResolution: { value: [72, 1] },
+      ResolutionUnit: { description: 'inches' },
+      YCbCrPositioning: { description: 'centered' },
+      ComponentsConfiguration: { description: 'YCbCr' },
+      FlashpixVersion: { description: '0100' },
+      ColorSpace: { description: 'sRGB' },
+      PixelXDimension: { value: 300 },
+      PixelYDimension: { value: 400 },
+    });
+  });
+
   it('holds the position that the watermark shows', async () => {
     expect((await captureExif()).gps).toEqual({
       Latitude: expect.closeTo(51.76241, 6),
