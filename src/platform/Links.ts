@@ -1,7 +1,7 @@
 import type { Unsubscribe } from './Unsubscribe';
 
 export interface Links {
-  /** The URL that launched the app, if any. */
+  /** The URL that opened the UI, if any. On Android it stays pending while there is no activity. */
   getInitialUrl: () => Promise<string | null>;
   /** Reports URLs that are opened while the app runs. */
   subscribe: (listener: (url: string) => void) => Unsubscribe;

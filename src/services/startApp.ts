@@ -14,7 +14,7 @@ async function startServices(platform: Platform): Promise<ServiceContext> {
   const context = await createServiceContext(platform);
   startLanguageTracking(context);
   await restoreSession(context);
-  await startSignInLinkListener(context);
+  startSignInLinkListener(context);
   await deleteObsoleteFiles(context);
   await deleteOldExports(platform);
   await startCaptureQueue(context);

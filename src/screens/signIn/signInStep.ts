@@ -21,7 +21,7 @@ export function getSignInStep(
   return user.displayName === '' ? 'name' : 'done';
 }
 
-/** True when a link launched the app, or an earlier sign-in ended without a display name. */
+/** True when a link arrived during the launch, or a sign-in ended without a display name. */
 export function shouldOpenSignInAtLaunch(
   { isVerifyingLink, linkError, accountSwitch }: SignInState,
   signedInUser: User | null,

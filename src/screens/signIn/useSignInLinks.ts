@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { findSession } from '../../services/account/session';
+import { openInitialSignInLink } from '../../services/account/signInLinks';
 import { shouldOpenSignInAtLaunch } from './signInStep';
 
 /** Opens the sign-in screen when a sign-in link arrives. The account service verifies the link. */
@@ -22,4 +23,8 @@ export function useSignInLinks(): void {
       }
     });
   }, [context, navigation]);
+
+  useEffect(() => {
+    void openInitialSignInLink(context);
+  }, [context]);
 }

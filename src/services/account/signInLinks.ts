@@ -23,11 +23,22 @@ export async function openSignInLink(context: ServiceContext, url: string): Prom
   }
 }
 
-export async function startSignInLinkListener(context: ServiceContext): Promise<void> {
-  const { links } = context.platform;
-  links.subscribe((url) => void openSignInLink(context, url));
-  const initialUrl = await links.getInitialUrl();
-  if (initialUrl !== null) {
-    void openSignInLink(context, initialUrl);
+export function startSignInLinkListener(context: ServiceContext): void {
+  context.platform.links.subscribe((url) => void openSignInLink(context, url));
+}
+
+/**
+ * Called each time the UI mounts, not once per process: an Android process can start without an
+ * activity and can outlive several. Never rejects.
+ */
+export async function openInitialSignInLink(context: ServiceContext): Promise<void> {
+  const { links, logger } = context.platform;
+  try {
+    const initialUrl = await links.getInitialUrl();
+    if (initialUrl !== null) {
+      await openSignInLink(context, initialUrl);
+    }
+  } catch (error) {
+    logger.logWarning('Could not read the initial URL', error);
   }
 }

@@ -16,7 +16,7 @@ import {
 import { waitUntil } from '../../../../dev/testing/waitUntil';
 import { findSession } from '../session';
 import { verifySignInCode } from '../signIn';
-import { openSignInLink } from '../signInLinks';
+import { openInitialSignInLink, openSignInLink } from '../signInLinks';
 
 const serverUrl = getTestServerUrl();
 
@@ -51,10 +51,11 @@ it('rejects a wrong code', async () => {
 
 it('signs in by a link that starts the app', async () => {
   const mail = await requestSignInMail(phone.context, serverUrl, email);
-
   await launchApp(phone, getSignInDeepLink(mail));
 
-  await waitUntil(() => expect(getUser(phone).email).toBe(email));
+  await openInitialSignInLink(phone.context);
+
+  expect(getUser(phone).email).toBe(email);
 });
 
 it('signs in once by a link that the running app receives twice', async () => {
