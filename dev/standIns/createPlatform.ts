@@ -81,6 +81,8 @@ export function createPlatform(context: StandInContext): Platform {
     settingsStorage: createSettingsStorage(context),
     shareSheet: createShareSheet(context),
     sqlConnection: createSqlConnection(context),
+    // The simulated screen never locks.
+    wakeLock: { acquire: () => () => undefined },
     zipArchiver: createZipArchiver(context),
     ImageView: createImageView(context),
     SiteMap: null,

@@ -25,6 +25,7 @@ import type { SettingsStorage } from './SettingsStorage';
 import type { ShareSheet } from './ShareSheet';
 import type { SiteMapProps } from './SiteMap';
 import type { SqlConnection } from './SqlConnection';
+import type { WakeLock } from './WakeLock';
 import type { ZipArchiver } from './ZipArchiver';
 
 /** Every device capability that the app uses. The entry point passes in the implementation. */
@@ -52,6 +53,7 @@ export interface Platform {
   settingsStorage: SettingsStorage;
   shareSheet: ShareSheet;
   sqlConnection: SqlConnection;
+  wakeLock: WakeLock;
   zipArchiver: ZipArchiver;
   ImageView: ComponentType<ImageViewProps>;
   /** Null where a map would need a vendor key. */

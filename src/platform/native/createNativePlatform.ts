@@ -24,6 +24,7 @@ import { settingsStorage } from './settingsStorage';
 import { shareSheet } from './shareSheet';
 import { SiteMap } from './SiteMap';
 import { createSqlConnection } from './sqlConnection';
+import { wakeLock } from './wakeLock';
 import { zipArchiver } from './zipArchiver';
 
 /** Call once per process: the result owns the database connection and the image runtime. */
@@ -52,6 +53,7 @@ export function createNativePlatform(): Platform {
     settingsStorage,
     shareSheet,
     sqlConnection: createSqlConnection(),
+    wakeLock,
     zipArchiver,
     ImageView,
     SiteMap,

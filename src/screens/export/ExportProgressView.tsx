@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ExportFormat } from '../../domain/export/exportOptions';
 import type { Photo } from '../../domain/photo';
+import { useWakeLock } from '../../hooks/useWakeLock';
 import type { ExportProgress } from '../../services/export/ExportRun';
 import { PhotoStack } from './PhotoStack';
 
@@ -29,6 +30,8 @@ export function ExportProgressView({
   const { stage = 'preparing', completedCount = 0, totalCount = photos.length } = progress ?? {};
   const title = t(`export.${format}.creating`);
   useAnnouncement(title);
+  // A locked screen suspends the app, and a large export outlasts the auto-lock timeout.
+  useWakeLock();
 
   return (
     <ScreenScrollView
