@@ -25,7 +25,8 @@ export function createNetwork(): Network {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    getConnectionType: async () => convertToConnectionType(await NetInfo.fetch()),
+    // NetInfo.fetch would return the last event that JavaScript received.
+    getConnectionType: async () => convertToConnectionType(await NetInfo.refresh()),
     subscribe: (listener) =>
       NetInfo.addEventListener((state) => listener(convertToConnectionType(state))),
     openWebSocket,

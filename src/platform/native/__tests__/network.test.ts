@@ -5,7 +5,7 @@ import { createNetwork } from '../network';
 jest.mock('@react-native-community/netinfo', () => ({
   NetInfoStateType: { wifi: 'wifi', ethernet: 'ethernet' },
   configure: jest.fn(),
-  fetch: jest.fn(),
+  refresh: jest.fn(),
 }));
 // Node has no XMLHttpRequest.
 jest.mock('axios', () => ({ getAdapter: jest.fn() }));
@@ -18,7 +18,7 @@ it.each([
   ['cellular', { type: 'unknown', isConnected: null }],
   ['offline', { type: 'none', isConnected: false }],
 ])('returns %s for %j', async (expected, state) => {
-  NetInfo.fetch.mockResolvedValue(state);
+  NetInfo.refresh.mockResolvedValue(state);
 
   expect(await createNetwork().getConnectionType()).toBe(expected);
 });
