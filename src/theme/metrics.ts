@@ -5,6 +5,8 @@ export const GAP = 12;
 export const MIN_TARGET_SIZE = 44;
 /** The height of the tab bar, the action bar and the camera button. */
 export const FLOATING_BAR_HEIGHT = 68;
+/** The strip at the left edge in which a swipe goes back on iOS. */
+export const SWIPE_BACK_WIDTH = 24;
 
 export const RADII = {
   photo: 10,

@@ -43,7 +43,7 @@ export function ViewerStage({ photo, adjacentPhotos, onAction }: ViewerStageProp
       <View style={styles.notice}>
         <DownloadNotice key={photo.id} photo={photo} />
       </View>
-      <LayoutAnimationConfig skipEntering>
+      <LayoutAnimationConfig skipEntering skipExiting>
         {mode === 'details' && (
           <DetailsPanel
             photo={photo}

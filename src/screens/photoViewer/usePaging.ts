@@ -9,12 +9,11 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { SWIPE_BACK_WIDTH } from '../../theme/metrics';
 import { getPageStep } from './gestureGeometry';
 import type { AdjacentPhotos } from './usePhotoSequence';
 
 const ACTIVATION_DISTANCE = 10;
-/** The strip at the left edge that belongs to the navigator's swipe back. */
-const SWIPE_BACK_WIDTH = 20;
 /** In pages: how far the first and the last photo can be pulled. */
 const OVERSCROLL = 0.08;
 const PAGE_TURN = { duration: 240, easing: Easing.out(Easing.cubic) };
