@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useServiceContext } from '../hooks/useServiceContext';
@@ -10,14 +10,26 @@ import { useTheme } from '../theme/useTheme';
 export function useRefreshControl(): ReactElement<RefreshControlProps> {
   const context = useServiceContext();
   const { colors } = useTheme();
-  const refresh = useMutation({ mutationFn: () => refreshLibrary(context) });
+  // The native spinner retracts unless `refreshing` is true in the render that follows the pull.
+  // The mutation's own `isPending` changes one task later.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = useMutation({
+    mutationFn: () => refreshLibrary(context),
+    onSettled: () => setIsRefreshing(false),
+  });
+
+  function startRefresh(): void {
+    setIsRefreshing(true);
+    refresh.mutate();
+  }
+
   return (
     <RefreshControl
-      refreshing={refresh.isPending}
+      refreshing={isRefreshing}
       tintColor={colors.textMuted}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
-      onRefresh={refresh.mutate}
+      onRefresh={startRefresh}
     />
   );
 }

@@ -20,7 +20,9 @@ export function PhotoPlaceholder({ error, onRetry }: PhotoPlaceholderProps): Rea
   }
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      // The native spinner ignores `aria-label`.
+      accessibilityLabel={t('common.loading')}
       color={colors.textMuted}
       style={styles.spinner}
     />

@@ -7,6 +7,7 @@ import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
+import { useAnnouncement } from '../useAnnouncement';
 import { type SheetEntry, useSheetStore } from './sheetStore';
 
 const KEYBOARD_HIDE_DURATION_MS = 250;
@@ -24,6 +25,8 @@ export function SheetFrame({ entry, isOnTop }: SheetFrameProps): ReactElement {
   const sheetRef = useRef<ActionSheetRef>(null);
   // ActionSheet reports Android's back button, but would then pass it on to the navigator.
   useBackHandler(true, noop);
+  // Neither system announces a dialog that is not a native modal.
+  useAnnouncement(title);
 
   useEffect(() => {
     if (isClosing) {
@@ -58,7 +61,12 @@ export function SheetFrame({ entry, isOnTop }: SheetFrameProps): ReactElement {
         drawUnderStatusBar={false}
         overlayColor={theme.colors.backdrop}
         defaultOverlayOpacity={0.5}
-        backdropProps={{ role: 'button', 'aria-label': t('common.dismiss') }}
+        backdropProps={{
+          role: 'button',
+          'aria-label': t('common.dismiss'),
+          // VoiceOver would otherwise tap the backdrop's centre, which a tall sheet covers.
+          onAccessibilityTap: onClose,
+        }}
         containerStyle={styles.sheet}
         indicatorStyle={styles.indicator}
         onRequestClose={handleCloseRequest}
@@ -67,6 +75,8 @@ export function SheetFrame({ entry, isOnTop }: SheetFrameProps): ReactElement {
         <View
           role="dialog"
           aria-label={title}
+          // A flattened view would not receive the escape gesture from its children.
+          collapsable={false}
           style={[styles.dialog, isClosing && styles.closing]}
           onAccessibilityEscape={onClose}
         >

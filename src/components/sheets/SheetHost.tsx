@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { ThemeProvider } from '../../theme/useTheme';
 import { SheetFrame } from './SheetFrame';
-import { createSheetStore, SheetStoreProvider } from './sheetStore';
+import { createSheetStore, SheetStoreProvider, SheetVisibilityProvider } from './sheetStore';
 
 interface SheetHostProps {
   children: ReactNode;
@@ -22,7 +22,7 @@ export function SheetHost({ children }: SheetHostProps): ReactElement {
   return (
     <SheetStoreProvider value={store}>
       <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.content}>
-        {children}
+        <SheetVisibilityProvider value={entries.length > 0}>{children}</SheetVisibilityProvider>
       </View>
       {entries.map((entry) => (
         <ThemeProvider key={entry.id} value={entry.theme}>

@@ -53,6 +53,13 @@ export function createSheetStore(): SheetStore {
   };
 }
 
+export const SheetVisibilityProvider = createContext(false);
+
+/** True while any sheet is on screen. */
+export function useIsSheetVisible(): boolean {
+  return useContext(SheetVisibilityProvider);
+}
+
 export const SheetStoreProvider = createContext<SheetStore | null>(null);
 
 export function useSheetStore(): SheetStore {
