@@ -38,3 +38,11 @@ describe.each(LANGUAGES)('locale %s', (language) => {
     expect(mismatchedKeys).toEqual([]);
   });
 });
+
+// `t` takes values and options in one object, so a longitude named `lng` would select a language.
+it.each(['lng', 'ns', 'context', 'replace'])(
+  'has no placeholder named like the option %s',
+  (name) => {
+    expect(JSON.stringify(englishMessages)).not.toMatch(new RegExp(`{{${name}\\b`));
+  },
+);

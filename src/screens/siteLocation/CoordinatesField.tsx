@@ -14,7 +14,10 @@ export function CoordinatesField({
   const { t } = useTranslation();
   const parsedResult =
     site &&
-    t('siteLocation.coordinates.parsed', { lat: site.lat.toFixed(5), lng: site.lng.toFixed(5) });
+    t('siteLocation.coordinates.parsed', {
+      latitude: site.lat.toFixed(5),
+      longitude: site.lng.toFixed(5),
+    });
 
   return (
     <TextField
