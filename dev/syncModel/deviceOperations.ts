@@ -47,7 +47,7 @@ function injectFault({ chooseOne, phone }: OperationInput): void {
 }
 
 export const DEVICE_OPERATIONS: Record<string, Operation> = {
-  sync: { weight: 10, run: runOnline(({ context }) => runSync(context)) },
+  sync: { weight: 3, run: runOnline(({ context }) => runSync(context)) },
   syncWithFault: {
     weight: 10,
     run: runOnline((input) => {
@@ -95,12 +95,14 @@ export const DEVICE_OPERATIONS: Record<string, Operation> = {
       return inviteMembers(context, folder.id, emails.join());
     }),
   },
-  acceptInvite: {
-    weight: 5,
-    run: runOnline(async ({ chooseOne, context, model, phone }) => {
-      const invite = chooseOne(await listMyInvites(context));
-      model.getFolderHistory(invite.folderId).viewerEmails.add(phone.email);
-      await acceptInvite(context, invite.id);
+  acceptInvitesAndSync: {
+    weight: 9,
+    run: runOnline(async ({ context, model, phone }) => {
+      for (const invite of await listMyInvites(context)) {
+        model.getFolderHistory(invite.folderId).viewerEmails.add(phone.email);
+        await acceptInvite(context, invite.id);
+      }
+      await runSync(context);
     }),
   },
   endMembership: {
