@@ -19,7 +19,7 @@ export class ModelPhone {
   readonly device = createTestDevice({ cameraScene: TINY_SCENE, isInForeground: false });
   readonly faults = new FaultInjector(() => this.killApp());
   private readonly uploadedPaths = new Set<string>();
-  private context: ServiceContext | null = null;
+  private appStart: Promise<ServiceContext> | null = null;
   private onKill = noop;
 
   constructor(
@@ -29,7 +29,7 @@ export class ModelPhone {
 
   killApp(): void {
     this.device.killApp();
-    this.context = null;
+    this.appStart = null;
     this.onKill();
   }
 
@@ -57,16 +57,16 @@ export class ModelPhone {
   }
 
   async launchApp(): Promise<TestPhone> {
-    if (this.context === null) {
+    if (this.appStart === null) {
       const platform = this.faults.wrapPlatform(this.device.relaunchApp());
       const { uploadFile } = platform.fileTransfer;
       platform.fileTransfer.uploadFile = (request) => {
         this.uploadedPaths.add(request.path);
         return uploadFile(request);
       };
-      this.context = await startApp(platform);
+      this.appStart = startApp(platform);
     }
-    const phone = { device: this.device, context: this.context };
+    const phone = { device: this.device, context: await this.appStart };
     await waitForCaptureQueue(phone.context);
     return phone;
   }

@@ -1,10 +1,11 @@
+import { ne } from 'drizzle-orm';
 import { compact, keyBy, omit, sumBy, uniqBy } from 'es-toolkit';
 import assert from 'node:assert/strict';
 
 import { downloadPhotoFile } from '../../src/api/fileApi';
 import { fetchSyncPage } from '../../src/api/recordApi';
 import { selectAllPhotoRows } from '../../src/database/accountQueries';
-import { countUnfinishedJobs } from '../../src/database/syncActivityQueries';
+import { syncJobs } from '../../src/database/schema';
 import { AppError } from '../../src/domain/AppError';
 import { getApiClient } from '../../src/services/account/session';
 import { resolvePath } from '../../src/services/library/photoPaths';
@@ -29,8 +30,11 @@ export function assertNoLeak(model: LibraryModel): void {
 }
 
 export async function assertNoUnfinishedJob({ context }: TestPhone): Promise<void> {
-  const jobCount = await countUnfinishedJobs(context.database.reader);
-  assert(jobCount === 0, `Stuck jobs: jobCount=${jobCount}`);
+  const jobs = await context.database.reader
+    .select()
+    .from(syncJobs)
+    .where(ne(syncJobs.state, 'done'));
+  assert(jobs.length === 0, `Stuck job: ${JSON.stringify(jobs[0])}`);
 }
 
 export function assertNoUnexpectedError({ device }: TestPhone): void {

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range, withTimeout } from 'es-toolkit';
 
 import { runningDevices } from '../testing/runningDevices';
 import { spawnTestServer } from '../testing/spawnTestServer';
@@ -6,15 +6,16 @@ import { runSequence } from './runSequence';
 
 // One sequence spends about half its time waiting for the server.
 const CONCURRENT_SEQUENCE_COUNT = 3;
+const SEQUENCE_TIMEOUT_MS = 180_000;
 
 async function runNextSeeds(seeds: IterableIterator<number>): Promise<void> {
   for (const seed of seeds) {
     try {
-      await runSequence(seed);
+      await withTimeout(() => runSequence(seed), SEQUENCE_TIMEOUT_MS);
       console.log(`seed=${seed} passed`);
     } catch (error) {
       process.exitCode = 1;
-      console.log(`seed=${seed} FAILED: ${String(error instanceof Error ? error.cause : error)}\n`);
+      console.log(`seed=${seed} FAILED`, (error instanceof Error && error.cause) || error);
     }
     runningDevices.length = 0;
   }

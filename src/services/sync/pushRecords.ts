@@ -10,7 +10,7 @@ import type { ServiceContext } from '../ServiceContext';
 import { applyServerRecords } from './applyRecords';
 import { finishJobs, recordFailedAttempt } from './jobStates';
 import { handleRefusedJob } from './refusedJobs';
-import { canCallServer, canRunJobs, refreshConnectionType } from './syncConditions';
+import { canRunJobs, watchInterruption } from './syncConditions';
 
 async function sendChange(
   context: ServiceContext,
@@ -58,6 +58,7 @@ async function sendJob(context: ServiceContext, job: SyncJob): Promise<void> {
 
 /** Resolves to the error that keeps the job in the queue, or to null when it has left. */
 async function pushJob(context: ServiceContext, job: SyncJob): Promise<ApiError | null> {
+  const wasInterrupted = watchInterruption(context);
   try {
     await sendJob(context, job);
     context.syncRuntime.isPullRequested = true;
@@ -66,8 +67,7 @@ async function pushJob(context: ServiceContext, job: SyncJob): Promise<ApiError 
     if (!(error instanceof ApiError)) {
       throw error;
     }
-    await refreshConnectionType(context);
-    if (canCallServer(context) && error.code !== 'signed_out') {
+    if (error.code !== 'signed_out' && !(await wasInterrupted())) {
       await context.database.runTransaction((transaction) =>
         recordFailedAttempt(context, transaction, job, error.code),
       );

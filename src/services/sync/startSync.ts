@@ -53,10 +53,9 @@ export async function startSync(context: ServiceContext): Promise<void> {
   database.subscribeToCommits(wakeWorkers);
   syncRuntime.thumbnailRequests.subscribe(wakeWorkers);
   subscribeToSyncBlocker(context, resumeSync);
-  network.subscribe((connectionType) => {
-    // The system also reports changes of signal strength.
-    if (connectionType !== connectionStore.getState().connectionType) {
-      connectionStore.setState({ connectionType });
+  network.subscribe(connectionStore.setConnectionType);
+  connectionStore.subscribe(({ connectionType }, previousState) => {
+    if (connectionType !== previousState.connectionType) {
       resumeSync();
     }
   });

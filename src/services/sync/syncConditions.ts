@@ -45,5 +45,17 @@ export async function refreshConnectionType({
   connectionStore,
   platform,
 }: ServiceContext): Promise<void> {
-  connectionStore.setState({ connectionType: await platform.network.getConnectionType() });
+  connectionStore.setConnectionType(await platform.network.getConnectionType());
+}
+
+/**
+ * Call it before a request. The returned function says whether a change of connection or the end
+ * of the session has interrupted that request, which then does not count as an attempt.
+ */
+export function watchInterruption(context: ServiceContext): () => Promise<boolean> {
+  const { changeCount } = context.connectionStore.getState();
+  return async () => {
+    await refreshConnectionType(context);
+    return context.connectionStore.getState().changeCount > changeCount || !canCallServer(context);
+  };
 }

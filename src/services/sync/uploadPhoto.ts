@@ -15,7 +15,7 @@ import { findOriginal } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
 import { finishJobs, recordFailedAttempt } from './jobStates';
 import { handleRefusedPhoto } from './recovery';
-import { canRunJobs, refreshConnectionType } from './syncConditions';
+import { watchInterruption } from './syncConditions';
 
 async function findJobPhoto(executor: Executor, job: SyncJob): Promise<Photo | undefined> {
   const [photo] = await selectPhotosByIds(executor, getUploadPhotoIds([job]));
@@ -91,8 +91,8 @@ export async function uploadPhoto(
   job: SyncJob,
   signal: AbortSignal,
 ): Promise<void> {
+  const wasInterrupted = watchInterruption(context);
   const [error, serverPhoto] = await attemptAsync(() => sendFile(context, job, signal));
-  await refreshConnectionType(context);
 
   await context.database.runTransaction(async (transaction) => {
     if (!(await isJobRunning(transaction, job.id))) {
@@ -100,7 +100,7 @@ export async function uploadPhoto(
     }
     if (serverPhoto !== null) {
       await recordSuccess(context, transaction, job, serverPhoto);
-    } else if (signal.aborted || !canRunJobs(context)) {
+    } else if (signal.aborted || (await wasInterrupted())) {
       await updateJobs(transaction, [job], { state: 'queued' });
     } else {
       await recordFailure(context, transaction, job, error);

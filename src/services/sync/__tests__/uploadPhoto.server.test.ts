@@ -23,6 +23,11 @@ function spyOnUploads(phone) {
   return jest.spyOn(phone.context.platform.fileTransfer, 'uploadFile');
 }
 
+async function switchToCellular({ device }) {
+  device.state.setState({ connectionType: 'cellular' });
+  throw new Error('Connection reset');
+}
+
 async function rewriteOriginal({ context, device }, photo, transformBytes) {
   const { files } = context.platform;
   const bytes = device.readFile(`Documents/${photo.localPath}`);
@@ -140,6 +145,28 @@ it('doubles the retry delay from 30 s to 30 min, and fails the eighth attempt', 
   expect(delaysInSeconds).toEqual([30, 60, 120, 240, 480, 960, 1800]);
   expect(await listSyncItems(phone)).toMatchObject([{ state: 'failed', attempts: 8 }]);
   expect(await listPhotos(phone)).toMatchObject([{ syncState: 'failed' }]);
+});
+
+it('counts no attempt for an upload that a switch to cellular cuts off', async () => {
+  const phone = await createSignedInPhone();
+  await addPhoto(phone);
+  spyOnUploads(phone).mockImplementationOnce(() => switchToCellular(phone));
+
+  await syncPhones(phone);
+
+  expect(await listSyncItems(phone)).toMatchObject([{ state: 'done', attempts: 0 }]);
+});
+
+it('repeats at once a record request that a switch to cellular cuts off', async () => {
+  const phone = await createSignedInPhone();
+  await addPhoto(phone);
+  jest
+    .spyOn(phone.context.platform.network, 'httpAdapter')
+    .mockImplementationOnce(() => switchToCellular(phone));
+
+  await syncPhones(phone);
+
+  expect(await listSyncItems(phone)).toMatchObject([{ state: 'done' }]);
 });
 
 it('retries at once when the clock has been set back', async () => {
