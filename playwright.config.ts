@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium, PREVIEW_URL, SERVER_URL } from './e2e/support/environment';
+import type { PhoneOptions } from './e2e/support/fixtures';
 
 const START_TIMEOUT_MS = 300_000;
 
@@ -9,7 +10,7 @@ const portVariables = {
   JOBROLL_SERVER_PORT: new URL(SERVER_URL).port,
 };
 
-export default defineConfig({
+export default defineConfig<PhoneOptions>({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -21,6 +22,7 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'UTC',
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
@@ -31,7 +33,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.ts',
-      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+      use: { deviceScaleFactor: 2, cameraScene: 'kitchen-before' },
     },
   ],
   webServer: [

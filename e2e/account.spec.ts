@@ -3,18 +3,17 @@ import { expectNoAxeViolations } from './support/accessibility';
 import {
   createEmail,
   openAccount,
-  openTab,
-  pressSheetButton,
   requestMail,
+  signInNewUser,
   signInWithRevokedSession,
   submitName,
   verifyEmail,
 } from './support/account';
-import { listOriginalPaths } from './support/camera';
+import { addPhotos, listOriginalPaths } from './support/camera';
+import { getButton, openTab, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
-import { addPhotos, getActivityRows, waitForBackup } from './support/sync';
-import { getButton, signInNewUser } from './support/viewer';
+import { getActivityRows, waitForBackup } from './support/sync';
 
 async function openAccountWithPhoto(phone: Phone) {
   await signInNewUser(phone);

@@ -1,21 +1,17 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 
 import { listPdfImages, readPdfPages } from '../dev/testing/readPdf';
 import { expectNoAxeViolations } from './support/accessibility';
-import {
-  addPhotos,
-  createExportFile,
-  fillBusinessDetails,
-  openBusinessDetails,
-  openExport,
-  pickLogo,
-} from './support/export';
+import { createEmail } from './support/account';
+import { fillBusinessDetails, openBusinessDetails, pickLogo } from './support/businessDetails';
+import { addPhotos } from './support/camera';
+import { getButton, openTab } from './support/controls';
+import { createExportFile, openExport } from './support/export';
 import { expect, test } from './support/fixtures';
 import { createJob } from './support/folders';
 
 async function openFromSettings(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await openBusinessDetails(page);
 }
 
@@ -24,8 +20,8 @@ async function saveBusinessDetails(page: Page) {
   await pickLogo(page);
   await expect(page.getByRole('img', { name: 'Your logo' })).toBeVisible();
   await fillBusinessDetails(page);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await page.getByRole('tab', { name: 'Jobs' }).click();
+  await getButton(page, 'Save').click();
+  await openTab(page, 'Jobs');
 }
 
 test.beforeEach(({ phone }) => openFromSettings(phone.page));
@@ -48,7 +44,7 @@ test('a share page shows the name and the logo that were saved before sign-in', 
 }) => {
   const { page } = phone;
   await saveBusinessDetails(page);
-  await phone.signIn(`${randomUUID()}@example.com`, 'Sam Reyes');
+  await phone.signIn(createEmail(), 'Sam Reyes');
   await createJob(page, 'Kitchen Refit');
   await page.getByRole('button', { name: 'Share link' }).click();
   await page.getByRole('button', { name: 'Create link' }).click();
@@ -62,7 +58,7 @@ test('a share page shows the name and the logo that were saved before sign-in', 
 });
 
 test('a new phone gets the details back', async ({ phone, openPhone }) => {
-  const email = `${randomUUID()}@example.com`;
+  const email = createEmail();
   await phone.signIn(email, 'Sam Reyes');
   const lastRequest = phone.page.waitForResponse((response) =>
     Boolean(response.request().postData()?.includes('businessEmail')),
@@ -87,7 +83,7 @@ test('a file that is no image is refused with a reason', async ({ phone: { page 
 test('an invalid address is explained beside its field', async ({ phone: { page } }) => {
   await page.getByRole('textbox', { name: 'E-mail' }).fill('sam@example');
 
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await getButton(page, 'Save').click();
 
   await expect(page.getByRole('alert')).toContainText('e-mail address');
   await expectNoAxeViolations(page);
@@ -96,7 +92,7 @@ test('an invalid address is explained beside its field', async ({ phone: { page 
 test('leaving with unsaved text asks first', async ({ phone: { page } }) => {
   await fillBusinessDetails(page);
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await page.getByRole('button', { name: 'Discard' }).click();
 
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();

@@ -8,18 +8,24 @@ import {
   getActiveFolderButton,
   listOriginalPaths,
   openCamera,
-  openSiteLocation,
   takePhotos,
 } from './support/camera';
+import { getRadio } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { createJob, getPhotoTiles, openFolder, returnToJobs } from './support/folders';
+import {
+  createJob,
+  getPhotoTiles,
+  openFolder,
+  openSiteLocation,
+  returnToJobs,
+} from './support/folders';
 import type { Phone } from './support/Phone';
 
 /** Takes a photo at 23:30 local time, and resolves to a function that checks its watermark. */
 async function takeWatermarkedPhoto(phone: Phone) {
   await phone.setState({
     cameraScene: 'deck-after',
-    clockOffsetMs: Date.parse('2026-03-10T23:30:00-07:00') - Date.now(),
+    fixedTime: Date.parse('2026-03-10T23:30:00-07:00'),
     utcOffsetMinutes: -420,
   });
   await takePhotos(phone, 1);
@@ -82,7 +88,7 @@ test('a tagged photo is still in its folder after a restart', async ({ phone }) 
   const { page } = phone;
   await createJob(page, 'Kitchen Refit');
   await openCamera(page);
-  await page.getByRole('radio', { name: 'Before', exact: true }).click();
+  await getRadio(page, 'Before').click();
   await takePhotos(phone, 1);
 
   await phone.launchApp();

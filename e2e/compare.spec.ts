@@ -1,33 +1,24 @@
 import { createSolidJpeg, decodePixels, hasColorAt } from '../dev/testing/jpegPixels';
 import { loadSkia } from '../dev/testing/wasmModules';
 import { expectNoAxeViolations } from './support/accessibility';
-import { openCamera, takePhotos } from './support/camera';
+import { createJobWithPhotos, openCamera, takePhotos } from './support/camera';
+import { getButton, getRadio } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { openFolder } from './support/folders';
+import { JOB_NAME, openFolder } from './support/folders';
+import { buildLine, dragFingers } from './support/gestures';
 import type { Phone } from './support/Phone';
-import {
-  buildLine,
-  createJobWithPhotos,
-  deleteShownPhoto,
-  dragFingers,
-  getButton,
-  getRadio,
-  getShownPhoto,
-  JOB_NAME,
-  openPhoto,
-  pairWithCandidate,
-} from './support/viewer';
+import { deleteShownPhoto, getShownPhoto, openPhoto, pairWithCandidate } from './support/viewer';
 
 /** Ends in Compare, opened from the After photo. */
 async function createPair(phone: Phone) {
-  await createJobWithPhotos(phone, ['Before', 'kitchen-before'], ['After', 'kitchen-after']);
+  await createJobWithPhotos(phone, 'Before', 'After');
   await openPhoto(phone.page);
   await pairWithCandidate(phone.page);
 }
 
 test('the Before guide pairs each shot and moves to the next Before photo', async ({ phone }) => {
   const { page } = phone;
-  await createJobWithPhotos(phone, ['Before', 'fence-before'], ['Before', 'deck-before']);
+  await createJobWithPhotos(phone, 'Before', 'Before');
   await openCamera(page);
 
   await page.getByRole('switch', { name: 'Before guide' }).click();
@@ -58,7 +49,7 @@ test('the slider follows a drag', async ({ phone }) => {
 
 test('pairing two untagged photos tags them', async ({ phone }) => {
   const { page } = phone;
-  await createJobWithPhotos(phone, ['None', 'deck-before'], ['None', 'deck-after']);
+  await createJobWithPhotos(phone, 'None', 'None');
   await openPhoto(page, 1);
 
   await getButton(page, 'Compare').click();

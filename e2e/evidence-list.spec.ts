@@ -1,8 +1,10 @@
 import { zipObject } from 'es-toolkit';
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 
 import { listZipEntries, readZipEntry } from '../dev/testing/readZip';
-import { addPhotos, createExportFile, openExport } from './support/export';
+import { createEmail } from './support/account';
+import { addPhotos } from './support/camera';
+import { createExportFile, openExport } from './support/export';
 import { expect, test } from './support/fixtures';
 import { createJob, getPhotoTiles, openFolder } from './support/folders';
 
@@ -11,7 +13,7 @@ const TIMESTAMP = String.raw`\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d`;
 test('the evidence list describes a photo that was downloaded for the ZIP', async ({
   openPhone,
 }) => {
-  const email = `${randomUUID()}@example.com`;
+  const email = createEmail();
   const sitePhone = await openPhone('site', { utcOffsetMinutes: -420 });
   await sitePhone.signIn(email, '=Sam Reyes');
   await createJob(sitePhone.page, 'Kitchen Refit');

@@ -1,14 +1,9 @@
 import { checkPdf, listPdfImages, readPdfPages } from '../dev/testing/readPdf';
 import { checkZip, listZipEntries, readZipEntry } from '../dev/testing/readZip';
 import { expectNoAxeViolations } from './support/accessibility';
-import { listOriginalPaths } from './support/camera';
-import {
-  addPhotos,
-  createExportFile,
-  duplicatePhoto,
-  openExport,
-  pauseResizing,
-} from './support/export';
+import { addPhotos, listOriginalPaths } from './support/camera';
+import { duplicatePhoto } from './support/database';
+import { createExportFile, openExport, pauseResizing } from './support/export';
 import { expect, test } from './support/fixtures';
 import { createJob, createSubfolder, openFolder, selectPhotos } from './support/folders';
 

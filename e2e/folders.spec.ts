@@ -1,5 +1,6 @@
 import { expectNoAxeViolations } from './support/accessibility';
-import { closeCamera, openCamera, takePhotos } from './support/camera';
+import { addPhotos, closeCamera, openCamera, takePhotos } from './support/camera';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   chooseFolderOption,
@@ -14,13 +15,6 @@ import {
   submitFolderName,
 } from './support/folders';
 import type { Phone } from './support/Phone';
-
-async function addPhotos(phone: Phone, photoCount: number) {
-  await openCamera(phone.page);
-  await takePhotos(phone, photoCount);
-  await closeCamera(phone.page);
-  await expect(getPhotoTiles(phone.page)).toHaveCount(photoCount);
-}
 
 async function listImageDirectories(phone: Phone) {
   const imagePaths = (await phone.listFiles()).filter((path) => path.endsWith('.jpg'));
@@ -166,7 +160,7 @@ test.describe('multi-select', () => {
     await page.mouse.up();
 
     await page.getByRole('button', { name: 'Select all' }).click();
-    await page.getByRole('button', { name: 'Tag', exact: true }).click();
+    await getButton(page, 'Tag').click();
     await page.getByRole('button', { name: 'Before' }).click();
 
     await expect(getPhotoTiles(page)).toHaveText(['B', 'B', 'B']);

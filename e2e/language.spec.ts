@@ -1,5 +1,6 @@
 import { readPdfPages } from '../dev/testing/readPdf';
-import { addPhotos } from './support/export';
+import { addPhotos } from './support/camera';
+import { getButton, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createJob, openFolder, returnToJobs } from './support/folders';
 
@@ -10,14 +11,14 @@ test('choosing Español changes the screens and the PDF report without a restart
   await createJob(page, 'Baño de Muñoz');
   await addPhotos(phone, 1);
   await returnToJobs(page);
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
 
   await page.getByRole('button', { name: /^Language/ }).click();
   await page.getByRole('radio', { name: 'Español' }).click();
   await page.getByRole('tab', { name: 'Trabajos' }).click();
   await expect(page.getByText('1 foto · Hoy')).toBeVisible();
   await openFolder(page, 'Baño de Muñoz');
-  await page.getByRole('button', { name: 'Exportar', exact: true }).click();
+  await getButton(page, 'Exportar').click();
   await page.getByRole('button', { name: 'Crear PDF' }).click();
 
   const [report] = await phone.receiveSharedFiles();

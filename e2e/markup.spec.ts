@@ -2,20 +2,12 @@ import { decodePixels, hasColorAt } from '../dev/testing/jpegPixels';
 import { loadSkia } from '../dev/testing/wasmModules';
 import { MARKUP_COLORS } from '../src/domain/markup';
 import { expectNoAxeViolations } from './support/accessibility';
-import { listOriginalPaths } from './support/camera';
+import { createJobWithPhotos, listOriginalPaths } from './support/camera';
+import { getButton, getRadio } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { openFolder } from './support/folders';
-import {
-  buildLine,
-  createJobWithPhotos,
-  dragFingers,
-  getButton,
-  getMarkupCanvas,
-  getRadio,
-  getShownPhoto,
-  JOB_NAME,
-  openPhoto,
-} from './support/viewer';
+import { JOB_NAME, openFolder } from './support/folders';
+import { buildLine, dragFingers } from './support/gestures';
+import { getMarkupCanvas, getShownPhoto, openPhoto } from './support/viewer';
 
 test.beforeEach(async ({ phone }) => {
   await createJobWithPhotos(phone, ['Before', 'pipes-before']);

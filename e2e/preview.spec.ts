@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { expectNoAxeViolations } from './support/accessibility';
+import { createEmail } from './support/account';
 import { SERVER_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 
@@ -102,7 +103,7 @@ test.describe('in a wide window', () => {
   });
 
   test('the mailbox offers to open a sign-in link', async ({ page, request }) => {
-    const email = `${crypto.randomUUID()}@example.com`;
+    const email = createEmail();
 
     await request.post(`${SERVER_URL}/auth/request`, { data: { email } });
 

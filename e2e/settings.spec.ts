@@ -1,9 +1,9 @@
 import { expectNoAxeViolations } from './support/accessibility';
-import { openTab, pressSheetButton } from './support/account';
-import { listOriginalPaths, openCamera } from './support/camera';
+import { signInNewUser } from './support/account';
+import { addPhotos, listOriginalPaths, openCamera } from './support/camera';
+import { getButton, getRadio, openTab, pressSheetButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { addPhotos, waitForBackup } from './support/sync';
-import { getButton, getRadio, signInNewUser } from './support/viewer';
+import { waitForBackup } from './support/sync';
 
 test('the four settings survive a restart', async ({ phone }) => {
   const { page } = phone;

@@ -1,20 +1,14 @@
 import { devices, type Locator, type Page } from '@playwright/test';
 
 import { expectNoAxeViolations } from './support/accessibility';
-import { pressSheetButton } from './support/account';
+import { signInNewUser } from './support/account';
+import { createJobWithPhotos } from './support/camera';
+import { getButton, getRadio, pressSheetButton } from './support/controls';
 import { expect, test as baseTest } from './support/fixtures';
-import { openFolder, returnToJobs } from './support/folders';
+import { JOB_NAME, openFolder, returnToJobs } from './support/folders';
 import type { Phone } from './support/Phone';
-import { QUOTA_REFUSAL, waitForBackup } from './support/sync';
+import { PHOTO_FILE_URL, QUOTA_REFUSAL, waitForBackup } from './support/sync';
 import { createLink, openNewTeam } from './support/team';
-import {
-  createJobWithPhotos,
-  getButton,
-  getRadio,
-  JOB_NAME,
-  PHOTO_FILE_URL,
-  signInNewUser,
-} from './support/viewer';
 
 /** `desktopPage` shares no storage with the phones. */
 const test = baseTest.extend<{ desktopPage: Page }>({
@@ -126,7 +120,7 @@ test('the links section counts the photos that are not uploaded', async ({ phone
   const { page } = phone;
   await signInNewUser(phone);
   await page.route(PHOTO_FILE_URL, (route) => route.fulfill(QUOTA_REFUSAL));
-  await createJobWithPhotos(phone, ['None', 'deck-after']);
+  await createJobWithPhotos(phone, 'None');
 
   await getButton(page, 'Share link').click();
 

@@ -11,9 +11,9 @@ import {
   submitName,
   verifyEmail,
 } from './support/account';
+import { getButton } from './support/controls';
 import { SERVER_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/viewer';
 
 const NAME_HEADING = { name: "What's your name?" };
 

@@ -1,9 +1,10 @@
 import { expectNoAxeViolations } from './support/accessibility';
-import { openTab } from './support/account';
+import { signInNewUser } from './support/account';
+import { addPhotos } from './support/camera';
+import { getButton, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { createJob, getPhotoTiles, openFolder } from './support/folders';
-import { addPhotos, getActivityRows, QUOTA_REFUSAL, waitForBackup } from './support/sync';
-import { getButton, JOB_NAME, PHOTO_FILE_URL, signInNewUser } from './support/viewer';
+import { createJob, getPhotoTiles, JOB_NAME, openFolder } from './support/folders';
+import { getActivityRows, PHOTO_FILE_URL, QUOTA_REFUSAL, waitForBackup } from './support/sync';
 
 test('acceptance 7: photos taken offline are queued with previews, then done', async ({
   phone,

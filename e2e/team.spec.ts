@@ -1,5 +1,7 @@
 import { waitForMail } from '../dev/devServerClient';
-import { createEmail, pressSheetButton } from './support/account';
+import { createEmail, signInNewUser } from './support/account';
+import { addPhotos } from './support/camera';
+import { getButton, pressSheetButton } from './support/controls';
 import { SERVER_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import {
@@ -7,10 +9,11 @@ import {
   createJob,
   getFolderButton,
   getPhotoTiles,
+  JOB_NAME,
   openFolder,
   returnToJobs,
 } from './support/folders';
-import { addPhotos, waitForBackup } from './support/sync';
+import { waitForBackup } from './support/sync';
 import {
   createSharedJob,
   getInviteCard,
@@ -20,7 +23,7 @@ import {
   removeCrew,
   sendInvites,
 } from './support/team';
-import { getButton, JOB_NAME, openPhoto, signInNewUser } from './support/viewer';
+import { openPhoto } from './support/viewer';
 
 test("acceptance 9: the owner sees a crew member's photo, name and upload time", async ({
   phone: owner,

@@ -1,28 +1,25 @@
 import type { Page } from '@playwright/test';
 
 import { expectNoAxeViolations } from './support/accessibility';
-import { listOriginalPaths, openCamera, takePhotos } from './support/camera';
+import { signInNewUser } from './support/account';
+import { createJobWithPhotos, listOriginalPaths, openCamera, takePhotos } from './support/camera';
+import { getButton, getRadio } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   createSubfolder,
   getFolderButton,
   getPhotoTiles,
+  JOB_NAME,
   openFolder,
   selectPhotos,
 } from './support/folders';
+import { buildLine, dragFingers } from './support/gestures';
 import {
-  buildLine,
   closeViewer,
   createCloudOnlyPhoto,
-  createJobWithPhotos,
   deleteShownPhoto,
-  dragFingers,
-  getButton,
-  getRadio,
   getShownPhoto,
-  JOB_NAME,
   openPhoto,
-  signInNewUser,
 } from './support/viewer';
 
 const SCREEN_WIDTH = 390;
@@ -33,15 +30,17 @@ function getPhotoWidth(page: Page) {
 
 test('the camera opens its last shot, with the time where it was taken', async ({ phone }) => {
   const { page } = phone;
-  const clockOffsetMs = Date.parse('2026-03-10T23:30:00-07:00') - Date.now();
-  await phone.setState({ clockOffsetMs, utcOffsetMinutes: -420 });
+  await phone.setState({
+    fixedTime: Date.parse('2026-03-10T23:30:00-07:00'),
+    utcOffsetMinutes: -420,
+  });
   await openCamera(page);
   await takePhotos(phone, 1);
   await phone.setState({ utcOffsetMinutes: 0 });
 
   await getButton(page, 'Open the last photo').click();
 
-  await expect(page.getByText(/^10 Mar 2026, 23:3\d · UTC-07:00$/)).toBeVisible();
+  await expect(page.getByText('10 Mar 2026, 23:30 · UTC-07:00')).toBeVisible();
   await expect(page.getByText('51.45431, -2.58792 · ±6 m')).toBeVisible();
   await expect(page.getByText('On this phone', { exact: true })).toBeVisible();
   await expectNoAxeViolations(page);
@@ -49,7 +48,7 @@ test('the camera opens its last shot, with the time where it was taken', async (
 
 test('a swipe and the buttons step through the folder', async ({ phone }) => {
   const { page } = phone;
-  await createJobWithPhotos(phone, ['Before', 'deck-before'], ['After', 'deck-after']);
+  await createJobWithPhotos(phone, 'Before', 'After');
   await openPhoto(page);
 
   await dragFingers(getShownPhoto(page), buildLine([0.9, 0.3], [0.1, 0.3]));
@@ -63,7 +62,7 @@ test('a swipe and the buttons step through the folder', async ({ phone }) => {
 
 test('a pinch zooms in, and a double tap returns to the whole photo', async ({ phone }) => {
   const { page } = phone;
-  await createJobWithPhotos(phone, ['None', 'deck-before']);
+  await createJobWithPhotos(phone, 'None');
   await openPhoto(page);
 
   const fingerPaths = [buildLine([0.4, 0.3], [0, 0.3]), buildLine([0.6, 0.3], [1, 0.3])];
@@ -78,7 +77,7 @@ test('a pinch zooms in, and a double tap returns to the whole photo', async ({ p
 
 test('a tap hides the details, and another brings them back', async ({ phone }) => {
   const { page } = phone;
-  await createJobWithPhotos(phone, ['None', 'deck-before']);
+  await createJobWithPhotos(phone, 'None');
   await openPhoto(page);
 
   await getShownPhoto(page).tap();
@@ -91,7 +90,7 @@ test('a tap hides the details, and another brings them back', async ({ phone }) 
 
 test('a note survives a restart, and search opens its photo', async ({ phone }) => {
   const { page } = phone;
-  await createJobWithPhotos(phone, ['Before', 'pipes-before'], ['After', 'pipes-after']);
+  await createJobWithPhotos(phone, 'Before', 'After');
   await openPhoto(page, 1);
   await getButton(page, 'Add a note').click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Both valves seized');
@@ -109,7 +108,7 @@ test('a photo that is retagged out of the filter stays until the viewer closes',
   phone,
 }) => {
   const { page } = phone;
-  await createJobWithPhotos(phone, ['Before', 'deck-before']);
+  await createJobWithPhotos(phone, 'Before');
   await getRadio(page, 'Before 1').click();
   await openPhoto(page);
 
@@ -121,7 +120,7 @@ test('a photo that is retagged out of the filter stays until the viewer closes',
 });
 
 test('deleting a photo shows the next one', async ({ phone }) => {
-  await createJobWithPhotos(phone, ['Before', 'deck-before'], ['After', 'deck-after']);
+  await createJobWithPhotos(phone, 'Before', 'After');
   await openPhoto(phone.page);
 
   await deleteShownPhoto(phone.page, 'Both');
@@ -133,7 +132,7 @@ test('deleting a photo shows the next one', async ({ phone }) => {
 
 test('moving the only photo returns to its folder', async ({ phone }) => {
   const { page } = phone;
-  await createJobWithPhotos(phone, ['None', 'pipes-before']);
+  await createJobWithPhotos(phone, 'None');
   await createSubfolder(page, 'Plumbing');
   await openPhoto(page);
 
@@ -145,7 +144,7 @@ test('moving the only photo returns to its folder', async ({ phone }) => {
 
 test('a photo that another phone deletes gives way to the next', async ({ phone, openPhone }) => {
   const email = await signInNewUser(phone);
-  await createJobWithPhotos(phone, ['Before', 'deck-before'], ['After', 'deck-after']);
+  await createJobWithPhotos(phone, 'Before', 'After');
   await openPhoto(phone.page);
   await expect(phone.page.getByText(/^Dana Moss · \d/)).toBeVisible();
   const otherPhone = await openPhone('other');
@@ -189,7 +188,7 @@ test('a download that failed offline resumes with the connection', async ({ phon
 test('"Back up" uploads a photo that was deleted from the cloud', async ({ phone }) => {
   const { page } = phone;
   await signInNewUser(phone);
-  await createJobWithPhotos(phone, ['Before', 'deck-before'], ['After', 'deck-after']);
+  await createJobWithPhotos(phone, 'Before', 'After');
   await openPhoto(page);
   await expect(page.getByText('Synced')).toBeVisible();
   await deleteShownPhoto(page, 'Cloud only');
@@ -203,7 +202,7 @@ test('"Back up" uploads a photo that was deleted from the cloud', async ({ phone
 test('a selection backs up those of its photos that are only on the phone', async ({ phone }) => {
   const { page } = phone;
   await signInNewUser(phone);
-  await createJobWithPhotos(phone, ['Before', 'deck-before'], ['After', 'deck-after']);
+  await createJobWithPhotos(phone, 'Before', 'After');
   await openPhoto(page);
   await expect(page.getByText('Synced')).toBeVisible();
   await deleteShownPhoto(page, 'Cloud only');
@@ -216,7 +215,7 @@ test('a selection backs up those of its photos that are only on the phone', asyn
 });
 
 test('a selection is sent as the original files under their capture names', async ({ phone }) => {
-  await createJobWithPhotos(phone, ['Before', 'deck-before'], ['After', 'deck-after']);
+  await createJobWithPhotos(phone, 'Before', 'After');
   await selectPhotos(phone.page, 2);
 
   await getButton(phone.page, 'Send').click();

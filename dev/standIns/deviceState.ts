@@ -31,6 +31,8 @@ export interface DeviceState {
   languageTag: string;
   /** Added to `Date.now()`. */
   clockOffsetMs: number;
+  /** Stops the clock at this time. Timers still run. */
+  fixedTime: number | null;
   utcOffsetMinutes: number;
 }
 
@@ -53,9 +55,10 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   colorScheme: 'light',
   languageTag: 'en-GB',
   clockOffsetMs: 0,
+  fixedTime: null,
   utcOffsetMinutes: 0,
 };
 
-export function getDeviceTime({ clockOffsetMs }: DeviceState): number {
-  return Date.now() + clockOffsetMs;
+export function getDeviceTime({ clockOffsetMs, fixedTime }: DeviceState): number {
+  return fixedTime ?? Date.now() + clockOffsetMs;
 }

@@ -55,7 +55,7 @@ function startWatch(
 
   const interval = setInterval(reportReading, READING_INTERVAL_MS);
   const unsubscribe = watchState(
-    ['locationAccess', 'coordinates', 'accuracyM', 'positionAgeMs', 'clockOffsetMs'],
+    ['locationAccess', 'coordinates', 'accuracyM', 'positionAgeMs', 'clockOffsetMs', 'fixedTime'],
     reportReading,
   );
   killSignal.addEventListener('abort', stopWatch);

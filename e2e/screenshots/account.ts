@@ -3,18 +3,17 @@ import {
   createEmail,
   openAccount,
   openSignIn,
-  openTab,
-  pressSheetButton,
   requestMail,
   signInWithRevokedSession,
   submitEmail,
   submitName,
   verifyEmail,
 } from '../support/account';
+import { addPhotos } from '../support/camera';
+import { getButton, getRadio, openTab, pressSheetButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { saveNarrowScreenshot, saveScreenshots } from '../support/screenshots';
-import { addPhotos, QUOTA_REFUSAL, waitForBackup } from '../support/sync';
-import { getButton, getRadio, PHOTO_FILE_URL } from '../support/viewer';
+import { PHOTO_FILE_URL, QUOTA_REFUSAL, waitForBackup } from '../support/sync';
 
 test('sign-in', async ({ phone }) => {
   const { page } = phone;

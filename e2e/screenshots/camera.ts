@@ -1,12 +1,13 @@
 import { getActiveFolderButton, getShutter, openCamera } from '../support/camera';
+import { getRadio } from '../support/controls';
 import { test } from '../support/fixtures';
 import { createJob } from '../support/folders';
-import { saveScreenshots } from '../support/screenshots';
+import { NARROW_VIEWPORT, saveScreenshots } from '../support/screenshots';
 
 test('camera with jobs', async ({ samplePhone: phone }) => {
   const { page } = phone;
   await openCamera(page);
-  await page.getByRole('radio', { name: 'Before', exact: true }).click();
+  await getRadio(page, 'Before').click();
   await saveScreenshots(phone, 'camera');
 
   await page.getByRole('button', { name: 'Flash: Off' }).click();
@@ -66,7 +67,7 @@ test('camera failures', async ({ phone }) => {
 
 test('camera on a small phone', async ({ openPhone }) => {
   const phone = await openPhone('fresh', { locationAccess: 'approximate' });
-  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await phone.page.setViewportSize(NARROW_VIEWPORT);
   await createJob(phone.page, 'Harbour View Apartments, Block C, second-floor bathroom');
   await openCamera(phone.page);
   await getShutter(phone.page).hover();

@@ -1,21 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  addPhotos,
-  createExportFile,
-  duplicatePhoto,
-  executeSql,
-  fillBusinessDetails,
-  openBusinessDetails,
-  openExport,
-  pauseResizing,
-  pickLogo,
-} from '../support/export';
+import { createEmail } from '../support/account';
+import { fillBusinessDetails, openBusinessDetails, pickLogo } from '../support/businessDetails';
+import { addPhotos } from '../support/camera';
+import { getButton } from '../support/controls';
+import { duplicatePhoto, executeSql } from '../support/database';
+import { createExportFile, openExport, pauseResizing } from '../support/export';
 import { expect, test } from '../support/fixtures';
 import { createJob, getPhotoTiles, openFolder } from '../support/folders';
-import { saveScreenshots } from '../support/screenshots';
-
-const SMALL_PHONE = { width: 320, height: 568 };
+import { NARROW_VIEWPORT, saveScreenshots } from '../support/screenshots';
 
 test('export', async ({ samplePhone: phone }) => {
   const { page } = phone;
@@ -34,7 +25,7 @@ test('export', async ({ samplePhone: phone }) => {
   const resumeResizing = await pauseResizing(page);
   await page.getByRole('button', { name: 'Create PDF' }).click();
   await saveScreenshots(phone, 'export-progress');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await saveScreenshots(phone, 'export-stop');
   await resumeResizing();
   await phone.receiveSharedFiles();
@@ -50,7 +41,7 @@ test('export with cloud-only photos, on a small phone', async ({
   phone: firstPhone,
   openPhone,
 }) => {
-  const email = `${randomUUID()}@example.com`;
+  const email = createEmail();
   const name = 'Harbour View Apartments, Block C, Flat 12 – bathroom and kitchen refurbishment';
   await firstPhone.signIn(email, 'Sam Reyes');
   await createJob(firstPhone.page, name);
@@ -60,7 +51,7 @@ test('export with cloud-only photos, on a small phone', async ({
   await openFolder(phone.page, name);
   await addPhotos(phone, 1);
   await expect(getPhotoTiles(phone.page)).toHaveCount(3);
-  await phone.page.setViewportSize(SMALL_PHONE);
+  await phone.page.setViewportSize(NARROW_VIEWPORT);
   await openExport(phone.page);
   await phone.page.getByText(/will be downloaded first/).scrollIntoViewIfNeeded();
   await saveScreenshots(phone, 'export-cloud-only');
@@ -91,7 +82,7 @@ test('export limits', async ({ phone }) => {
     await openExport(phone.page);
     await openBusinessDetails(phone.page);
     await executeSql(phone, [statement]);
-    await phone.page.getByRole('button', { name: 'Save', exact: true }).click();
+    await getButton(phone.page, 'Save').click();
     await phone.page.getByRole('button', { name: 'Back to folder' }).waitFor();
     await saveScreenshots(phone, name);
   }
@@ -112,7 +103,7 @@ test('business details', async ({ phone }) => {
 
   await pickLogo(page, 'package.json');
   await page.getByRole('textbox', { name: 'E-mail' }).fill('sam@example');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await page.setViewportSize({ ...SMALL_PHONE, height: 844 });
+  await getButton(page, 'Save').click();
+  await page.setViewportSize({ ...NARROW_VIEWPORT, height: 844 });
   await saveScreenshots(phone, 'business-errors');
 });

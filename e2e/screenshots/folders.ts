@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
+import { createEmail } from '../support/account';
 import { closeCamera, listOriginalPaths, openCamera, takePhotos } from '../support/camera';
 import { expect, test } from '../support/fixtures';
 import {
@@ -12,7 +11,7 @@ import {
   selectPhotos,
   submitFolderName,
 } from '../support/folders';
-import { saveScreenshots } from '../support/screenshots';
+import { NARROW_VIEWPORT, saveScreenshots } from '../support/screenshots';
 
 const LONG_NAME = 'St Bartholomew’s Primary School, east wing roof and gutter replacement';
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -84,7 +83,7 @@ test('folder detail', async ({ samplePhone }) => {
 
 test('small phone', async ({ samplePhone }) => {
   const { page } = samplePhone;
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await createJob(page, LONG_NAME);
   await createSubfolder(page, LONG_NAME);
   await saveScreenshots(samplePhone, 'folder-detail-long-name-320');
@@ -102,7 +101,7 @@ test('small phone', async ({ samplePhone }) => {
 test('signed in', async ({ samplePhone }) => {
   const { page } = samplePhone;
   await openFolder(page, 'Kitchen Refit');
-  await samplePhone.signIn(`${randomUUID()}@example.com`, 'Sam Reyes');
+  await samplePhone.signIn(createEmail(), 'Sam Reyes');
   await expect(page.getByRole('button', { name: /by Sam Reyes$/ })).toHaveCount(8, {
     timeout: UPLOAD_TIMEOUT_MS,
   });

@@ -1,7 +1,6 @@
-import { openSiteLocation } from '../support/camera';
 import { test } from '../support/fixtures';
-import { createJob, openFolder } from '../support/folders';
-import { saveScreenshots } from '../support/screenshots';
+import { createJob, openFolder, openSiteLocation } from '../support/folders';
+import { NARROW_VIEWPORT, saveScreenshots } from '../support/screenshots';
 
 test('a saved site', async ({ samplePhone: phone }) => {
   const { page } = phone;
@@ -12,7 +11,7 @@ test('a saved site', async ({ samplePhone: phone }) => {
 
   await phone.setState({ coordinates: { lat: 51.3, lng: -2.3 } });
   await page.getByRole('slider').click();
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(NARROW_VIEWPORT);
   await saveScreenshots(phone, 'site-location-small');
 });
 

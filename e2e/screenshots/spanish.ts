@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { SAMPLE_DEVICE_NAME } from '../../dev/preview/launchParameters';
+import { createEmail } from '../support/account';
+import { getButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { expectOpenFolder, getFolderButton } from '../support/folders';
 import { saveStableScreenshot } from '../support/screenshots';
@@ -15,7 +15,7 @@ function saveScreenshot(page, name) {
 }
 
 function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).first().click();
+  return getButton(page, name).first().click();
 }
 
 async function openSampleJob(page) {
@@ -79,7 +79,7 @@ test('a photo in Spanish', async ({ openPhone }) => {
 test('an account in Spanish', async ({ openPhone }) => {
   const phone = await openPhone(SAMPLE_DEVICE_NAME, SPANISH_PHONE);
   const { page } = phone;
-  await phone.signIn(`${randomUUID()}@example.com`, 'Lucía Muñoz');
+  await phone.signIn(createEmail(), 'Lucía Muñoz');
   await page.getByRole('tab', { name: /^Respaldo/ }).click();
   await saveScreenshot(page, 'sync');
 

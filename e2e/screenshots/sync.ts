@@ -1,9 +1,10 @@
-import { openTab } from '../support/account';
+import { signInNewUser } from '../support/account';
+import { addPhotos } from '../support/camera';
+import { openTab } from '../support/controls';
 import { SERVER_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { saveNarrowScreenshot, saveScreenshots } from '../support/screenshots';
-import { addPhotos, QUOTA_REFUSAL } from '../support/sync';
-import { PHOTO_FILE_URL, signInNewUser } from '../support/viewer';
+import { PHOTO_FILE_URL, QUOTA_REFUSAL } from '../support/sync';
 
 const COMPLETED_UPLOAD_COUNT = 15;
 

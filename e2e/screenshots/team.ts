@@ -1,10 +1,11 @@
-import { createEmail, pressSheetButton } from '../support/account';
+import { createEmail, signInNewUser } from '../support/account';
+import { addPhotos } from '../support/camera';
+import { getButton, pressSheetButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { createJob, openFolder, returnToJobs } from '../support/folders';
+import { createJob, JOB_NAME, openFolder, returnToJobs } from '../support/folders';
 import { saveNarrowScreenshot, saveScreenshots } from '../support/screenshots';
-import { addPhotos, QUOTA_REFUSAL, waitForBackup } from '../support/sync';
+import { PHOTO_FILE_URL, QUOTA_REFUSAL, waitForBackup } from '../support/sync';
 import { acceptInvite, createLink, inviteCrew, openNewTeam, sendInvites } from '../support/team';
-import { getButton, JOB_NAME, PHOTO_FILE_URL, signInNewUser } from '../support/viewer';
 
 test('owner and crew', async ({ phone: owner, openPhone }) => {
   const { page } = owner;

@@ -2,29 +2,23 @@ import type { Page } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 
 import { openCamera } from '../support/camera';
+import { getButton, getRadio } from '../support/controls';
 import { test } from '../support/fixtures';
-import { openFolder, selectPhotos } from '../support/folders';
+import { JOB_NAME, openFolder, selectPhotos } from '../support/folders';
+import { buildLine, dragFingers } from '../support/gestures';
 import type { Phone } from '../support/Phone';
-import { saveStableScreenshot } from '../support/screenshots';
+import { NARROW_VIEWPORT, saveStableScreenshot } from '../support/screenshots';
+import { PHOTO_FILE_URL } from '../support/sync';
 import {
-  buildLine,
   closeViewer,
   createCloudOnlyPhoto,
   deleteShownPhoto,
-  dragFingers,
-  getButton,
   getMarkupCanvas,
-  getRadio,
-  JOB_NAME,
   openPhoto,
-  PHOTO_FILE_URL,
 } from '../support/viewer';
 
 // These screens look the same in both colour schemes, so they are saved in two sizes instead.
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
+const VIEWPORTS = [{ width: 390, height: 844 }, NARROW_VIEWPORT];
 
 function saveScreenshot(page: Page, name: string) {
   return saveStableScreenshot(page, `screenshots/${name}-${page.viewportSize()?.width}.png`);

@@ -2,21 +2,13 @@ import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { getSignInCode, listMails, type Mail, waitForMail } from '../../dev/devServerClient';
+import { getButton, openTab } from './controls';
 import { SERVER_URL } from './environment';
 import type { Phone } from './Phone';
-import { getButton } from './viewer';
 
 /** Tests share the server, so each address is unique. */
 export function createEmail(name = 'sam'): string {
   return `${name}.${randomUUID().slice(0, 6)}@example.com`;
-}
-
-export async function openTab(page: Page, name: 'Jobs' | 'Sync' | 'Settings'): Promise<void> {
-  await page.getByRole('tab', { name }).click();
-}
-
-export async function pressSheetButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
 export async function openSignIn(page: Page): Promise<void> {
@@ -66,4 +58,11 @@ export async function signInWithRevokedSession(phone: Phone, email: string): Pro
     headers: { authorization },
     failOnStatusCode: true,
   });
+}
+
+/** Resolves to the account's address. */
+export async function signInNewUser(phone: Phone): Promise<string> {
+  const email = createEmail();
+  await phone.signIn(email, 'Dana Moss');
+  return email;
 }

@@ -1,9 +1,16 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { DeviceState } from '../../dev/standIns/deviceState';
+import { getButton, getRadio } from './controls';
+import { createJob, getPhotoTiles, JOB_NAME } from './folders';
 import type { Phone } from './Phone';
 
+type TagLabel = 'Before' | 'After' | 'None';
+/** A shot without a scene uses the device's current one. */
+type Shot = TagLabel | [tag: TagLabel, scene: DeviceState['cameraScene']];
+
 export function getShutter(page: Page): Locator {
-  return page.getByRole('button', { name: 'Take photo', exact: true });
+  return getButton(page, 'Take photo');
 }
 
 /** The camera's header, which names the active folder. */
@@ -35,8 +42,25 @@ export async function takePhotos(phone: Phone, photoCount: number): Promise<void
   await expect(phone.page.getByRole('progressbar', { name: /^Saving/ })).toHaveCount(0);
 }
 
-/** Starts in the open folder. */
-export async function openSiteLocation(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Site', exact: true }).click();
-  await expect(page.getByRole('heading', { name: 'Site location' })).toBeVisible();
+/** Ends on the screen where it starts. */
+export async function addPhotos(phone: Phone, photoCount: number): Promise<void> {
+  await openCamera(phone.page);
+  await takePhotos(phone, photoCount);
+  await closeCamera(phone.page);
+}
+
+/** Starts on the folder list and ends in the new folder. */
+export async function createJobWithPhotos(phone: Phone, ...shots: Shot[]): Promise<void> {
+  await createJob(phone.page, JOB_NAME);
+  await openCamera(phone.page);
+  for (const shot of shots) {
+    const [tag, cameraScene] = Array.isArray(shot) ? shot : [shot];
+    if (cameraScene !== undefined) {
+      await phone.setState({ cameraScene });
+    }
+    await getRadio(phone.page, tag).click();
+    await takePhotos(phone, 1);
+  }
+  await closeCamera(phone.page);
+  await expect(getPhotoTiles(phone.page)).toHaveCount(shots.length);
 }

@@ -1,12 +1,20 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
 import { SAMPLE_DEVICE_NAME } from '../../dev/preview/launchParameters';
 import type { DeviceState } from '../../dev/standIns/deviceState';
 import { SERVER_URL } from './environment';
-import { Phone } from './Phone';
+import type { Phone } from './Phone';
 
 // react-native-actions-sheet listens for Android's back button, which a browser does not have.
 const BACK_HANDLER_ERROR = 'BackHandler is not supported on web and should not be used.';
+
+const SMALL_SCENE = new Uint8Array(readFileSync('dev/testing/small-scene.jpg'));
+
+export interface PhoneOptions {
+  /** The scene of a newly opened phone. The default is cheaper to process than a bundled scene. */
+  cameraScene: DeviceState['cameraScene'];
+}
 
 interface Fixtures {
   /** Opens a device that has granted every permission, unless `state` says otherwise. */
@@ -19,12 +27,13 @@ interface Fixtures {
   consoleErrors: string[];
 }
 
-export const test = baseTest.extend<Fixtures>({
-  openPhone: async ({ context }, provide) => {
+export const test = baseTest.extend<PhoneOptions & Fixtures>({
+  cameraScene: [SMALL_SCENE, { option: true }],
+  openPhone: async ({ context, cameraScene }, provide) => {
     await provide(async (deviceName, state) => {
       const phone = new Phone(await context.newPage(), deviceName);
       await phone.launchApp({
-        state: { cameraPermission: 'granted', locationAccess: 'granted', ...state },
+        state: { cameraPermission: 'granted', locationAccess: 'granted', cameraScene, ...state },
       });
       return phone;
     });

@@ -1,5 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButton } from './controls';
+
+export const JOB_NAME = 'Kitchen Refit';
+
 /** The tiles of the open folder's grid, newest first. */
 export function getPhotoTiles(page: Page): Locator {
   return page.getByRole('button', { name: /^(Before|After|Untagged) photo,/ });
@@ -59,4 +63,10 @@ export async function selectPhotos(page: Page, photoCount: number): Promise<void
   for (let index = 0; index < photoCount; index += 1) {
     await page.getByRole('checkbox').nth(index).check();
   }
+}
+
+/** Starts in the open folder. */
+export async function openSiteLocation(page: Page): Promise<void> {
+  await getButton(page, 'Site').click();
+  await expect(page.getByRole('heading', { name: 'Site location' })).toBeVisible();
 }

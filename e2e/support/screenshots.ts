@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Phone } from './Phone';
 
 const MAX_ATTEMPT_COUNT = 6;
-const NARROW_VIEWPORT = { width: 320, height: 568 };
+export const NARROW_VIEWPORT = { width: 320, height: 568 };
 
 /** Saves the current screen as screenshots/NAME-dark.png and screenshots/NAME-light.png. */
 export async function saveScreenshots(phone: Phone, name: string): Promise<void> {

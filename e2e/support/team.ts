@@ -1,9 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { createEmail, pressSheetButton } from './account';
-import { createJob, getFolderButton } from './folders';
+import { createEmail } from './account';
+import { getButton, pressSheetButton } from './controls';
+import { createJob, getFolderButton, JOB_NAME } from './folders';
 import type { Phone } from './Phone';
-import { getButton, JOB_NAME } from './viewer';
 
 export function getInviteField(page: Page): Locator {
   return page.getByRole('textbox', { name: 'E-mail addresses to invite' });
