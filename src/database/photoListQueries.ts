@@ -3,7 +3,7 @@ import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { PhotoTotals } from '../domain/folderSummary';
 import { type Photo, type TagFilter } from '../domain/photo';
 import type { PhotoEntry } from '../domain/photoSequence';
-import { getSearchKey } from '../domain/text';
+import { getSearchTerms } from '../domain/text';
 import type { Executor } from './openDatabase';
 import { IS_PHOTO_VISIBLE, PHOTO_COLUMNS } from './photoQueries';
 import { photoCounts, photos } from './schema';
@@ -60,7 +60,10 @@ export function selectPhotosByNote(
 ): Promise<Photo[]> {
   // The literal '' lets SQLite use the partial index. Unlike LIKE, instr has no wildcards.
   const { noteSearchKey } = photos;
-  const hasMatch = sql`${noteSearchKey} <> '' AND instr(${noteSearchKey}, ${getSearchKey(query)}) > 0`;
+  const hasMatch = and(
+    sql`${noteSearchKey} <> ''`,
+    ...getSearchTerms(query).map((term) => sql`instr(${noteSearchKey}, ${term}) > 0`),
+  );
   return selectNewestPhotos(executor, and(hasMatch, IS_PHOTO_VISIBLE), cursor, pageSize);
 }
 

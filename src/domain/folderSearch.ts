@@ -1,6 +1,6 @@
 import type { Folder } from './folder';
 import { type FolderTree, getFolderPath } from './folderTree';
-import { getSearchKey } from './text';
+import { getSearchTerms, getSearchKey } from './text';
 
 // Unicode normalization is a native call on Hermes, too slow to repeat for every keystroke.
 const searchKeysByFolder = new WeakMap<Folder, string>();
@@ -11,12 +11,18 @@ function getFolderSearchKey(folder: Folder): string {
   return searchKey;
 }
 
-/** The folders, archived ones included, whose name contains `query`. */
+/**
+ * The folders, archived ones included, whose path contains every word of `query` and whose own
+ * name contains at least one.
+ */
 export function searchFolders<Node extends Folder>(tree: FolderTree<Node>, query: string): Node[] {
-  const queryKey = getSearchKey(query);
-  return [...tree.foldersById.values()].filter((folder) =>
-    getFolderSearchKey(folder).includes(queryKey),
-  );
+  const terms = getSearchTerms(query);
+  return [...tree.foldersById.values()]
+    .filter((folder) => terms.some((term) => getFolderSearchKey(folder).includes(term)))
+    .filter((folder) => {
+      const pathKey = getFolderPath(tree, folder.id).map(getFolderSearchKey).join(' ');
+      return terms.every((term) => pathKey.includes(term));
+    });
 }
 
 /** Tells apart folders of the same name: "Kitchen Refit › Plumbing". */

@@ -55,3 +55,26 @@ export function getSearchKey(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Bounds the SQL expression that a pasted paragraph would produce. */
+const MAX_SEARCH_TERM_COUNT = 16;
+const EXCERPT_LEADING_WORD_COUNT = 4;
+
+/** The search keys of the words of `query`. A match contains all of them, in any order. */
+export function getSearchTerms(query: string): string[] {
+  return getSearchKey(query).split(' ', MAX_SEARCH_TERM_COUNT);
+}
+
+/** Returns `text` as one line that starts shortly before its first match for `query`. */
+export function getSearchExcerpt(text: string, query: string): string {
+  const terms = getSearchTerms(query);
+  const words = text.split(/\s+/);
+  const matchIndex = words.findIndex((word) => {
+    const searchKey = getSearchKey(word);
+    return terms.some((term) => searchKey.includes(term));
+  });
+  const startIndex = matchIndex - EXCERPT_LEADING_WORD_COUNT;
+  return startIndex > EXCERPT_LEADING_WORD_COUNT
+    ? `…${words.slice(startIndex).join(' ')}`
+    : words.join(' ');
+}

@@ -10,10 +10,12 @@ import { FolderCover } from '../../components/FolderCover';
 import { ListRow } from '../../components/ListRow';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail';
 import { ListHeading, ScreenList } from '../../components/ScreenList';
+import { Text } from '../../components/Text';
 import { formatFolderPath, searchFolders } from '../../domain/folderSearch';
 import type { FolderSummary } from '../../domain/folderSummary';
 import type { FolderTree } from '../../domain/folderTree';
 import type { Photo } from '../../domain/photo';
+import { getSearchExcerpt } from '../../domain/text';
 import { loadNextPage } from '../../hooks/loadNextPage';
 import { useAppNavigation } from '../../navigation/routes';
 import { listSearchItems, type SearchItem } from './searchItems';
@@ -53,9 +55,12 @@ export function SearchResults({ tree, query }: SearchResultsProps): ReactElement
       <ListRow
         leading={<PhotoThumbnail photo={photo} size={THUMBNAIL_SIZE} />}
         title={formatFolderPath(tree, folderId)}
-        subtitle={note}
         onPress={() => navigation.navigate('PhotoViewer', { photoId, folderId, tagFilter: 'all' })}
-      />
+      >
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {getSearchExcerpt(note, query)}
+        </Text>
+      </ListRow>
     );
   }
 

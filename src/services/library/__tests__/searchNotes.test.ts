@@ -15,6 +15,12 @@ it('matches any part of a note, ignoring case and accents', async () => {
   expect(await findNotes(['Fuga en el BAÑO', 'Valve', ''], 'el bano')).toEqual(['Fuga en el BAÑO']);
 });
 
+it('requires every word, in any order', async () => {
+  expect(await findNotes(['Gate valve seized', 'New valve'], 'seized valve')).toEqual([
+    'Gate valve seized',
+  ]);
+});
+
 it('matches across a line break', async () => {
   expect(await findNotes(['New lever\nvalves'], 'lever valves')).toHaveLength(1);
 });
