@@ -13,6 +13,15 @@ body {
   overflow: clip;
 }
 
+/*
+ * A phone keeps the layout of a covered screen. The navigator's web build sets `display: none`,
+ * which makes a list measure its rows as empty and lose its scroll position.
+ */
+.phone-screen div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .device-image {
   position: absolute;
   width: 100%;
