@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER } from '../theme/metrics';
+import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -26,14 +27,24 @@ export function Header({ title, subtitle, onBack, onClose, children }: HeaderPro
       {onClose && <IconButton icon={X} label={t('common.close')} onPress={onClose} />}
       <View style={styles.titles}>
         {typeof title === 'string' ? (
-          <Text role="heading" variant={onBack || onClose ? 'heading' : 'title'} numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={onBack || onClose ? 'heading' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : (
           title
         )}
         {subtitle !== undefined && (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
-import { TEXT_STYLES, type TextVariant } from '../theme/typography';
+import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -21,7 +21,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[TEXT_STYLES[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

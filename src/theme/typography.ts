@@ -20,5 +20,13 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** The `maxFontSizeMultiplier` of text in a control whose size is fixed. */
+/** The `maxFontSizeMultiplier` of text in a header, or in a control whose size is fixed. */
 export const COMPACT_FONT_SCALE = 1.25;
+
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 34;
+
+/** As in both systems' own type scales, a title grows less than body text. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize);
+}

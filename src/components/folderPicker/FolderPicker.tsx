@@ -1,4 +1,5 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,12 +37,15 @@ export function FolderPicker({
         subtitle={subtitle}
         isScrollable={false}
         accessory={
-          <IconButton
-            variant="soft"
-            icon={FolderPlus}
-            label={t('folders.new.job.title')}
-            onPress={() => setIsCreating(true)}
-          />
+          <View style={styles.actions}>
+            <IconButton
+              variant="soft"
+              icon={FolderPlus}
+              label={t('folders.new.job.title')}
+              onPress={() => setIsCreating(true)}
+            />
+            <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} />
+          </View>
         }
         onClose={onClose}
       >
@@ -63,6 +67,7 @@ export function FolderPicker({
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 4, marginRight: -8 },
   // A fixed height keeps the search field still while the results change.
   body: { height: 480, flexShrink: 1 },
   skeleton: { marginHorizontal: GUTTER },

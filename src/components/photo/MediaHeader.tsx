@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, MIN_TARGET_SIZE } from '../../theme/metrics';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
@@ -37,7 +38,13 @@ export function MediaHeader({
         onPress={onExit}
       />
       <View style={styles.titles}>
-        <Text role="heading" variant="rowStrong" align="center" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="rowStrong"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -47,6 +54,7 @@ export function MediaHeader({
             color="textMuted"
             align="center"
             numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {subtitle}
           </Text>

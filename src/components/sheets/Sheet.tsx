@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
 import { GAP, GUTTER } from '../../theme/metrics';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
 import { useSheetStore } from './sheetStore';
@@ -54,11 +55,16 @@ function SheetContent({
     <>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text role="heading" variant="heading" numberOfLines={3}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={3}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {subtitle}
             </Text>
           )}

@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Folder } from '../../domain/folder';
 import { useAppNavigation } from '../../navigation/routes';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 interface BreadcrumbProps {
   /** From the root down to the open folder. */
@@ -41,7 +42,13 @@ export function Breadcrumb({ path }: BreadcrumbProps): ReactElement {
         <Fragment key={id}>
           <Icon icon={ChevronRight} size={14} color="textMuted" />
           {id === openFolder?.id ? (
-            <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.openFolder}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.openFolder}
+            >
               {name}
             </Text>
           ) : (
@@ -64,7 +71,13 @@ interface BreadcrumbLinkProps {
 function BreadcrumbLink({ label, onPress }: BreadcrumbLinkProps): ReactElement {
   return (
     <Touchable role="link" style={styles.link} onPress={onPress}>
-      <Text variant="control" color="primary" numberOfLines={1} style={styles.label}>
+      <Text
+        variant="control"
+        color="primary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -12,13 +12,19 @@ import type { FolderProps } from './FolderProps';
 import { SubfolderList } from './SubfolderList';
 import { useArchiveAction } from './useArchiveAction';
 
+/** A longer name in the large style would push the actions off a small screen. */
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 export function FolderOverview({ tree, folder }: FolderProps): ReactElement {
   const { t } = useTranslation();
   const runArchiveAction = useArchiveAction(folder.id);
   return (
     <>
       <View style={styles.titles}>
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant={folder.name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+        >
           {folder.name}
         </Text>
         <FolderBadges tree={tree} folder={folder} />

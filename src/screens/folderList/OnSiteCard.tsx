@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, StyleSheet, View } from 'react-native';
 
 import { Gradient } from '../../components/Gradient';
 import { Icon } from '../../components/Icon';
@@ -19,6 +19,9 @@ import { GAP, MIN_TARGET_SIZE, RADII } from '../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
+/** With less width for the texts, the action wraps below them. */
+const MIN_TEXT_WIDTH = 80;
+
 interface OnSiteCardProps {
   tree: FolderTree;
 }
@@ -29,6 +32,7 @@ export function OnSiteCard({ tree }: OnSiteCardProps): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
+  const { fontScale } = useWindowDimensions();
   const isFocused = useIsFocused();
   const { autoFolderEnabled } = useSettings();
   const hasSites = useMemo(() => [...tree.foldersById.values()].some(getSite), [tree]);
@@ -54,7 +58,7 @@ export function OnSiteCard({ tree }: OnSiteCardProps): ReactElement | null {
       <View style={styles.icon}>
         <Icon icon={MapPin} color="onBrand" />
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text variant="caption" color="onBrand">
           {t('folderList.onSite.title')}
         </Text>
@@ -74,6 +78,8 @@ export function OnSiteCard({ tree }: OnSiteCardProps): ReactElement | null {
 const useStyles = createStyles(({ colors, shadows }) => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: GAP,
     padding: 14,
@@ -83,7 +89,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   },
   background: { borderRadius: RADII.card, overflow: 'hidden' },
   icon: { padding: 12, borderRadius: RADII.tile, backgroundColor: colors.mediaControl },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1 },
   action: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
