@@ -26,6 +26,11 @@ export function selectPhotosByIds(executor: Executor, photoIds: string[]): Promi
   return selectVisiblePhotos(executor, isOneOf(photos.id, photoIds));
 }
 
+export async function findPhoto(executor: Executor, photoId: string): Promise<Photo | null> {
+  const [photo] = await selectPhotosByIds(executor, [photoId]);
+  return photo ?? null;
+}
+
 export function selectPhotosInFolders(executor: Executor, folderIds: string[]): Promise<Photo[]> {
   return selectVisiblePhotos(executor, isOneOf(photos.folderId, folderIds));
 }

@@ -1,4 +1,4 @@
-import { lte, sql } from 'drizzle-orm';
+import { eq, lte, max, sql } from 'drizzle-orm';
 
 import type { SyncNotice } from '../domain/syncNotice';
 import type { Executor } from './openDatabase';
@@ -23,6 +23,15 @@ export async function selectSyncNoticeTotals(
     })
     .from(syncNotices)
     .groupBy(kind, reason);
+}
+
+/** Resolves to 0 when no `changeUndone` notice is stored. */
+export async function selectLastUndoSequence(executor: Executor): Promise<number> {
+  const [row] = await executor
+    .select({ sequence: max(syncNotices.sequence) })
+    .from(syncNotices)
+    .where(eq(syncNotices.kind, 'changeUndone'));
+  return row?.sequence ?? 0;
 }
 
 export async function deleteSyncNotices(executor: Executor, lastSequence: number): Promise<void> {

@@ -3,6 +3,7 @@ export type ErrorCode =
   | 'already_member'
   | 'capture_failed'
   | 'capture_undecodable'
+  | 'change_undone'
   | 'download_damaged'
   | 'download_storage_full'
   | 'email_empty'

@@ -46,3 +46,21 @@ export function getUploadPhotoIds(jobs: SyncJob[]): string[] {
     kind === 'upload' && photoId !== null ? photoId : [],
   );
 }
+
+export function isCreation({ changedFields }: RecordChange): boolean {
+  return changedFields.length === 0;
+}
+
+export function isMove(change: RecordChange): boolean {
+  return change.recordType === 'folder'
+    ? change.changedFields.includes('parentId')
+    : change.changedFields.includes('folderId');
+}
+
+/** Null when `change` is not a move, or moves a folder to the top level. */
+export function findMoveTargetId(change: RecordChange): string | null {
+  if (!isMove(change)) {
+    return null;
+  }
+  return change.recordType === 'folder' ? change.folder.parentId : change.photo.folderId;
+}

@@ -1,6 +1,9 @@
 import { writeAppState } from '../../database/appStateQueries';
 import { findFolder } from '../../database/folderQueries';
+import { selectLastUndoSequence } from '../../database/syncNoticeQueries';
 import { selectPendingFolderJobs } from '../../database/syncQueueQueries';
+import { AppError } from '../../domain/AppError';
+import { isCreation } from '../../domain/syncJob';
 import { queueFolderCreation } from '../library/folderChanges';
 import type { ServiceContext } from '../ServiceContext';
 import { drainRecordQueue } from '../sync/pushRecords';
@@ -12,15 +15,24 @@ export async function isFolderOnServer(
 ): Promise<boolean> {
   const folder = await findFolder(database.reader, folderId);
   const jobs = await selectPendingFolderJobs(database.reader, [folderId]);
-  return !folder?.isLocalOnly && !jobs.some(({ change }) => change?.changedFields.length === 0);
+  return !folder?.isLocalOnly && !jobs.some(({ change }) => change !== null && isCreation(change));
 }
 
 /** Brings the server up to date before a share, so that nothing already moved out is shared. */
 export async function publishFolder(context: ServiceContext, folderId: string): Promise<void> {
-  await context.database.runTransaction(async (transaction) => {
+  const { database } = context;
+  const previousUndoSequence = await selectLastUndoSequence(database.reader);
+  await database.runTransaction(async (transaction) => {
     await queueFolderCreation(transaction, folderId);
     // The shared folder may be the recovery folder, which is reused only while it is private.
     await writeAppState(transaction, 'recoveryFolderId', null);
   });
   await drainRecordQueue(context);
+  // The rollback of a refused move can return a photo or a folder to the subtree.
+  if ((await selectLastUndoSequence(database.reader)) > previousUndoSequence) {
+    throw new AppError(
+      'change_undone',
+      `A job was rolled back before sharing folderId=${folderId}`,
+    );
+  }
 }

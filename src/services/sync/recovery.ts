@@ -2,15 +2,15 @@ import { partition } from 'es-toolkit';
 
 import type { ApiError } from '../../api/ApiError';
 import { readAppState, writeAppState } from '../../database/appStateQueries';
-import { selectFolders, selectFolderTree } from '../../database/folderQueries';
+import { selectFolderTree } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
-import { selectPhotosInFolders, updatePhotos } from '../../database/photoQueries';
+import { updatePhotos } from '../../database/photoQueries';
 import { deletePhotoJobs } from '../../database/syncJobQueries';
 import { insertSyncNotice } from '../../database/syncNoticeQueries';
 import { selectPendingPhotoJobs } from '../../database/syncQueueQueries';
 import type { Folder } from '../../domain/folder';
 import { getUnusedFolderName } from '../../domain/folderName';
-import { buildFolderTree, getChildren, getDescendants } from '../../domain/folderTree';
+import { getChildren } from '../../domain/folderTree';
 import { isPendingUpload, type Photo } from '../../domain/photo';
 import { getIds } from '../../domain/records';
 import { queueUnderNewIds } from '../library/backUpPhotos';
@@ -67,19 +67,6 @@ export async function recoverPhotos(
     name,
     count: photos.length,
   });
-}
-
-/** Recovers the photos of a folder's subtree that have yet to upload. */
-export async function recoverPendingUploads(
-  context: ServiceContext,
-  transaction: Executor,
-  folderId: string,
-): Promise<void> {
-  // Leaving the folder out breaks a cycle that a waiting move can form with a pulled one.
-  const otherFolders = (await selectFolders(transaction)).filter(({ id }) => id !== folderId);
-  const descendants = getDescendants(buildFolderTree(otherFolders), folderId);
-  const photos = await selectPhotosInFolders(transaction, [folderId, ...getIds(descendants)]);
-  await recoverPhotos(context, transaction, photos.filter(isPendingUpload));
 }
 
 /** Handles the refusal of a new photo's record or file. */

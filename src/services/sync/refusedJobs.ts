@@ -2,18 +2,19 @@ import { ApiError } from '../../api/ApiError';
 import { fetchFolder, fetchPhoto } from '../../api/recordApi';
 import { updateFolders } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
-import { selectPhotosByIds } from '../../database/photoQueries';
+import { findPhoto } from '../../database/photoQueries';
 import { deleteJob, deletePhotoJobs } from '../../database/syncJobQueries';
 import { insertSyncNotice } from '../../database/syncNoticeQueries';
 import { isPendingUpload, type Photo } from '../../domain/photo';
 import type { ServerRecords } from '../../domain/serverRecords';
-import type { PhotoChange, SyncJob } from '../../domain/syncJob';
+import { isCreation, isMove, type PhotoChange, type SyncJob } from '../../domain/syncJob';
 import { getApiClient } from '../account/session';
 import { queueUnderNewIds } from '../library/backUpPhotos';
 import { queueCloudDeletion } from '../library/photoChanges';
 import type { ServiceContext } from '../ServiceContext';
 import { applyServerRecords } from './applyRecords';
-import { handleRefusedPhoto, recoverPendingUploads } from './recovery';
+import { handleRefusedPhoto } from './recovery';
+import { withdrawNewContent } from './withdrawNewContent';
 
 /** Resolves to null when the user cannot see the job's record. The next pull then decides. */
 async function findServerRecord(
@@ -33,15 +34,22 @@ async function findServerRecord(
   }
 }
 
-async function rollBackRecord(
+async function rollBackJob(
   context: ServiceContext,
   transaction: Executor,
+  { change }: SyncJob,
   records: ServerRecords,
   error: ApiError,
 ): Promise<void> {
   await applyServerRecords(context, transaction, records);
-  const name = records.folders[0]?.name ?? records.photos[0]?.fileName ?? null;
-  await insertSyncNotice(transaction, { kind: 'changeUndone', reason: error.code, name, count: 1 });
+  const [folder] = records.folders;
+  let count = 1;
+  if (change !== null && isMove(change) && folder !== undefined && folder.parentId !== null) {
+    // The folder is back under a parent that the user took it out of, and that may be shared.
+    count += await withdrawNewContent(context, transaction, folder.id);
+  }
+  const name = folder?.name ?? records.photos[0]?.fileName ?? null;
+  await insertSyncNotice(transaction, { kind: 'changeUndone', reason: error.code, name, count });
 }
 
 /** Handles a refused creation or move of a photo whose file the server does not have yet. */
@@ -52,7 +60,7 @@ async function handleRefusedPlacement(
   change: PhotoChange,
   error: ApiError,
 ): Promise<void> {
-  if (change.changedFields.includes('folderId')) {
+  if (isMove(change)) {
     // A rollback would upload the file into the folder that the user took it out of.
     await queueCloudDeletion(transaction, [photo]);
     await queueUnderNewIds(context, transaction, [photo]);
@@ -65,10 +73,6 @@ async function handleRefusedPlacement(
   }
 }
 
-function isPlacement({ changedFields }: PhotoChange): boolean {
-  return changedFields.length === 0 || changedFields.includes('folderId');
-}
-
 /** Takes a refused job out of the record queue and repairs the library. */
 export async function handleRefusedJob(
   context: ServiceContext,
@@ -76,27 +80,21 @@ export async function handleRefusedJob(
   error: ApiError,
 ): Promise<void> {
   const { change } = job;
-  const isCreation = change?.changedFields.length === 0;
-  const serverRecord = isCreation ? null : await findServerRecord(context, job);
+  const isNewRecord = change !== null && isCreation(change);
+  const serverRecord = isNewRecord ? null : await findServerRecord(context, job);
 
   await context.database.runTransaction(async (transaction) => {
     await deleteJob(transaction, job.id);
-    if (change?.recordType === 'photo' && isPlacement(change)) {
-      const [photo] = await selectPhotosByIds(transaction, [change.photo.id]);
-      if (photo !== undefined && isPendingUpload(photo)) {
+    if (change?.recordType === 'photo' && (isNewRecord || isMove(change))) {
+      const photo = await findPhoto(transaction, change.photo.id);
+      if (photo !== null && isPendingUpload(photo)) {
         return handleRefusedPlacement(context, transaction, photo, change, error);
       }
     }
-    if (change?.recordType === 'folder' && isCreation) {
+    if (change?.recordType === 'folder' && isNewRecord) {
       await updateFolders(transaction, [job.folderId], { isLocalOnly: true });
     } else if (serverRecord !== null) {
-      await rollBackRecord(context, transaction, serverRecord, error);
-      const isFolderMove =
-        change?.recordType === 'folder' && change.changedFields.includes('parentId');
-      if (isFolderMove && serverRecord.folders.some(({ parentId }) => parentId !== null)) {
-        // The folder is back under a parent that the user took it out of, and that may be shared.
-        await recoverPendingUploads(context, transaction, job.folderId);
-      }
+      await rollBackJob(context, transaction, job, serverRecord, error);
     }
   });
 }

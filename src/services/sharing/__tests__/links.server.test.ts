@@ -4,8 +4,10 @@ import {
   addFolder,
   addPhoto,
   createSignedInPhone,
+  getUser,
   syncPhones,
 } from '../../../../dev/testing/testPhone';
+import { deleteFolder } from '../../library/deleteFolder';
 import { movePhotos } from '../../library/editPhotos';
 import { interceptRequests } from '../../sync/__tests__/networkFaults';
 import { createLink, listLinks, revokeLink } from '../links';
@@ -53,5 +55,19 @@ it('creates no link while a waiting move cannot be sent', async () => {
     code: 'server_error',
   });
 
+  expect(await listLinks(phone.context, photo.folderId)).toEqual([]);
+});
+
+it('creates no link when the server refuses a waiting move', async () => {
+  const folderId = await addFolder(phone, 'Private');
+  const secondPhone = await createSignedInPhone(getUser(phone).email);
+  await syncPhones(phone, secondPhone);
+  await deleteFolder(secondPhone.context, { folderId, scope: 'both', confirmedPhotoIds: [] });
+  await syncPhones(secondPhone);
+  await movePhotos(phone.context, [photo.id], folderId);
+
+  await expect(createLink(phone.context, photo.folderId, 30)).rejects.toMatchObject({
+    code: 'change_undone',
+  });
   expect(await listLinks(phone.context, photo.folderId)).toEqual([]);
 });

@@ -112,19 +112,48 @@ it('never uploads a shot to the shared folder that it was moved out of', async (
   expect(await listPhotos(crew)).toEqual([]);
 });
 
-it("does not show crew a new shot when its folder's move out of the share is undone", async () => {
-  const privateId = await addFolder(owner, 'Private');
-  const subfolderId = await addFolder(owner, 'Invoices', folderId);
-  const secondPhone = await createSignedInPhone(getUser(owner).email);
-  await syncPhones(owner, secondPhone);
-  await moveFolder(owner.context, subfolderId, privateId);
-  await addPhoto(owner, subfolderId);
+describe("when the server refuses a folder's move out of the share", () => {
+  let invoicesId;
+  let privatePhoto;
 
-  await deleteEmptyFolder(secondPhone, privateId);
-  await syncPhones(owner, crew);
+  beforeEach(async () => {
+    const targetId = await addFolder(owner, 'Office');
+    invoicesId = await addFolder(owner, 'Invoices', folderId);
+    privatePhoto = await addPhoto(owner, await addFolder(owner, 'Private'));
+    const secondPhone = await createSignedInPhone(getUser(owner).email);
+    await syncPhones(owner, secondPhone);
+    await deleteEmptyFolder(secondPhone, targetId);
+    await moveFolder(owner.context, invoicesId, targetId);
+  });
 
-  expect(await listPhotos(owner)).toMatchObject([{ syncState: 'synced' }]);
-  expect(await listPhotos(crew)).toEqual([]);
+  it('does not show crew a new shot in it', async () => {
+    await addPhoto(owner, invoicesId);
+
+    await syncPhones(owner, crew);
+
+    expect(await listPhotos(owner)).toMatchObject(Array(2).fill({ syncState: 'synced' }));
+    expect(await listPhotos(crew)).toEqual([]);
+  });
+
+  it('undoes the waiting move of a photo into it', async () => {
+    await movePhotos(owner.context, [privatePhoto.id], invoicesId);
+
+    await syncPhones(owner, crew);
+
+    expect(await listPhotos(crew)).toEqual([]);
+    expect(await listPhotos(owner)).toMatchObject([{ folderId: privatePhoto.folderId }]);
+  });
+
+  it('undoes the waiting move of a folder into it', async () => {
+    await moveFolder(owner.context, privatePhoto.folderId, invoicesId);
+
+    await syncPhones(owner, crew);
+
+    expect(await listPhotos(crew)).toEqual([]);
+    expect(await listFolders(owner)).toContainEqual(
+      expect.objectContaining({ name: 'Private', parentId: null }),
+    );
+  });
 });
 
 it('does not recover into a "Recovered photos" folder that has a link', async () => {
