@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { isEqual, mapValues } from 'es-toolkit';
 
 import { readAppState, writeAppState } from '../../database/appStateQueries';
 import { insertObsoletePaths } from '../../database/obsoleteFileQueries';
@@ -13,7 +13,7 @@ import { deleteObsoleteFiles } from '../library/photoRemoval';
 import type { ServiceContext } from '../ServiceContext';
 import { importLogo } from './importLogo';
 
-export async function readBusinessRecord(executor: Executor): Promise<BusinessRecord> {
+async function readBusinessRecord(executor: Executor): Promise<BusinessRecord> {
   return (await readAppState(executor, 'business')) ?? EMPTY_BUSINESS_RECORD;
 }
 
@@ -26,6 +26,11 @@ export async function updateBusinessRecord(
   context: ServiceContext,
   update: (record: BusinessRecord) => BusinessRecord,
 ): Promise<BusinessRecord> {
+  // A commit wakes the sync workers, so one without a change would repeat a failed sync endlessly.
+  const storedRecord = await readBusinessRecord(context.database.reader);
+  if (isEqual(update(storedRecord), storedRecord)) {
+    return storedRecord;
+  }
   const updatedRecord = await context.database.runTransaction(async (transaction) => {
     const oldRecord = await readBusinessRecord(transaction);
     const newRecord = update(oldRecord);

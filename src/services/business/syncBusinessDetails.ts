@@ -19,7 +19,7 @@ import { getApiClient, getSession } from '../account/session';
 import { resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
 import { canCallServer } from '../sync/syncConditions';
-import { readBusinessRecord, updateBusinessRecord } from './businessDetails';
+import { updateBusinessRecord } from './businessDetails';
 import { importLogo } from './importLogo';
 
 async function sendField(
@@ -97,11 +97,9 @@ async function receiveDetails(context: ServiceContext, client: ApiClient): Promi
 export async function syncBusinessDetails(context: ServiceContext): Promise<void> {
   const client = getApiClient(context);
   const { user } = getSession(context).account;
-  let record = await readBusinessRecord(context.database.reader);
-  // A commit wakes the sync workers, so one on every attempt would repeat a failure without pause.
-  if (record.owner?.id !== user.id) {
-    record = await updateBusinessRecord(context, (current) => assignBusinessOwner(current, user));
-  }
+  const record = await updateBusinessRecord(context, (current) =>
+    assignBusinessOwner(current, user),
+  );
   await sendUnsentFields(context, client, record);
   await receiveDetails(context, client);
 }

@@ -6,7 +6,7 @@ import { retryTransientFailures } from './retryJobs';
 import { getSyncBlocker, refreshConnectionType } from './syncConditions';
 import { syncRecords } from './syncRecords';
 import { downloadThumbnails } from './thumbnails';
-import { runUploadWorker } from './uploadQueue';
+import { requeueInterruptedUploads, runUploadWorker } from './uploadQueue';
 
 /** Reads again what can change while the app is not running, and requests a pull. */
 export async function prepareSync(context: ServiceContext): Promise<void> {
@@ -20,6 +20,7 @@ export async function prepareSync(context: ServiceContext): Promise<void> {
 /** Does all the work that is due, and resolves when none is left. */
 export async function runSync(context: ServiceContext): Promise<void> {
   await prepareSync(context);
+  await requeueInterruptedUploads(context);
   do {
     await syncRecords(context);
     await Promise.all(

@@ -11,7 +11,6 @@ import { retryTransientFailures } from './retryJobs';
 import { prepareSync, runSyncUntilAborted } from './runSync';
 import { canCallServer, subscribeToSyncBlocker } from './syncConditions';
 import { createSyncWorkers } from './syncWorkers';
-import { requeueInterruptedUploads } from './uploadQueue';
 
 const DONE_JOB_LIFETIME_MS = 7 * millisecondsInDay;
 const MAX_DONE_JOB_COUNT = 500;
@@ -19,7 +18,6 @@ const MAX_DONE_JOB_COUNT = 500;
 function cleanUpQueue(context: ServiceContext): Promise<void> {
   const finishedBefore = context.platform.clock.getTime() - DONE_JOB_LIFETIME_MS;
   return context.database.runTransaction(async (transaction) => {
-    await requeueInterruptedUploads(context, transaction);
     await deleteOldDoneJobs(transaction, finishedBefore, MAX_DONE_JOB_COUNT);
     await deleteDiscardedFolders(transaction);
   });

@@ -8,7 +8,7 @@ import { canCallServer } from './syncConditions';
 import { showSyncNotices } from './syncNotices';
 import { syncRecords } from './syncRecords';
 import { downloadThumbnails } from './thumbnails';
-import { abortObsoleteUploads, runUploadWorker } from './uploadQueue';
+import { abortObsoleteUploads, requeueInterruptedUploads, runUploadWorker } from './uploadQueue';
 
 // A failed pull, thumbnail or commit has no retry time of its own.
 const MAX_IDLE_TIME_MS = 30_000;
@@ -37,6 +37,7 @@ export function createSyncWorkers(context: ServiceContext): () => void {
 
   const workers = [
     () => abortObsoleteUploads(context),
+    () => requeueInterruptedUploads(context),
     () => syncRecords(context),
     ...syncRuntime.uploadMutexes.map((mutex) => () => runUploadWorker(context, mutex)),
     () => downloadThumbnails(context),

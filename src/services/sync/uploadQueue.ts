@@ -59,14 +59,21 @@ export async function abortObsoleteUploads(context: ServiceContext): Promise<voi
   }
 }
 
+async function selectInterruptedJobs(
+  { syncRuntime }: ServiceContext,
+  executor: Executor,
+): Promise<SyncJob[]> {
+  const jobs = await selectRunningJobs(executor);
+  return jobs.filter(({ id }) => !syncRuntime.uploadControllersByJobId.has(id));
+}
+
 /** Requeues the jobs that a killed process, or a failed commit, left in `running`. */
-export async function requeueInterruptedUploads(
-  context: ServiceContext,
-  transaction: Executor,
-): Promise<void> {
-  const jobs = await selectRunningJobs(transaction);
-  const interruptedJobs = jobs.filter(
-    ({ id }) => !context.syncRuntime.uploadControllersByJobId.has(id),
-  );
-  await updateJobs(transaction, interruptedJobs, { state: 'queued' });
+export async function requeueInterruptedUploads(context: ServiceContext): Promise<void> {
+  const { database } = context;
+  if ((await selectInterruptedJobs(context, database.reader)).length > 0) {
+    await database.runTransaction(async (transaction) => {
+      const jobs = await selectInterruptedJobs(context, transaction);
+      await updateJobs(transaction, jobs, { state: 'queued' });
+    });
+  }
 }

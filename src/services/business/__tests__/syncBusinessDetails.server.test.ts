@@ -67,6 +67,19 @@ it('restores the details and the logo on a new phone', async () => {
   expect(newPhone.device.listFiles()).toEqual([`Documents/${details.logo?.path}`]);
 });
 
+it('commits nothing, so wakes no worker, when the logo download fails again', async () => {
+  const oldPhone = await createPhoneWithSyncedDetails();
+  const { context } = await createSignedInPhone(getUser(oldPhone).email);
+  jest.spyOn(context.platform.fileTransfer, 'downloadFile').mockResolvedValue({ status: 503 });
+  await expect(syncBusinessDetails(context)).rejects.toMatchObject({ status: 503 });
+  const handleCommit = jest.fn();
+  context.database.subscribeToCommits(handleCommit);
+
+  await expect(syncBusinessDetails(context)).rejects.toMatchObject({ status: 503 });
+
+  expect(handleCommit).not.toHaveBeenCalled();
+});
+
 it('merges a field entered on a new phone with the fields of the account', async () => {
   const oldPhone = await createPhoneWithSyncedDetails();
   const newPhone = await createSignedInPhone(getUser(oldPhone).email);

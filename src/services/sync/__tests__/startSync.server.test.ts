@@ -178,6 +178,24 @@ it('repeats an upload that a kill interrupted', async () => {
   await waitForItems(phone, [{ state: 'done' }]);
 });
 
+it('repeats an upload whose result could not be stored', async () => {
+  const phone = await createRunningPhone();
+  const { database, syncRuntime } = phone.context;
+  const uploads = pauseUploads(phone);
+  await addPhoto(phone);
+  await waitUntil(() => expect(uploads).toHaveLength(1));
+  const commits = jest
+    .spyOn(database, 'runTransaction')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+  syncRuntime.uploadControllersByJobId.forEach((controller) => controller.abort());
+  await waitUntil(() => expect(syncRuntime.uploadControllersByJobId.size).toBe(0));
+
+  commits.mockRestore();
+  await addFolder(phone);
+
+  await waitUntil(() => expect(uploads).toHaveLength(2));
+});
+
 it('uploads from the headless task of a process that has no UI', async () => {
   const phone = await createSignedInPhone();
   const secondPhone = await createSignedInPhone(getUser(phone).email);
