@@ -1,13 +1,12 @@
 import { AppError } from '../../domain/AppError';
+import { getMissingBytes } from '../library/freeSpace';
 import type { ServiceContext } from '../ServiceContext';
 
 // The camera, the file system and SQLite each report a full disk differently on each platform,
 // so the free space decides.
-const LOW_STORAGE_BYTES = 50_000_000;
-
 async function isStorageLow({ platform }: ServiceContext): Promise<boolean> {
   try {
-    return (await platform.files.getFreeBytes()) < LOW_STORAGE_BYTES;
+    return (await getMissingBytes(platform.files, 0)) > 0;
   } catch (error) {
     platform.logger.logWarning('Could not read the free space', error);
     return false;

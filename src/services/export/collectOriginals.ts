@@ -1,13 +1,13 @@
 import { sumBy } from 'es-toolkit';
 
 import { AppError, getErrorCode } from '../../domain/AppError';
-import type { Photo } from '../../domain/photo';
-import { resolvePath } from '../library/photoPaths';
+import { isStoredOnServer, type Photo } from '../../domain/photo';
+import { findOriginal, resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
 import { downloadOriginal } from '../sync/downloadOriginal';
 import { canCallServer } from '../sync/syncConditions';
 import { type ExportRun, type LocalPhoto, runStage } from './ExportRun';
-import { assertFreeSpace } from './freeSpace';
+import { assertFreeSpace } from './exportFiles';
 
 // Each of these failures can cost a whole timeout, so the remaining photos are not tried.
 const MAX_CONSECUTIVE_CONNECTION_FAILURES = 2;
@@ -42,16 +42,22 @@ async function downloadOriginals(
   return localPathsById;
 }
 
-/** Downloads the cloud-only photos, then resolves to the photos whose original is on the phone. */
+/** Downloads the missing originals, then resolves to the photos whose original is on the phone. */
 export async function collectOriginals(
   context: ServiceContext,
   run: ExportRun,
   photos: Photo[],
 ): Promise<LocalPhoto[]> {
   const { files } = context.platform;
-  const cloudOnlyPhotos = photos.filter(({ syncState }) => syncState === 'cloudOnly');
+  const remotePhotos: Photo[] = [];
+  for (const photo of photos.filter(isStoredOnServer)) {
+    // A `cloudOnly` photo's original can be released at any time, until a download makes it `synced`.
+    if (photo.syncState === 'cloudOnly' || (await findOriginal(files, photo)) === null) {
+      remotePhotos.push(photo);
+    }
+  }
   const downloadedPathsById = canCallServer(context)
-    ? await downloadOriginals(context, run, cloudOnlyPhotos)
+    ? await downloadOriginals(context, run, remotePhotos)
     : null;
 
   const localPhotos: LocalPhoto[] = [];

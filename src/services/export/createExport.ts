@@ -16,9 +16,8 @@ import { isFolderOwner } from '../../domain/permissions';
 import { listSubtreePhotos } from '../library/readLibrary';
 import { getActor, type ServiceContext } from '../ServiceContext';
 import { collectOriginals } from './collectOriginals';
-import { createWorkingDirectory, publishExport } from './exportFiles';
+import { assertFreeSpace, publishExport, runInWorkingDirectory } from './exportFiles';
 import type { ExportControls, ExportRun, SkippedPhoto } from './ExportRun';
-import { assertFreeSpace } from './freeSpace';
 import { createReport } from './pdf/createReport';
 import { createArchive } from './zip/createArchive';
 
@@ -70,10 +69,9 @@ export async function createExport(
 
   await assertFreeSpace(platform.files);
   await settingsStore.saveSettings({ exportOptions: options });
-  const workingDirectory = await createWorkingDirectory(platform);
-  const outputPath = `${workingDirectory}/output.${format}`;
-  const run: ExportRun = { ...controls, workingDirectory, outputPath, skippedPhotos: [] };
-  try {
+  return runInWorkingDirectory(platform, async (workingDirectory) => {
+    const outputPath = `${workingDirectory}/output.${format}`;
+    const run: ExportRun = { ...controls, workingDirectory, outputPath, skippedPhotos: [] };
     const photos = await collectOriginals(context, run, content.photos);
     if (format === 'pdf') {
       await createReport(context, run, { ...content, photos }, { ...options, title });
@@ -89,13 +87,5 @@ export async function createExport(
       photoCount: content.photos.length - run.skippedPhotos.length,
       skippedPhotos: run.skippedPhotos,
     };
-  } catch (error) {
-    if (!(error instanceof AppError)) {
-      // Each library reports a full disk in its own way, so the free space decides.
-      await assertFreeSpace(platform.files);
-    }
-    throw error;
-  } finally {
-    await platform.files.deletePath(workingDirectory);
-  }
+  });
 }

@@ -1,6 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 
+import { AppError } from '../../domain/AppError';
+import type { FileSystem } from '../../platform/FileSystem';
 import type { Platform } from '../../platform/Platform';
+import { getMissingBytes } from '../library/freeSpace';
 
 const WORKING_DIRECTORY = 'export-work';
 const FINISHED_DIRECTORY = 'exports';
@@ -8,10 +11,35 @@ const FINISHED_DIRECTORY = 'exports';
 // A background task can launch the app while another app is still reading a shared file.
 const MIN_RETENTION_MS = 60 * 60_000;
 
-export async function createWorkingDirectory({ files }: Platform): Promise<string> {
+export async function assertFreeSpace(files: FileSystem, requiredBytes = 0): Promise<void> {
+  const missingBytes = await getMissingBytes(files, requiredBytes);
+  if (missingBytes > 0) {
+    throw new AppError(
+      'export_storage_full',
+      `requiredBytes=${requiredBytes} exceeds the free space by missingBytes=${missingBytes}`,
+      { megabytes: Math.ceil(missingBytes / 1e6) },
+    );
+  }
+}
+
+/** Passes `work` a new directory, and deletes that directory when `work` has settled. */
+export async function runInWorkingDirectory<Result>(
+  { files }: Platform,
+  work: (directory: string) => Promise<Result>,
+): Promise<Result> {
   const directory = `${files.cacheDirectory}/${WORKING_DIRECTORY}/${createUuid()}`;
   await files.createDirectory(directory);
-  return directory;
+  try {
+    return await work(directory);
+  } catch (error) {
+    if (!(error instanceof AppError)) {
+      // Each library reports a full disk in its own way, so the free space decides.
+      await assertFreeSpace(files);
+    }
+    throw error;
+  } finally {
+    await files.deletePath(directory);
+  }
 }
 
 /** Gives the file the name that its recipient will see, and resolves to its new path. */

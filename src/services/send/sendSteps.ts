@@ -1,7 +1,5 @@
-import { AppError } from '../../domain/AppError';
 import type { Photo } from '../../domain/photo';
-import { createWorkingDirectory, publishExport } from '../export/exportFiles';
-import { assertFreeSpace } from '../export/freeSpace';
+import { assertFreeSpace, publishExport, runInWorkingDirectory } from '../export/exportFiles';
 import { resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
 import { downloadOriginal } from '../sync/downloadOriginal';
@@ -12,12 +10,7 @@ export async function requireOriginal(
   photo: Photo,
   signal: AbortSignal,
 ): Promise<string> {
-  const { files } = context.platform;
-  const path = resolvePath(files, await downloadOriginal(context, photo.id, signal));
-  if (!(await files.exists(path))) {
-    throw new AppError('file_missing', `photoId=${photo.id} has no file at path=${path}`);
-  }
-  return path;
+  return resolvePath(context.platform.files, await downloadOriginal(context, photo.id, signal));
 }
 
 /**
@@ -30,17 +23,10 @@ export async function createSharedFiles(
   writeFiles: (directory: string) => Promise<string[]>,
 ): Promise<string[]> {
   await assertFreeSpace(platform.files, requiredBytes);
-  const directory = await createWorkingDirectory(platform);
-  try {
+  return runInWorkingDirectory(platform, async (directory) => {
     const fileNames = await writeFiles(directory);
-    return await Promise.all(
+    return Promise.all(
       fileNames.map((fileName) => publishExport(platform, `${directory}/${fileName}`, fileName)),
     );
-  } catch (error) {
-    // Reports a disk that has filled since the first check.
-    await assertFreeSpace(platform.files);
-    throw error;
-  } finally {
-    await platform.files.deletePath(directory);
-  }
+  });
 }

@@ -1,7 +1,8 @@
 import { insertObsoletePaths } from '../../database/obsoleteFileQueries';
-import { selectPhotosByIds, updatePhotos } from '../../database/photoQueries';
+import { findPhoto, updatePhotos } from '../../database/photoQueries';
 import { AppError } from '../../domain/AppError';
 import { isStoredOnServer, type Photo } from '../../domain/photo';
+import { getMissingBytes } from '../library/freeSpace';
 import { findOriginal } from '../library/photoPaths';
 import { deleteObsoleteFiles } from '../library/photoRemoval';
 import type { ServiceContext } from '../ServiceContext';
@@ -14,14 +15,13 @@ function attachOriginal(
   downloadedPath: string | null,
 ): Promise<string | null> {
   return database.runTransaction(async (transaction) => {
-    const [photo] = await selectPhotosByIds(transaction, [photoId]);
-    const needsOriginal =
-      photo !== undefined && (await findOriginal(platform.files, photo)) === null;
+    const photo = await findPhoto(transaction, photoId);
+    const needsOriginal = photo !== null && (await findOriginal(platform.files, photo)) === null;
     const localPath = needsOriginal ? downloadedPath : (photo?.localPath ?? null);
     if (downloadedPath !== null && !needsOriginal) {
       await insertObsoletePaths(transaction, [downloadedPath]);
     }
-    if (photo !== undefined && localPath !== null) {
+    if (photo !== null && localPath !== null) {
       const syncState = photo.syncState === 'cloudOnly' ? 'synced' : photo.syncState;
       await updatePhotos(transaction, [photoId], { localPath, syncState });
     }
@@ -48,7 +48,7 @@ async function fetchOriginal(
   if (!isStoredOnServer(photo)) {
     throw new AppError('file_missing', `photoId=${photo.id} has no file and is not uploaded`);
   }
-  if ((await files.getFreeBytes()) < photo.bytes) {
+  if ((await getMissingBytes(files, photo.bytes)) > 0) {
     throw new AppError('download_storage_full', `bytes=${photo.bytes} exceeds the free space`);
   }
   return context.transferStore.trackTransfer(photo, (onProgress) =>
@@ -69,9 +69,9 @@ export async function downloadOriginal(
   photoId: string,
   signal: AbortSignal,
 ): Promise<string> {
-  const [photo] = await selectPhotosByIds(context.database.reader, [photoId]);
-  let localPath = photo === undefined ? null : await findUsableOriginal(context, photo);
-  if (photo !== undefined && localPath === null) {
+  const photo = await findPhoto(context.database.reader, photoId);
+  let localPath = photo === null ? null : await findUsableOriginal(context, photo);
+  if (photo !== null && localPath === null) {
     localPath = await attachOriginal(context, photoId, await fetchOriginal(context, photo, signal));
     await deleteObsoleteFiles(context);
   }

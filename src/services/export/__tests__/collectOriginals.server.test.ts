@@ -3,7 +3,9 @@ import {
   addFolder,
   addPhoto,
   createSignedInPhone,
+  deleteOriginalFile,
   getUser,
+  listPhotos,
   syncPhones,
 } from '../../../../dev/testing/testPhone';
 import { DEFAULT_EXPORT_OPTIONS } from '../../../domain/export/exportOptions';
@@ -29,7 +31,7 @@ async function createSecondPhone(photoCount: number) {
     return { ...result, file: await phone.device.platform.files.readFile(result.path) };
   }
   const downloadFile = jest.spyOn(phone.device.platform.fileTransfer, 'downloadFile');
-  return { firstPhone, photos, exportZip, downloadFile };
+  return { firstPhone, phone, photos, exportZip, downloadFile };
 }
 
 it('downloads a cloud-only photo first', async () => {
@@ -39,6 +41,14 @@ it('downloads a cloud-only photo first', async () => {
 
   const expectedBytes = firstPhone.device.readFile(`Documents/${photos[0].localPath}`);
   expect(readZipEntry(file, `Job/${photos[0].fileName}`).equals(expectedBytes)).toBe(true);
+});
+
+it('downloads a synced photo whose file is missing from the phone', async () => {
+  const { phone, exportZip } = await createSecondPhone(1);
+  await exportZip();
+  await deleteOriginalFile(phone, (await listPhotos(phone))[0]);
+
+  expect(await exportZip()).toMatchObject({ photoCount: 1, skippedPhotos: [] });
 });
 
 it('skips and lists a photo whose download fails, and continues', async () => {

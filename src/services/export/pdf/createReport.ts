@@ -11,7 +11,7 @@ import { getSite } from '../../../domain/folder';
 import { getBusinessDetails } from '../../business/businessDetails';
 import type { ServiceContext } from '../../ServiceContext';
 import { type ExportRun, type LocalPhoto, runStage } from '../ExportRun';
-import { assertFreeSpace } from '../freeSpace';
+import { assertFreeSpace } from '../exportFiles';
 import { downscalePhoto } from './downscalePhoto';
 import { writeReport } from './writeReport';
 

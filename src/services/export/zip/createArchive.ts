@@ -7,7 +7,7 @@ import type { ExportOptions } from '../../../domain/export/exportOptions';
 import { resolvePath } from '../../library/photoPaths';
 import type { ServiceContext } from '../../ServiceContext';
 import { type ExportRun, type LocalPhoto, runStage } from '../ExportRun';
-import { assertFreeSpace } from '../freeSpace';
+import { assertFreeSpace } from '../exportFiles';
 import { formatEvidenceList } from './evidenceList';
 
 /** The native archiver takes entry names from the file system, so the photos are copied first. */

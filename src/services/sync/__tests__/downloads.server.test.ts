@@ -76,6 +76,15 @@ describe('downloadOriginal', () => {
     });
   });
 
+  it('refuses a download that would leave no space for the camera', async () => {
+    const { files } = secondPhone.context.platform;
+    jest.spyOn(files, 'getFreeBytes').mockResolvedValue(photo.bytes + 1);
+
+    await expect(downloadOriginal(secondPhone.context, photo.id, signal)).rejects.toMatchObject({
+      code: 'download_storage_full',
+    });
+  });
+
   it('replaces the missing file of a synced photo', async () => {
     await deleteOriginalFile(phone, photo);
 
