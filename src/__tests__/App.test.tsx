@@ -34,3 +34,13 @@ it('returns to the jobs on a retry after a component threw', async () => {
 
   expect(await screen.findByText('Unsorted')).toBeOnTheScreen();
 });
+
+it('opens a sign-in link that launches the UI after the services have started', async () => {
+  const device = createTestDevice();
+  await startApp(device.platform);
+  jest.spyOn(device.platform.links, 'getInitialUrl').mockResolvedValue('jobroll://sign-in?token=a');
+
+  renderApp(device);
+
+  expect(await screen.findByText('E-mail me a sign-in link')).toBeOnTheScreen();
+});
