@@ -1,11 +1,11 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Photo } from '../domain/photo';
-import { useServiceContext } from '../hooks/useServiceContext';
+import { usePlatform } from '../hooks/useServiceContext';
+import { useThumbnailDownload } from '../hooks/useThumbnailDownload';
 import { resolvePath } from '../services/library/photoPaths';
-import { requestThumbnail } from '../services/sync/thumbnails';
 import { createStyles } from '../theme/createStyles';
 import { RADII } from '../theme/metrics';
 import { Icon } from './Icon';
@@ -30,15 +30,10 @@ export function PhotoThumbnail({
   children,
 }: PhotoThumbnailProps): ReactElement {
   const styles = useStyles();
-  const context = useServiceContext();
-  const { ImageView, files } = context.platform;
+  const { ImageView, files } = usePlatform();
   const [failedPath, setFailedPath] = useState<string | null>(null);
 
-  useEffect(() => {
-    if (thumbnailPath === null) {
-      return requestThumbnail(context, id);
-    }
-  }, [context, id, thumbnailPath]);
+  useThumbnailDownload(id, thumbnailPath);
 
   return (
     <View style={[styles.frame, { width: size ?? '100%', height: size }, style]}>

@@ -25,3 +25,13 @@ export function canRemovePhoto(
 ): boolean {
   return isFolderOwner(actor, folder) || isUploader(actor, photo);
 }
+
+/** Another person's photo moves only between folders that the user owns. */
+export function canMovePhoto(
+  actor: Actor,
+  photo: Pick<Photo, 'uploaderId'>,
+  source: Pick<Folder, 'ownerId'>,
+  target: Pick<Folder, 'ownerId'>,
+): boolean {
+  return canRemovePhoto(actor, photo, source) && canRemovePhoto(actor, photo, target);
+}

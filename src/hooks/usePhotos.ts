@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
   useInfiniteQuery,
@@ -37,6 +38,8 @@ export function usePhotoPages(list: PhotoList): UseInfiniteQueryResult<Photo[]> 
     ...PHOTO_PAGING,
     queryKey: queryKeys.photoPages(list),
     queryFn: ({ pageParam }) => getPhotoPage(context, list, pageParam),
+    // A covered grid would otherwise read all its pages again after each shot and each upload.
+    enabled: useIsFocused(),
   });
 }
 
@@ -45,6 +48,7 @@ export function usePhotoIds(list: PhotoList): UseQueryResult<string[]> {
   return useQuery({
     queryKey: queryKeys.photoIds(list),
     queryFn: () => listPhotoIds(context, list),
+    enabled: useIsFocused(),
   });
 }
 

@@ -26,11 +26,12 @@ export function useServerQuery<Data>(
   useEffect(
     () =>
       context.connectionStore.subscribe(({ lastPulledAt }, previous) => {
-        if (lastPulledAt !== previous.lastPulledAt) {
+        // `refetch` ignores `enabled`.
+        if (isSignedIn && lastPulledAt !== previous.lastPulledAt) {
           void refetch();
         }
       }),
-    [context, refetch],
+    [context, isSignedIn, refetch],
   );
 
   return query;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Folder } from '../../domain/folder';
 import type { FolderTree } from '../../domain/folderTree';
-import { isFolderOwner, isUploader } from '../../domain/permissions';
+import { canMovePhoto } from '../../domain/permissions';
 import { usePhotos } from '../../hooks/usePhotos';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';
@@ -39,15 +39,14 @@ export function MovePhotosSheet({
     },
   });
   const sourceFolderId = photos[0]?.folderId;
-  const hasOtherUploader = photos.some((photo) => !isUploader(actor, photo));
 
   function getDisabledReason(target: Folder, tree: FolderTree): string | null {
     if (target.id === sourceFolderId) {
       return t('folders.picker.alreadyHere');
     }
     const source = tree.foldersById.get(sourceFolderId ?? target.id) ?? target;
-    const ownsBothFolders = isFolderOwner(actor, source) && isFolderOwner(actor, target);
-    return hasOtherUploader && !ownsBothFolders ? t('folders.movePhotos.ownPhotosOnly') : null;
+    const canMove = photos.every((photo) => canMovePhoto(actor, photo, source, target));
+    return canMove ? null : t('folders.movePhotos.ownPhotosOnly');
   }
 
   if (isPending) {

@@ -1,14 +1,14 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Size } from '../../domain/geometry';
 import type { Photo } from '../../domain/photo';
-import { useServiceContext } from '../../hooks/useServiceContext';
+import { usePlatform } from '../../hooks/useServiceContext';
+import { useThumbnailDownload } from '../../hooks/useThumbnailDownload';
 import { resolvePath } from '../../services/library/photoPaths';
-import { requestThumbnail } from '../../services/sync/thumbnails';
 import { createStyles } from '../../theme/createStyles';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
@@ -31,15 +31,11 @@ export function PhotoImage({
 }: PhotoImageProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const context = useServiceContext();
-  const { ImageView, files } = context.platform;
+  const { ImageView, files } = usePlatform();
   const [failedPath, setFailedPath] = useState<string>();
   const isUnreadable = localPath === failedPath;
 
-  useEffect(
-    () => (thumbnailPath === null ? requestThumbnail(context, id) : undefined),
-    [context, id, thumbnailPath],
-  );
+  useThumbnailDownload(id, thumbnailPath);
 
   return (
     <View style={[styles.frame, size]}>

@@ -3,18 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
-interface DiscardSheetProps {
+export interface DiscardSheetProps {
+  title?: string;
+  message?: string;
   onDiscard: () => void;
   onClose: () => void;
 }
 
-/** Asks before unsaved text is dropped. */
-export function DiscardSheet({ onDiscard, onClose }: DiscardSheetProps): ReactElement {
+/** Asks before unsaved changes are dropped. The default words are about typed text. */
+export function DiscardSheet({
+  title,
+  message,
+  onDiscard,
+  onClose,
+}: DiscardSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ConfirmSheet
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
+      title={title ?? t('common.discard.title')}
+      message={message ?? t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}
       cancelLabel={t('common.discard.cancel')}
       isDestructive

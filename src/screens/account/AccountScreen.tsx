@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/Card';
@@ -11,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useSession } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -20,17 +20,11 @@ import { UsageCard } from './UsageCard';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const { account, sessionToken } = useSession();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
   const isSignedIn = sessionToken !== null;
 
-  // An account switch also ends the session, while the sign-in screen has the focus.
-  useEffect(() => {
-    if (!isSignedIn && isFocused) {
-      navigation.goBack();
-    }
-  }, [isSignedIn, isFocused, navigation]);
+  useGoBackWhen(!isSignedIn);
 
   function closeSheet(): void {
     setOpenSheet(null);

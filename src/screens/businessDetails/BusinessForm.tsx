@@ -1,16 +1,15 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { attempt } from 'es-toolkit';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
-import { type ComponentProps, type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ComponentProps, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { DiscardSheet } from '../../components/sheets/DiscardSheet';
+import { UnsavedChangesGuard } from '../../components/sheets/UnsavedChangesGuard';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import {
@@ -20,11 +19,11 @@ import {
   type BusinessTextField,
   parseBusinessField,
 } from '../../domain/business';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useShowToast';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { useAppNavigation } from '../../navigation/routes';
 import { saveBusinessText } from '../../services/business/businessDetails';
 import { LetterheadCard } from './LetterheadCard';
 
@@ -41,12 +40,10 @@ interface BusinessFormProps {
 export function BusinessForm({ details }: BusinessFormProps): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
-  const navigation = useAppNavigation();
   const showToast = useShowToast();
   const { isSignedIn } = useActor();
   // Holds only the edited fields, so the others follow a change that arrives from the server.
   const [edits, setEdits] = useState<Partial<BusinessText>>({});
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const inputs = useRef<Partial<Record<BusinessTextField, TextInput | null>>>({});
   const values = { ...details, ...edits };
@@ -56,12 +53,7 @@ export function BusinessForm({ details }: BusinessFormProps): ReactElement {
     onSuccess: () => showToast(t('businessDetails.saved')),
   });
   const hasChanges = BUSINESS_TEXT_FIELDS.some((field) => values[field] !== details[field]);
-  usePreventRemove(hasChanges && !saving.isSuccess, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (saving.isSuccess) {
-      navigation.goBack();
-    }
-  }, [saving.isSuccess, navigation]);
+  useGoBackWhen(saving.isSuccess);
 
   function findErrorMessage(field: BusinessTextField): string | null {
     const [error] = attempt(() => parseBusinessField(field, values[field]));
@@ -100,12 +92,7 @@ export function BusinessForm({ details }: BusinessFormProps): ReactElement {
       <Text variant="caption" color="textMuted" style={styles.explanation}>
         {t(`businessDetails.explanation.${isSignedIn ? 'signedIn' : 'signedOut'}`)}
       </Text>
-      {blockedAction && (
-        <DiscardSheet
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <UnsavedChangesGuard hasChanges={hasChanges && !saving.isSuccess} />
     </ScreenScrollView>
   );
 }

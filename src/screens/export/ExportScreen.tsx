@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
+import { MissingFolderState } from '../../components/MissingFolderState';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Skeleton } from '../../components/Skeleton';
@@ -36,8 +37,11 @@ export function ExportScreen({ route, navigation }: ScreenProps<'Export'>): Reac
     if (failedQuery) {
       return <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />;
     }
-    if (folder === undefined || photos === undefined) {
+    if (tree === undefined || photos === undefined) {
       return <Skeleton rowCount={4} rowHeight={88} />;
+    }
+    if (folder === undefined) {
+      return <MissingFolderState onShowJobs={() => navigation.popTo('Tabs', { screen: 'Jobs' })} />;
     }
     const reason = isOwner ? 'empty' : 'ownerOnly';
     return (

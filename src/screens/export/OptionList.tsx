@@ -2,7 +2,7 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import FolderTreeIcon from 'lucide-react-native/icons/folder-tree';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/Card';
@@ -29,6 +29,7 @@ export function OptionList({
 }: OptionListProps): ReactElement {
   const { t } = useTranslation();
   const isPdf = options.format === 'pdf';
+  const pairCount = useMemo(() => findReportPairs(photos).length, [photos]);
   const subfolderText =
     subfolders.length > MAX_NAMED_SUBFOLDER_COUNT
       ? t('export.subfolderCount', { count: subfolders.length })
@@ -40,7 +41,7 @@ export function OptionList({
         <SwitchRow
           icon={Columns2}
           title={t('export.pairPhotos')}
-          subtitle={t('export.pairCount', { count: findReportPairs(photos).length })}
+          subtitle={t('export.pairCount', { count: pairCount })}
           isOn={options.pairsPhotos}
           onChange={(pairsPhotos) => onChange({ pairsPhotos })}
         />

@@ -1,12 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import FolderX from 'lucide-react-native/icons/folder-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
+import { MissingFolderState } from '../../components/MissingFolderState';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Skeleton } from '../../components/Skeleton';
@@ -41,16 +39,7 @@ export function FolderDetailScreen({
         {isError && <ErrorState error={error} onRetry={refetch} />}
         {!isError && !isMissing && <Skeleton rowCount={4} rowHeight={64} />}
         {!isError && isMissing && (
-          <EmptyState
-            icon={FolderX}
-            title={t('folderDetail.missing.title')}
-            message={t('folderDetail.missing.message')}
-          >
-            <Button
-              label={t('folderDetail.missing.action')}
-              onPress={() => navigation.popTo('Tabs', { screen: 'Jobs' })}
-            />
-          </EmptyState>
+          <MissingFolderState onShowJobs={() => navigation.popTo('Tabs', { screen: 'Jobs' })} />
         )}
       </ScreenScrollView>
     </Screen>

@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { usePhotoLabel } from '../../components/photo/usePhotoLabel';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail';
 import { TagChip } from '../../components/TagChip';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getInitials } from '../../domain/initials';
 import type { Photo } from '../../domain/photo';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useActor } from '../../hooks/useSession';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
@@ -45,14 +45,13 @@ export const PhotoTile = memo(function PhotoTile({
 }: PhotoTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDateTime } = useFormatters();
+  const getPhotoLabel = usePhotoLabel();
   const { userId } = useActor();
   // Until the first sign-in, uploads wait without being shown.
   const syncState = userId === null || photo.syncState === 'synced' ? null : photo.syncState;
   const initials = getInitials(photo.uploaderName ?? '');
   const label = compact([
-    t(`folderDetail.photo.${photo.tag}`),
-    formatDateTime(photo),
+    getPhotoLabel(photo),
     photo.uploaderName && t('folderDetail.photo.uploader', { name: photo.uploaderName }),
     syncState && t(`folderDetail.photo.${syncState}`),
   ]).join(', ');

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet } from '../../components/sheets/OptionSheet';
-import { PHOTO_TAGS, type PhotoTag } from '../../domain/photo';
+import { TagSheet } from '../../components/sheets/TagSheet';
+import type { PhotoTag } from '../../domain/photo';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { tagPhotos } from '../../services/library/editPhotos';
@@ -29,14 +28,9 @@ export function TagPhotosSheet({ photoIds, onTagged, onClose }: TagPhotosSheetPr
   });
 
   return (
-    <OptionSheet
+    <TagSheet
       title={t('folderDetail.selection.tagTitle', { count })}
-      options={PHOTO_TAGS.map((tag) => ({
-        icon: Tag,
-        tone: tag === 'none' ? 'neutral' : tag,
-        title: t(`common.tags.${tag}`),
-        onPress: () => tagging.mutate(tag),
-      }))}
+      onSelect={tagging.mutate}
       onClose={onClose}
     />
   );

@@ -1,7 +1,6 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,12 +8,13 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { MediaHeader } from '../../components/photo/MediaHeader';
 import { SizedArea } from '../../components/photo/SizedArea';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { UnsavedChangesGuard } from '../../components/sheets/UnsavedChangesGuard';
 import { useBottomInsets } from '../../components/useBottomInsets';
 import { fitSize } from '../../domain/geometry';
 import { type MarkupColor, type MarkupShape, MAX_MARKUP_SHAPE_COUNT } from '../../domain/markup';
 import type { MarkupTool } from '../../domain/markupPaths';
 import type { Photo } from '../../domain/photo';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useAppNavigation } from '../../navigation/routes';
@@ -36,16 +36,10 @@ export function MarkupEditor({ photo }: MarkupEditorProps): ReactElement {
   const { edgeInset } = useBottomInsets();
   const [tool, setTool] = useState<MarkupTool>('arrow');
   const [color, setColor] = useState<MarkupColor>('red');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { shapes, hasChanges, canUndo, setShapes, undoChange } = useMarkupDraft(photo.markup);
   const saving = useMutation({ mutationFn: () => setPhotoMarkup(context, photo.id, shapes) });
 
-  usePreventRemove(hasChanges && !saving.isSuccess, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (saving.isSuccess) {
-      navigation.goBack();
-    }
-  }, [saving.isSuccess, navigation]);
+  useGoBackWhen(saving.isSuccess);
 
   function addShape(shape: MarkupShape): void {
     if (shapes.length < MAX_MARKUP_SHAPE_COUNT) {
@@ -101,20 +95,11 @@ export function MarkupEditor({ photo }: MarkupEditorProps): ReactElement {
           />
         </View>
       </View>
-      {blockedAction !== null && (
-        <ConfirmSheet
-          title={t('markup.discard.title')}
-          message={t('markup.discard.message')}
-          confirmLabel={t('common.discard.confirm')}
-          cancelLabel={t('common.discard.cancel')}
-          isDestructive
-          onConfirm={() => {
-            setBlockedAction(null);
-            navigation.dispatch(blockedAction);
-          }}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <UnsavedChangesGuard
+        hasChanges={hasChanges && !saving.isSuccess}
+        title={t('markup.discard.title')}
+        message={t('markup.discard.message')}
+      />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { MediaHeader } from '../../components/photo/MediaHeader';
 import { PhotoPlaceholder } from '../../components/photo/PhotoPlaceholder';
 import { Screen } from '../../components/Screen';
 import { useFolderTree } from '../../hooks/useFolderTree';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useShowToast } from '../../hooks/useShowToast';
 import type { ScreenProps } from '../../navigation/routes';
 import { usePhotoSequence } from './usePhotoSequence';
@@ -17,7 +17,6 @@ import { ViewerStage } from './ViewerStage';
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const isFocused = useIsFocused();
   const folder = useFolderTree().data?.foldersById.get(route.params.folderId);
   const sequence = usePhotoSequence(route.params);
   const { photo, index, photoCount, isEmpty, removedPhotoId } = sequence;
@@ -31,17 +30,17 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
     }
   }, [removedPhotoId, showToast, t]);
 
-  useEffect(() => {
-    if (isEmpty && isFocused) {
-      navigation.goBack();
-    }
-  }, [isEmpty, isFocused, navigation]);
+  useGoBackWhen(isEmpty);
 
-  function openSheet(newSheet: OpenSheet): void {
-    if (newSheet.action === 'move' || newSheet.action === 'delete') {
-      expectedRemovalId.current = newSheet.photo.id;
-    }
+  // The list can change before or after the sheet reports that it has removed its photo.
+  function changeSheet(newSheet: OpenSheet | null): void {
+    const canRemove = newSheet?.action === 'move' || newSheet?.action === 'delete';
+    expectedRemovalId.current = canRemove ? newSheet.photo.id : null;
     setSheet(newSheet);
+  }
+
+  function expectRemoval(photoId: string): void {
+    expectedRemovalId.current = photoId;
   }
 
   return (
@@ -59,7 +58,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
             variant="media"
             icon={Share}
             label={t('viewer.send.action')}
-            onPress={() => openSheet({ action: 'send', photo })}
+            onPress={() => changeSheet({ action: 'send', photo })}
           />
         )}
       </MediaHeader>
@@ -69,10 +68,12 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         <ViewerStage
           photo={photo}
           adjacentPhotos={sequence}
-          onAction={(action) => openSheet({ action, photo })}
+          onAction={(action) => changeSheet({ action, photo })}
         />
       )}
-      {sheet !== null && <ViewerSheet {...sheet} onClose={() => setSheet(null)} />}
+      {sheet !== null && (
+        <ViewerSheet {...sheet} onRemoved={expectRemoval} onClose={() => changeSheet(null)} />
+      )}
     </Screen>
   );
 }

@@ -20,10 +20,12 @@ export interface OpenSheet {
 }
 
 interface ViewerSheetProps extends OpenSheet {
+  /** Called after `onClose` when the photo was moved or deleted. */
+  onRemoved: (photoId: string) => void;
   onClose: () => void;
 }
 
-export function ViewerSheet({ action, photo, onClose }: ViewerSheetProps): ReactElement {
+export function ViewerSheet({ action, photo, onRemoved, onClose }: ViewerSheetProps): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
   const photoIds = [photo.id];
@@ -45,9 +47,21 @@ export function ViewerSheet({ action, photo, onClose }: ViewerSheetProps): React
     case 'pair':
       return <PairSheet photo={photo} onClose={onClose} />;
     case 'move':
-      return <MovePhotosSheet photoIds={photoIds} onClose={onClose} />;
+      return (
+        <MovePhotosSheet
+          photoIds={photoIds}
+          onMoved={() => onRemoved(photo.id)}
+          onClose={onClose}
+        />
+      );
     case 'delete':
-      return <DeletePhotosSheet photoIds={photoIds} onClose={onClose} />;
+      return (
+        <DeletePhotosSheet
+          photoIds={photoIds}
+          onDeleted={() => onRemoved(photo.id)}
+          onClose={onClose}
+        />
+      );
     case 'send':
       return (
         <SendSheet

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
-import { PHOTO_TAGS, type PhotoTag } from '../../domain/photo';
+import { TagSheet } from '../../components/sheets/TagSheet';
+import type { PhotoTag } from '../../domain/photo';
 
 interface DefaultTagRowProps {
   tag: PhotoTag;
@@ -25,16 +25,11 @@ export function DefaultTagRow({ tag: selectedTag, onChange }: DefaultTagRowProps
         onPress={() => setIsChoosing(true)}
       />
       {isChoosing && (
-        <OptionSheet
+        <TagSheet
           title={t('settings.defaultTag')}
           subtitle={t('settings.defaultTagSubtitle')}
-          options={PHOTO_TAGS.map((tag) => ({
-            icon: Tag,
-            tone: tag === 'none' ? 'neutral' : tag,
-            title: t(`common.tags.${tag}`),
-            isSelected: tag === selectedTag,
-            onPress: () => onChange(tag),
-          }))}
+          selectedTag={selectedTag}
+          onSelect={onChange}
           onClose={() => setIsChoosing(false)}
         />
       )}

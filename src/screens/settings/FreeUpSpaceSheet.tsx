@@ -31,7 +31,11 @@ export function FreeUpSpaceSheet({ onClose }: FreeUpSpaceSheetProps): ReactEleme
   const { formatBytes } = useFormatters();
   const { isSignedIn } = useActor();
   const [minAgeDays, setMinAgeDays] = useState(DEFAULT_MIN_AGE_DAYS);
-  const { data: volume, error } = useQuery({
+  const {
+    data: volume,
+    error,
+    isPlaceholderData,
+  } = useQuery({
     queryKey: queryKeys.freeableSpace(minAgeDays),
     queryFn: () => getFreeableSpace(context, minAgeDays),
     placeholderData: keepPreviousData,
@@ -65,7 +69,7 @@ export function FreeUpSpaceSheet({ onClose }: FreeUpSpaceSheetProps): ReactEleme
       title={t('settings.freeUp.title')}
       message={t('settings.freeUp.message')}
       confirmLabel={t('settings.freeUp.confirm')}
-      isDisabled={count === 0}
+      isDisabled={count === 0 || isPlaceholderData}
       isLoading={removal.isPending}
       onConfirm={removal.mutate}
       onClose={onClose}

@@ -27,6 +27,12 @@ export function NameStep(): ReactElement {
     }
   }
 
+  function submitName(): void {
+    if (!submission.isPending) {
+      submission.mutate();
+    }
+  }
+
   return (
     <>
       <StepIntro
@@ -44,12 +50,12 @@ export function NameStep(): ReactElement {
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={changeName}
-        onSubmitEditing={() => submission.mutate()}
+        onSubmitEditing={submitName}
       />
       <Button
         label={t('signIn.name.submit')}
         isLoading={submission.isPending}
-        onPress={submission.mutate}
+        onPress={submitName}
       />
     </>
   );

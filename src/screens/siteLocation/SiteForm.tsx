@@ -1,19 +1,19 @@
-import { type NavigationAction, useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { DiscardSheet } from '../../components/sheets/DiscardSheet';
+import { UnsavedChangesGuard } from '../../components/sheets/UnsavedChangesGuard';
 import { type Folder, getSite } from '../../domain/folder';
 import type { FolderTree } from '../../domain/folderTree';
 import type { Site } from '../../domain/position';
+import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { usePosition } from '../../hooks/usePosition';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
-import { useAppNavigation } from '../../navigation/routes';
 import { setFolderSite } from '../../services/library/editFolders';
 import { CoordinatesField } from './CoordinatesField';
 import { CurrentPositionButton } from './CurrentPositionButton';
@@ -29,12 +29,10 @@ interface SiteFormProps {
 export function SiteForm({ tree, folder }: SiteFormProps): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
-  const navigation = useAppNavigation();
   const showToast = useShowToast();
   const positionState = usePosition(useIsFocused());
   const draft = useSiteDraft(folder, positionState.position);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   const saving = useMutation({
     mutationFn: (site: Site | null) => setFolderSite(context, folder.id, site),
@@ -42,14 +40,7 @@ export function SiteForm({ tree, folder }: SiteFormProps): ReactElement {
       showToast(t(site ? 'siteLocation.saved' : 'siteLocation.removed')),
     onSettled: () => setIsConfirmingRemoval(false),
   });
-  usePreventRemove(draft.hasChanges && !saving.isSuccess, ({ data }) =>
-    setBlockedAction(data.action),
-  );
-  useEffect(() => {
-    if (saving.isSuccess) {
-      navigation.goBack();
-    }
-  }, [saving.isSuccess, navigation]);
+  useGoBackWhen(saving.isSuccess);
 
   return (
     <ScreenScrollView
@@ -93,12 +84,7 @@ export function SiteForm({ tree, folder }: SiteFormProps): ReactElement {
           onClose={() => setIsConfirmingRemoval(false)}
         />
       )}
-      {blockedAction && (
-        <DiscardSheet
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <UnsavedChangesGuard hasChanges={draft.hasChanges && !saving.isSuccess} />
     </ScreenScrollView>
   );
 }

@@ -1,11 +1,10 @@
-import FolderX from 'lucide-react-native/icons/folder-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
+import { MissingFolderState } from '../../components/MissingFolderState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useFolderTree } from '../../hooks/useFolderTree';
@@ -26,7 +25,9 @@ export function SiteLocationScreen({
       <Header title={t('siteLocation.title')} subtitle={folder?.name} onBack={navigation.goBack} />
       {isPending && <Skeleton rowCount={3} rowHeight={160} style={styles.skeleton} />}
       {isLoadingError && <ErrorState error={error} onRetry={refetch} />}
-      {tree && !folder && <EmptyState icon={FolderX} title={t('errors.folder_not_found')} />}
+      {tree && !folder && (
+        <MissingFolderState onShowJobs={() => navigation.popTo('Tabs', { screen: 'Jobs' })} />
+      )}
       {tree && folder && <SiteForm tree={tree} folder={folder} />}
     </Screen>
   );

@@ -19,7 +19,7 @@ export function LocalPhotosBanner({ count }: LocalPhotosBannerProps): ReactEleme
   const context = useServiceContext();
   const { account } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
-  const backup = useMutation({
+  const backUp = useMutation({
     mutationFn: () => backUpAllPhotos(context),
     onSuccess: () => setIsConfirming(false),
   });
@@ -38,8 +38,8 @@ export function LocalPhotosBanner({ count }: LocalPhotosBannerProps): ReactEleme
           title={t('syncActivity.local.confirmTitle', { count })}
           message={t('syncActivity.local.confirmMessage', { email: account?.user.email })}
           confirmLabel={t('syncActivity.local.action')}
-          isLoading={backup.isPending}
-          onConfirm={backup.mutate}
+          isLoading={backUp.isPending}
+          onConfirm={backUp.mutate}
           onClose={() => setIsConfirming(false)}
         />
       )}

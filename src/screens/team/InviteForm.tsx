@@ -1,17 +1,15 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { DiscardSheet } from '../../components/sheets/DiscardSheet';
+import { UnsavedChangesGuard } from '../../components/sheets/UnsavedChangesGuard';
 import { TextField } from '../../components/TextField';
 import { queryKeys } from '../../hooks/queryKeys';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { useAppNavigation } from '../../navigation/routes';
 import { inviteMembers } from '../../services/sharing/team';
 import { RADII } from '../../theme/metrics';
 
@@ -22,13 +20,10 @@ interface InviteFormProps {
 export function InviteForm({ folderId }: InviteFormProps): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
-  const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   const [input, setInput] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(input.trim() !== '', ({ data }) => setBlockedAction(data.action));
 
   const submission = useMutation({
     mutationFn: () => inviteMembers(context, folderId, input),
@@ -54,6 +49,12 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
     setErrorMessage(null);
   }
 
+  function submitInvites(): void {
+    if (!submission.isPending) {
+      submission.mutate();
+    }
+  }
+
   return (
     <View style={styles.form}>
       <TextField
@@ -75,18 +76,13 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
             label={t('team.invite.action')}
             isLoading={submission.isPending}
             style={styles.button}
-            onPress={submission.mutate}
+            onPress={submitInvites}
           />
         }
         onChangeText={changeInput}
-        onSubmitEditing={() => submission.mutate()}
+        onSubmitEditing={submitInvites}
       />
-      {blockedAction && (
-        <DiscardSheet
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <UnsavedChangesGuard hasChanges={input.trim() !== ''} />
     </View>
   );
 }

@@ -2,10 +2,9 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
+import { MissingFolderState } from '../../components/MissingFolderState';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SignedOutState } from '../../components/SignedOutState';
@@ -41,18 +40,7 @@ export function TeamScreen({ navigation, route }: ScreenProps<'Team'>): ReactEle
     if (tree.isError) {
       return <ErrorState error={tree.error} onRetry={tree.refetch} />;
     }
-    return (
-      <EmptyState
-        icon={Users}
-        title={t('folderDetail.missing.title')}
-        message={t('folderDetail.missing.message')}
-      >
-        <Button
-          label={t('folderDetail.missing.action')}
-          onPress={() => navigation.popTo('Tabs', { screen: 'Jobs' })}
-        />
-      </EmptyState>
-    );
+    return <MissingFolderState onShowJobs={() => navigation.popTo('Tabs', { screen: 'Jobs' })} />;
   }
 
   return (

@@ -3,7 +3,7 @@ import { selectPhotosByIds } from '../../database/photoQueries';
 import { AppError } from '../../domain/AppError';
 import { getFolder } from '../../domain/folderTree';
 import type { MarkupShape } from '../../domain/markup';
-import { canRemovePhoto } from '../../domain/permissions';
+import { canMovePhoto } from '../../domain/permissions';
 import { type EditablePhotoFields, parseNote, type PhotoTag } from '../../domain/photo';
 import { getIds } from '../../domain/records';
 import { getActor, type ServiceContext } from '../ServiceContext';
@@ -55,9 +55,7 @@ export function movePhotos(
     const target = getFolder(tree, folderId);
     const photos = await selectPhotosByIds(transaction, photoIds);
     for (const photo of photos) {
-      // Another person's photo moves only between folders that the user owns.
-      const source = getFolder(tree, photo.folderId);
-      if (!canRemovePhoto(actor, photo, source) || !canRemovePhoto(actor, photo, target)) {
+      if (!canMovePhoto(actor, photo, getFolder(tree, photo.folderId), target)) {
         throw new AppError('uploader_required', `photoId=${photo.id} has another uploader`);
       }
     }
