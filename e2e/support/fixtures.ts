@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { SAMPLE_DEVICE_NAME } from '../../dev/preview/launchParameters';
 import type { DeviceState } from '../../dev/standIns/deviceState';
 import { SERVER_URL } from './environment';
-import type { Phone } from './Phone';
+import { Phone } from './Phone';
 
 // react-native-actions-sheet listens for Android's back button, which a browser does not have.
 const BACK_HANDLER_ERROR = 'BackHandler is not supported on web and should not be used.';
