@@ -42,8 +42,8 @@ export class ApiError extends AppError {
   }
 }
 
-export function isRefusal({ status }: ApiError): boolean {
-  return status !== null && REFUSAL_STATUSES.includes(status);
+export function isRefusal(error: unknown): error is ApiError & { status: number } {
+  return error instanceof ApiError && REFUSAL_STATUSES.some((status) => status === error.status);
 }
 
 function isErrorResponse(body: unknown): body is ErrorResponse {

@@ -1,11 +1,10 @@
 import type { BusinessText, BusinessTextField } from '../domain/business';
 import { patchUser } from './accountApi';
 import { type ApiClient, requestJson, requestNoContent, type Schemas } from './ApiClient';
-import { ApiError } from './ApiError';
-import { readUploadReply } from './fileApi';
+import { downloadServerFile, readUploadReply } from './fileApi';
 import { runTransfer } from './runTransfer';
 
-const LOGO_PATH = '/me/logo';
+const LOGO_URL = '/me/logo';
 
 const PROFILE_KEYS: Record<BusinessTextField, keyof Schemas['ProfileUpdate']> = {
   name: 'businessName',
@@ -40,7 +39,7 @@ export async function uploadLogo(client: ApiClient, path: string): Promise<strin
   const reply = await runTransfer(platform, {}, (controls) =>
     platform.fileTransfer.uploadMultipart({
       ...controls,
-      url: serverUrl + LOGO_PATH,
+      url: serverUrl + LOGO_URL,
       headers,
       path,
     }),
@@ -48,18 +47,10 @@ export async function uploadLogo(client: ApiClient, path: string): Promise<strin
   return (await readUploadReply<Schemas['UserResponse']>(client, reply)).logoSha256;
 }
 
-export async function downloadLogo(
-  { platform, serverUrl, headers }: ApiClient,
-  path: string,
-): Promise<void> {
-  const { status } = await runTransfer(platform, {}, (controls) =>
-    platform.fileTransfer.downloadFile({ ...controls, url: serverUrl + LOGO_PATH, headers, path }),
-  );
-  if (status !== 200) {
-    throw new ApiError('server_error', `Download of the logo got status=${status}`, status);
-  }
+export function downloadLogo(client: ApiClient, path: string): Promise<void> {
+  return downloadServerFile(client, { url: LOGO_URL, path });
 }
 
 export function deleteLogo(client: ApiClient): Promise<void> {
-  return requestNoContent(client, { method: 'DELETE', url: LOGO_PATH });
+  return requestNoContent(client, { method: 'DELETE', url: LOGO_URL });
 }

@@ -43,19 +43,26 @@ export async function uploadPhotoFile(
   return convertPhotoResponse(await readUploadReply(client, reply));
 }
 
-export async function downloadPhotoFile(
+/** `url` is relative to the server, and `path` is the file to write. */
+export async function downloadServerFile(
   { platform, serverUrl, headers }: ApiClient,
-  download: PhotoDownload,
-  path: string,
+  { url, path, ...transfer }: { url: string; path: string } & Partial<TransferControls>,
 ): Promise<void> {
-  const query = download.size === 'original' ? '' : `?size=${download.size}`;
-  const url = `${serverUrl}/photos/${download.photoId}/file${query}`;
-  const { status } = await runTransfer(platform, download, (controls) =>
-    platform.fileTransfer.downloadFile({ ...controls, url, headers, path }),
+  const { status } = await runTransfer(platform, transfer, (controls) =>
+    platform.fileTransfer.downloadFile({ ...controls, url: serverUrl + url, headers, path }),
   );
   // A download reports no error body, so a 401 is left for the next pull to confirm.
   if (status !== 200) {
-    const message = `Download of photoId=${download.photoId} got status=${status}`;
+    const message = `Download of url=${url} got status=${status}`;
     throw new ApiError(status === 404 ? 'photo_not_found' : 'server_error', message, status);
   }
+}
+
+export function downloadPhotoFile(
+  client: ApiClient,
+  { photoId, size, ...transfer }: PhotoDownload,
+  path: string,
+): Promise<void> {
+  const query = size === 'original' ? '' : `?size=${size}`;
+  return downloadServerFile(client, { ...transfer, url: `/photos/${photoId}/file${query}`, path });
 }

@@ -17,7 +17,7 @@ export function isOneOf(column: Column, values: string[]): SQL {
  * Inserts `rows`, replacing those with the same primary key. Each batch is one JSON parameter,
  * which is several times faster than binding every value.
  */
-export async function replaceRows<Table extends SQLiteTable>(
+export async function upsertRows<Table extends SQLiteTable>(
   executor: Executor,
   table: Table,
   rows: Table['$inferSelect'][],

@@ -2,7 +2,7 @@ import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { EditableFolderFields, Folder } from '../domain/folder';
 import { buildFolderTree, type FolderTree } from '../domain/folderTree';
-import { isOneOf, replaceRows, selectRows } from './bulk';
+import { isOneOf, selectRows, upsertRows } from './bulk';
 import { getEditTime } from './editTime';
 import type { Executor } from './openDatabase';
 import { folders } from './schema';
@@ -58,7 +58,7 @@ export async function selectRemovedFolders(executor: Executor): Promise<Folder[]
 
 /** Inserts or replaces whole rows. */
 export function saveFolders(executor: Executor, rows: Folder[]): Promise<void> {
-  return replaceRows(executor, folders, rows);
+  return upsertRows(executor, folders, rows);
 }
 
 export async function deleteFolderRows(executor: Executor, folderIds: string[]): Promise<void> {

@@ -3,7 +3,7 @@ import { chunk, omit } from 'es-toolkit';
 
 import type { EditablePhotoFields, Photo, PhotoTag } from '../domain/photo';
 import { getSearchKey } from '../domain/text';
-import { isOneOf, MAX_ROWS_PER_INSERT, replaceRows } from './bulk';
+import { isOneOf, MAX_ROWS_PER_INSERT, upsertRows } from './bulk';
 import { getEditTime } from './editTime';
 import type { Executor } from './openDatabase';
 import { photos } from './schema';
@@ -58,7 +58,7 @@ function buildPhotoRow(photo: Photo): typeof photos.$inferSelect {
 
 /** Inserts or replaces whole rows. */
 export function savePhotos(executor: Executor, rows: Photo[]): Promise<void> {
-  return replaceRows(executor, photos, rows.map(buildPhotoRow));
+  return upsertRows(executor, photos, rows.map(buildPhotoRow));
 }
 
 export async function insertPhotos(executor: Executor, newPhotos: Photo[]): Promise<void> {

@@ -1,6 +1,6 @@
 import { parseEmailAddress } from './emailAddress';
 import type { Size } from './geometry';
-import { parseLine } from './text';
+import { parseLine, removeFormatCharacters } from './text';
 
 export const BUSINESS_TEXT_FIELDS = ['name', 'phone', 'email'] as const;
 export type BusinessTextField = (typeof BUSINESS_TEXT_FIELDS)[number];
@@ -21,8 +21,7 @@ export interface BusinessDetails extends BusinessText {
 
 /** Returns the value to store: one trimmed line, which can be empty. */
 export function parseBusinessField(field: BusinessTextField, input: string): string {
-  // A number copied from the phone's contacts is wrapped in invisible direction marks.
-  const value = input.replace(/[\u202A-\u202E]/g, '').trim();
+  const value = removeFormatCharacters(input).trim();
   if (field === 'email') {
     return value === '' ? value : parseEmailAddress(value);
   }

@@ -7,7 +7,7 @@ export type BusinessField = keyof BusinessDetails;
 
 const BUSINESS_FIELDS: BusinessField[] = [...BUSINESS_TEXT_FIELDS, 'logo'];
 
-/** The business details on this phone, and how they stand with the server. */
+/** The business details on this phone, and their sync state. */
 export interface BusinessRecord {
   details: BusinessDetails;
   /** Edited here and not yet on the server, so the server's values do not replace them. */

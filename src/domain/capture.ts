@@ -1,4 +1,4 @@
-import { type CaptureTime, getWallClockDate } from './captureTime';
+import { type CaptureTime, formatWallClockTime } from './captureTime';
 import type { PhotoTag } from './photo';
 import type { Position } from './position';
 
@@ -18,12 +18,6 @@ export interface Capture extends CaptureTime {
   interruptedAttemptCount: number;
   /** True between the photo's commit and the removal of the raw file. */
   isProcessed: boolean;
-}
-
-/** `yyyy-MM-dd HH:mm:ss` where the photo was taken, whatever the phone's locale and time zone. */
-export function formatWallClockTime(captureTime: CaptureTime): string {
-  const isoTime = getWallClockDate(captureTime).toISOString();
-  return isoTime.slice(0, 'yyyy-MM-ddTHH:mm:ss'.length).replace('T', ' ');
 }
 
 export function buildPhotoFileName(captureTime: CaptureTime, suffix: string): string {

@@ -7,9 +7,15 @@ export function getWallClockDate({ takenAt, utcOffsetMinutes }: CaptureTime): Da
   return new Date(takenAt + utcOffsetMinutes * 60_000);
 }
 
+/** `yyyy-MM-dd HH:mm:ss` where the photo was taken, whatever the phone's locale and time zone. */
+export function formatWallClockTime(captureTime: CaptureTime): string {
+  const isoTime = getWallClockDate(captureTime).toISOString();
+  return isoTime.slice(0, 'yyyy-MM-ddTHH:mm:ss'.length).replace('T', ' ');
+}
+
 /** `yyyy-MM-dd` where the photo was taken. */
 export function getCaptureDay(captureTime: CaptureTime): string {
-  return getWallClockDate(captureTime).toISOString().slice(0, 'yyyy-MM-dd'.length);
+  return formatWallClockTime(captureTime).slice(0, 'yyyy-MM-dd'.length);
 }
 
 /** As in `-07:00`. */

@@ -1,8 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { getCaptureDay } from './captureTime';
 import type { Rect, Size } from './geometry';
 import type { PairSide, PhotoPair } from './pairs';
 
-const DAY_MS = 86_400_000;
 /** In pixels: the common height of photos side by side, or the common width of stacked ones. */
 const MAX_SHARED_EDGE = 2000;
 const GAP_RATIO = 0.008;
@@ -58,5 +59,8 @@ export function selectArrangement({ before, after }: PairSizes): Arrangement {
 
 /** Counts calendar days where the photos were taken. */
 export function countDaysApart({ before, after }: PhotoPair): number {
-  return Math.abs(Date.parse(getCaptureDay(after)) - Date.parse(getCaptureDay(before))) / DAY_MS;
+  return (
+    Math.abs(Date.parse(getCaptureDay(after)) - Date.parse(getCaptureDay(before))) /
+    millisecondsInDay
+  );
 }

@@ -1,16 +1,14 @@
 import { compact, uniq } from 'es-toolkit';
 
 import { AppError } from './AppError';
-import { normalizeText } from './text';
+import { normalizeText, removeFormatCharacters } from './text';
 
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s@,;:<>]+@([^\s@,;:<>.]+\.)+[^\s@,;:<>.]{2,}$/;
-// Contact apps copy an address with zero-width and text-direction marks around it.
-const FORMAT_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** Also accepts `Name <address>` and `mailto:address`. Returns the address in lower case. */
 export function parseEmailAddress(input: string): string {
-  const text = normalizeText(input.replace(FORMAT_CHARACTERS, ''));
+  const text = normalizeText(removeFormatCharacters(input));
   if (text === '') {
     throw new AppError('email_empty', 'input is empty after trimming');
   }

@@ -1,5 +1,4 @@
-import { formatWallClockTime } from './capture';
-import { type CaptureTime, formatUtcOffset } from './captureTime';
+import { type CaptureTime, formatUtcOffset, formatWallClockTime } from './captureTime';
 import type { Size } from './geometry';
 import type { Coordinates } from './position';
 import {

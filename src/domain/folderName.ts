@@ -1,6 +1,6 @@
 import { AppError } from './AppError';
 import type { Folder } from './folder';
-import { countCodePoints, normalizeText } from './text';
+import { assertMaxLength, normalizeLine, normalizeText } from './text';
 
 export const MAX_FOLDER_NAME_LENGTH = 80;
 
@@ -11,18 +11,11 @@ export function getFolderNameKey(name: string): string {
 
 /** Returns the name to store: one line, trimmed, in NFC. */
 export function parseFolderName(input: string): string {
-  const name = normalizeText(input).replace(/\s+/g, ' ');
-  const length = countCodePoints(name);
-  if (length === 0) {
+  const name = normalizeLine(input);
+  if (name === '') {
     throw new AppError('folder_name_empty', 'name is empty after trimming');
   }
-  if (length > MAX_FOLDER_NAME_LENGTH) {
-    throw new AppError(
-      'folder_name_too_long',
-      `length=${length} exceeds MAX_FOLDER_NAME_LENGTH=${MAX_FOLDER_NAME_LENGTH}`,
-      { maxLength: MAX_FOLDER_NAME_LENGTH },
-    );
-  }
+  assertMaxLength(name, MAX_FOLDER_NAME_LENGTH, 'folder_name_too_long');
   return name;
 }
 

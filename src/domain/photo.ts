@@ -1,6 +1,5 @@
-import { AppError } from './AppError';
 import type { MarkupShape } from './markup';
-import { countCodePoints, normalizeText } from './text';
+import { assertMaxLength, normalizeText } from './text';
 
 export const MAX_NOTE_LENGTH = 500;
 
@@ -54,14 +53,7 @@ export interface Photo extends EditablePhotoFields {
 
 export function parseNote(input: string): string {
   const note = normalizeText(input);
-  const length = countCodePoints(note);
-  if (length > MAX_NOTE_LENGTH) {
-    throw new AppError(
-      'note_too_long',
-      `length=${length} exceeds MAX_NOTE_LENGTH=${MAX_NOTE_LENGTH}`,
-      { maxLength: MAX_NOTE_LENGTH },
-    );
-  }
+  assertMaxLength(note, MAX_NOTE_LENGTH, 'note_too_long');
   return note;
 }
 

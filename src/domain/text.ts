@@ -1,4 +1,4 @@
-import { AppError } from './AppError';
+import { AppError, type ErrorCode } from './AppError';
 
 // PostgreSQL cannot store NUL or an unpaired surrogate, and pasted text can hold either.
 const UNSTORABLE_CHARACTERS = /[\0\p{Surrogate}]/gu;
@@ -11,16 +11,27 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+export function normalizeLine(text: string): string {
+  return normalizeText(text).replace(/\s+/g, ' ');
+}
+
+export function assertMaxLength(text: string, maxLength: number, errorCode: ErrorCode): void {
+  const length = countCodePoints(text);
+  if (length > maxLength) {
+    throw new AppError(errorCode, `length=${length} exceeds maxLength=${maxLength}`, { maxLength });
+  }
+}
+
 /** Returns one trimmed line, which can be empty. */
 export function parseLine(input: string, maxLength: number): string {
-  const line = normalizeText(input).replace(/\s+/g, ' ');
-  const length = countCodePoints(line);
-  if (length > maxLength) {
-    throw new AppError('text_too_long', `length=${length} exceeds maxLength=${maxLength}`, {
-      maxLength,
-    });
-  }
+  const line = normalizeLine(input);
+  assertMaxLength(line, maxLength, 'text_too_long');
   return line;
+}
+
+/** Contact apps copy a value with zero-width and text-direction marks around it. */
+export function removeFormatCharacters(text: string): string {
+  return text.replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '');
 }
 
 // Letters that Unicode does not decompose, and the punctuation that phone keyboards substitute.

@@ -1,5 +1,4 @@
-import { formatWallClockTime } from './capture';
-import type { CaptureTime } from './captureTime';
+import { type CaptureTime, formatWallClockTime } from './captureTime';
 import { formatCoordinates, isPositionAccurate, type Position } from './position';
 
 // The saved JPEG and the camera's live preview both draw from these values.

@@ -1,10 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { memoize, upperFirst } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import { type CaptureTime, getWallClockDate } from '../domain/captureTime';
 import type { Clock } from '../platform/Clock';
 
-const DAY_MS = 86_400_000;
 const DAYS_PER_WEEK = 7;
 
 const DATE_STYLES = {
@@ -58,7 +58,7 @@ export function createDateFormatters(locale: string, t: TFunction, clock: Clock)
 
   function getAgeInDays(time: Time): number {
     const getDayIndex = (value: Time): number =>
-      Math.floor(toWallClockDate(value).getTime() / DAY_MS);
+      Math.floor(toWallClockDate(value).getTime() / millisecondsInDay);
     return getDayIndex(clock.getTime()) - getDayIndex(time);
   }
 

@@ -24,7 +24,7 @@ export function createToastStore(): ToastStore {
   return {
     ...store,
     showToast(message, tone = 'success') {
-      // A confirmation gives way to the next toast; a problem stays for its whole duration.
+      // The next toast replaces a `success` toast. Any other stays for its whole duration.
       const remainingToasts = store
         .getState()
         .toasts.filter((toast) => toast.tone !== 'success' && toast.message !== message);

@@ -82,9 +82,14 @@ it('reads back any formatted pair, with decimal points or commas', () => {
   const buildAngle = (limit) => fc.integer({ min: -limit * 1e5, max: limit * 1e5 });
 
   fc.assert(
-    fc.property(buildAngle(90), buildAngle(180), fc.constantFrom('.', ','), (lat, lng, mark) => {
-      const text = formatCoordinates({ lat: lat / 1e5, lng: lng / 1e5 });
-      expect(parseToText(text.replaceAll('.', mark))).toBe(text);
-    }),
+    fc.property(
+      buildAngle(90),
+      buildAngle(180),
+      fc.constantFrom('.', ','),
+      (lat, lng, separator) => {
+        const text = formatCoordinates({ lat: lat / 1e5, lng: lng / 1e5 });
+        expect(parseToText(text.replaceAll('.', separator))).toBe(text);
+      },
+    ),
   );
 });

@@ -2,6 +2,7 @@ import { chunk, groupBy } from 'es-toolkit';
 
 import { getFolderPath, getSubtree } from '../folderTree';
 import type { Size } from '../geometry';
+import { excludePairedPhotos } from '../pairs';
 import type { Photo } from '../photo';
 import type { ExportContent } from './exportContent';
 import type { ExportOptions } from './exportOptions';
@@ -38,8 +39,7 @@ export function planReport(
   { photosPerPage, pairsPhotos }: Pick<ExportOptions, 'photosPerPage' | 'pairsPhotos'>,
 ): ReportPlan {
   const pairs = pairsPhotos ? findReportPairs(photos) : [];
-  const pairedPhotos = new Set(pairs.flatMap(({ before, after }) => [before, after]));
-  const unpairedPhotos = photos.filter((photo) => !pairedPhotos.has(photo));
+  const unpairedPhotos = excludePairedPhotos(photos, pairs);
   const pairsByFolderId = groupBy(pairs, ({ after }) => after.folderId);
   const unpairedByFolderId = groupBy(unpairedPhotos, ({ folderId }) => folderId);
 

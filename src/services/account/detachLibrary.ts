@@ -39,7 +39,7 @@ function buildLocalPhoto(photo: Photo, newIds: NewIds): Photo {
 }
 
 /** An unfinished pull can leave a photo outside the tree, and no later pull will bring it back. */
-async function adoptOrphans(
+async function recoverOrphanedPhotos(
   context: ServiceContext,
   transaction: Executor,
   photos: Photo[],
@@ -67,7 +67,7 @@ export async function detachLibrary(
     const hasFile = photo.localPath !== null && photo.deletedAt === null;
     return hasFile && (keptUploaders === 'all' || !isDownloadedCopy);
   });
-  const photos = await adoptOrphans(context, transaction, keptPhotos);
+  const photos = await recoverOrphanedPhotos(context, transaction, keptPhotos);
   const tree = await selectFolderTree(transaction);
   const usedFolderIds = new Set(photos.map(({ folderId }) => folderId));
   const folders = getDescendants(tree, null).filter(

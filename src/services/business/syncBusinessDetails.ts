@@ -48,7 +48,7 @@ async function sendField(
   });
 }
 
-/** One request a field, so that a refused value holds back no other. It stays on the phone. */
+/** One request for each field, so that a refused value blocks no other. It stays on the phone. */
 async function sendUnsentFields(
   context: ServiceContext,
   client: ApiClient,
@@ -58,7 +58,7 @@ async function sendUnsentFields(
     try {
       await sendField(context, client, record, field);
     } catch (error) {
-      if (!(error instanceof ApiError && isRefusal(error))) {
+      if (!isRefusal(error)) {
         throw error;
       }
       context.platform.logger.logWarning(`The server refused the business field=${field}`, error);

@@ -88,16 +88,15 @@ export async function deleteFolder(
     const { photos } = planDelete(scope, confirmedPhotos, tree, getActor(context));
     await recordPhotoDeletion(context, transaction, photos, scope);
 
+    if (scope === 'device') {
+      return;
+    }
+    const folder = getEditableFolder(context, tree, folderId);
     const now = context.platform.clock.getTime();
     if (scope === 'both') {
-      await deleteEmptyFolders(transaction, tree, getEditableFolder(context, tree, folderId), now);
-    } else if (scope === 'cloud') {
-      await replaceWithLocalCopies(
-        transaction,
-        tree,
-        getEditableFolder(context, tree, folderId),
-        now,
-      );
+      await deleteEmptyFolders(transaction, tree, folder, now);
+    } else {
+      await replaceWithLocalCopies(transaction, tree, folder, now);
     }
   });
   await deleteObsoleteFiles(context);

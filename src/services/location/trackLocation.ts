@@ -17,15 +17,15 @@ export function canReadPosition(access: LocationAccess | null): boolean {
 
 /** Reports the access and every reading, and restarts a watch that fails. Shows no prompt. */
 export function trackLocation(
-  { platform: { location, logger } }: ServiceContext,
+  { platform: { clock, location, logger } }: ServiceContext,
   { onAccess, onPosition }: LocationListener,
 ): Unsubscribe {
   let isStopped = false;
   let stopWatch: Unsubscribe | undefined;
-  let retryTimeout: ReturnType<typeof setTimeout> | undefined;
+  let cancelRetry: Unsubscribe | undefined;
 
   function releaseResources(): void {
-    clearTimeout(retryTimeout);
+    cancelRetry?.();
     stopWatch?.();
     stopWatch = undefined;
   }
@@ -33,7 +33,7 @@ export function trackLocation(
   function scheduleRetry(): void {
     releaseResources();
     if (!isStopped) {
-      retryTimeout = setTimeout(() => void startWatch().catch(handleError), RETRY_DELAY_MS);
+      cancelRetry = clock.startTimer(() => void startWatch().catch(handleError), RETRY_DELAY_MS);
     }
   }
 

@@ -21,7 +21,7 @@ function keepSocketOpen(
   { onChange, onReconnect }: LiveUpdateListeners,
 ): Unsubscribe {
   let failureCount = 0;
-  let stop: Unsubscribe;
+  let cancelConnection: Unsubscribe;
 
   function handleChange(): void {
     if (failureCount > 0) {
@@ -34,17 +34,20 @@ function keepSocketOpen(
   function handleClose(): void {
     const delayMs = Math.min(BASE_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
     failureCount += 1;
-    stop = platform.clock.startTimer(connect, delayMs);
-    // The pull finds a revoked session, and stands in for events behind a proxy that blocks them.
+    cancelConnection = platform.clock.startTimer(openSocket, delayMs);
+    // The pull finds a revoked session, and is the fallback when a proxy blocks WebSockets.
     onChange();
   }
 
-  function connect(): void {
-    stop = openEventSocket(platform, session, { onChange: handleChange, onClose: handleClose });
+  function openSocket(): void {
+    cancelConnection = openEventSocket(platform, session, {
+      onChange: handleChange,
+      onClose: handleClose,
+    });
   }
 
-  connect();
-  return () => stop();
+  openSocket();
+  return () => cancelConnection();
 }
 
 /** Holds a WebSocket while the app is in the foreground, signed in and online. */

@@ -49,7 +49,7 @@ async function sendJob(context: ServiceContext, job: SyncJob): Promise<void> {
       await sendDeletion(context, job, job.photoId);
     }
   } catch (error) {
-    if (!(error instanceof ApiError && isRefusal(error))) {
+    if (!isRefusal(error)) {
       throw error;
     }
     await handleRefusedJob(context, job, error);

@@ -22,7 +22,7 @@ const RECOVERY_FOLDER_REUSE_MS = 10 * 60_000;
 
 /**
  * Photos upload into this folder without the user's choice, so it must be private. The phone does
- * not know an older folder's links and invites, so each incident gets a new one.
+ * not know an older folder's links and invites, so a later recovery creates a new one.
  */
 async function findOrCreateRecoveryFolder(
   context: ServiceContext,

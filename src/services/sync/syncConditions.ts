@@ -35,7 +35,7 @@ export function canRunJobs(context: ServiceContext): boolean {
   return getSyncBlocker(context) === null;
 }
 
-/** "Wi-Fi only" holds back the jobs, but not pulls or what the user asks for. */
+/** "Wi-Fi only" blocks the jobs, but not pulls or what the user asks for. */
 export function canCallServer(context: ServiceContext): boolean {
   return canRunJobs(context) || getSyncBlocker(context) === 'waitingForWifi';
 }

@@ -23,7 +23,7 @@ function waitForNoToasts(toastStore: ToastStore): Promise<void> {
   });
 }
 
-/** Shows the stored notices, and deletes them only after they have had their time on screen. */
+/** Shows the stored notices, and deletes them only after their toasts have been dismissed. */
 export async function showSyncNotices(context: ServiceContext): Promise<void> {
   const {
     database,

@@ -1,15 +1,15 @@
 import { attemptAsync } from 'es-toolkit';
 
-import { ApiError, isRefusal } from '../../api/ApiError';
+import { isRefusal } from '../../api/ApiError';
 import { uploadPhotoFile } from '../../api/fileApi';
 import type { Executor } from '../../database/openDatabase';
-import { selectPhotosByIds, updatePhotos } from '../../database/photoQueries';
+import { findPhoto, updatePhotos } from '../../database/photoQueries';
 import { updateJobs } from '../../database/syncJobQueries';
 import { findJob } from '../../database/syncQueueQueries';
-import { AppError } from '../../domain/AppError';
+import { AppError, getErrorCode } from '../../domain/AppError';
 import type { Photo } from '../../domain/photo';
 import type { ServerPhoto } from '../../domain/serverRecords';
-import { getUploadPhotoIds, type SyncJob } from '../../domain/syncJob';
+import type { SyncJob } from '../../domain/syncJob';
 import { getApiClient } from '../account/session';
 import { findOriginal } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
@@ -17,12 +17,11 @@ import { finishJobs, recordFailedAttempt } from './jobStates';
 import { handleRefusedPhoto } from './recovery';
 import { watchInterruption } from './syncConditions';
 
-async function findJobPhoto(executor: Executor, job: SyncJob): Promise<Photo | undefined> {
-  const [photo] = await selectPhotosByIds(executor, getUploadPhotoIds([job]));
-  return photo;
+async function findJobPhoto(executor: Executor, { photoId }: SyncJob): Promise<Photo | null> {
+  return photoId === null ? null : findPhoto(executor, photoId);
 }
 
-/** A move, a delete or a pull takes a job out of `running`, which voids the attempt. */
+/** A move, a delete or a pull takes a job out of `running`, which cancels the attempt. */
 export async function isJobRunning(executor: Executor, jobId: string): Promise<boolean> {
   return (await findJob(executor, jobId))?.state === 'running';
 }
@@ -39,8 +38,8 @@ async function sendFile(
     transferStore,
   } = context;
   const photo = await findJobPhoto(database.reader, job);
-  const path = photo === undefined ? null : await findOriginal(files, photo);
-  if (photo === undefined || path === null) {
+  const path = photo === null ? null : await findOriginal(files, photo);
+  if (photo === null || path === null) {
     throw new AppError('file_missing', `photoId=${job.photoId} has no file at localPath`);
   }
   const upload = {
@@ -77,11 +76,10 @@ async function recordFailure(
 ): Promise<void> {
   context.platform.logger.logWarning(`Upload of photoId=${job.photoId} failed`, error);
   const photo = await findJobPhoto(transaction, job);
-  if (photo !== undefined && error instanceof ApiError && isRefusal(error)) {
+  if (photo !== null && isRefusal(error)) {
     await handleRefusedPhoto(context, transaction, photo, error);
   } else {
-    const errorCode = error instanceof AppError ? error.code : 'file_missing';
-    await recordFailedAttempt(context, transaction, job, errorCode);
+    await recordFailedAttempt(context, transaction, job, getErrorCode(error) ?? 'file_missing');
   }
 }
 

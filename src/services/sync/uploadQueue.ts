@@ -22,6 +22,7 @@ async function findRunnableUploadJob(
 async function uploadNextPhoto(context: ServiceContext): Promise<void> {
   const { uploadControllersByJobId } = context.syncRuntime;
   const controller = new AbortController();
+  // Assigned inside the transaction, so that `finally` also runs for it when the commit fails.
   let job = null as SyncJob | null;
   try {
     await context.database.runTransaction(async (transaction) => {

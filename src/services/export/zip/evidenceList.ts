@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
-import { formatUtcOffset, getWallClockDate } from '../../../domain/captureTime';
+import { formatUtcOffset, formatWallClockTime } from '../../../domain/captureTime';
 import type { ArchiveEntry } from '../../../domain/export/archivePlan';
 import { type CsvValue, type DecimalSeparator, formatCsv } from '../../../domain/export/csv';
 
@@ -20,8 +20,8 @@ const COORDINATE_PRECISION = 6;
 
 /** ISO 8601 to the second, with the offset. */
 function formatTimestamp(time: number, utcOffsetMinutes: number): string {
-  const wallClockTime = getWallClockDate({ takenAt: time, utcOffsetMinutes }).toISOString();
-  return wallClockTime.slice(0, 'yyyy-MM-ddTHH:mm:ss'.length) + formatUtcOffset(utcOffsetMinutes);
+  const wallClockTime = formatWallClockTime({ takenAt: time, utcOffsetMinutes });
+  return wallClockTime.replace(' ', 'T') + formatUtcOffset(utcOffsetMinutes);
 }
 
 function buildRow({ path, photo }: ArchiveEntry): CsvValue[] {

@@ -15,7 +15,7 @@ import { backUpPhotos } from '../../library/backUpPhotos';
 import { deleteFolder } from '../../library/deleteFolder';
 import { deletePhotos } from '../../library/deletePhotos';
 import { movePhotos } from '../../library/editPhotos';
-import { recordPhotoEdit } from '../../library/photoChanges';
+import { pairPhotos } from '../../library/pairPhotos';
 import { interceptRequests } from './networkFaults';
 
 let phone;
@@ -103,9 +103,7 @@ describe('a photo', () => {
 
   it('uploads under a new id with "Back up", and keeps its pair', async () => {
     const afterPhoto = await addPhoto(phone, photo.folderId);
-    await phone.context.database.runTransaction((transaction) =>
-      recordPhotoEdit(transaction, [afterPhoto.id], { pairedPhotoId: photo.id }, Date.now()),
-    );
+    await pairPhotos(phone.context, photo.id, afterPhoto.id);
     await deletePhotos(phone.context, [photo.id], 'cloud');
     await syncPhones(phone);
 

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   addPhoto,
   createSignedInPhone,
@@ -130,7 +132,7 @@ describe('thumbnails', () => {
 });
 
 describe('freeUpSpace', () => {
-  beforeEach(() => phone.device.state.setState({ clockOffsetMs: 31 * 86_400_000 }));
+  beforeEach(() => phone.device.state.setState({ clockOffsetMs: 31 * millisecondsInDay }));
 
   it('removes the originals of older synced photos only', async () => {
     const recentPhoto = await addPhoto(phone);

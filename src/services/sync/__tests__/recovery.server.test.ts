@@ -17,7 +17,7 @@ import { deleteFolder } from '../../library/deleteFolder';
 import { deletePhotos } from '../../library/deletePhotos';
 import { moveFolder } from '../../library/editFolders';
 import { movePhotos } from '../../library/editPhotos';
-import { recordPhotoEdit } from '../../library/photoChanges';
+import { pairPhotos } from '../../library/pairPhotos';
 import { createLink } from '../../sharing/links';
 import { endMembership } from '../../sharing/team';
 import { interceptRequests } from './networkFaults';
@@ -63,9 +63,7 @@ it.each([
 it('keeps a recovered pair together', async () => {
   const beforePhoto = await addPhoto(crew, folderId);
   const afterPhoto = await addPhoto(crew, folderId);
-  await crew.context.database.runTransaction((transaction) =>
-    recordPhotoEdit(transaction, [afterPhoto.id], { pairedPhotoId: beforePhoto.id }, Date.now()),
-  );
+  await pairPhotos(crew.context, beforePhoto.id, afterPhoto.id);
 
   await endMembership(owner.context, membershipId);
   await syncPhones(crew);

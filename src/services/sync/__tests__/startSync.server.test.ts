@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   addFolder,
   addPhoto,
@@ -237,7 +239,7 @@ it('forgets done jobs after a week', async () => {
   const phone = await createSignedInPhone();
   await addPhoto(phone);
   await syncPhones(phone);
-  phone.device.state.setState({ clockOffsetMs: 8 * 86_400_000 });
+  phone.device.state.setState({ clockOffsetMs: 8 * millisecondsInDay });
 
   await launchApp(phone);
 

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   addFolder,
   addPhoto,
@@ -175,7 +177,7 @@ it('retries at once when the clock has been set back', async () => {
   spyOnUploads(phone).mockResolvedValueOnce({ status: 502, body: '' });
   await syncPhones(phone);
 
-  phone.device.state.setState({ clockOffsetMs: -86_400_000 });
+  phone.device.state.setState({ clockOffsetMs: -millisecondsInDay });
   await syncPhones(phone);
 
   expect(await listSyncItems(phone)).toMatchObject([{ state: 'done' }]);

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { signInByMail } from '../../../../dev/signInByMail';
 import { getTestServerUrl } from '../../../../dev/testing/getTestServerUrl';
 import {
@@ -13,8 +15,6 @@ import { updatePhotos } from '../../../database/photoQueries';
 import { syncJobs } from '../../../database/schema';
 import { deletePhotos } from '../../library/deletePhotos';
 import { interceptRequests } from './networkFaults';
-
-const DAY_MS = 86_400_000;
 
 let phone;
 let secondPhone;
@@ -39,7 +39,7 @@ async function addPhotoThatServerLacks() {
 }
 
 it.each([
-  ['a day later', () => phone.device.state.setState({ clockOffsetMs: DAY_MS })],
+  ['a day later', () => phone.device.state.setState({ clockOffsetMs: millisecondsInDay })],
   ['after a sign-in', () => signInByMail(phone.context, getTestServerUrl(), getUser(phone).email)],
 ])('uploads a photo that the server lacks, with its folders, %s', async (_, makeCheckDue) => {
   const { id, folderId } = await addPhotoThatServerLacks();
@@ -62,7 +62,7 @@ it('does not restore a photo that is deleted just before the check', async () =>
     return sendRequest();
   });
 
-  phone.device.state.setState({ clockOffsetMs: DAY_MS });
+  phone.device.state.setState({ clockOffsetMs: millisecondsInDay });
   await syncPhones(phone);
 
   expect(await listPhotos(phone)).toEqual([]);
