@@ -9,7 +9,7 @@ import { createFolder, moveFolder, renameFolder } from '../../src/services/libra
 import { movePhotos, setPhotoNote, tagPhotos } from '../../src/services/library/editPhotos';
 import { getPhotos } from '../../src/services/library/readLibrary';
 import { getActor } from '../../src/services/ServiceContext';
-import { downloadOriginal } from '../../src/services/sync/downloadOriginal';
+import { downloadOriginal } from '../../src/services/sync/downloads/downloadOriginal';
 import { pressShutter, waitForCaptureQueue } from '../testing/captureTestPhoto';
 import type { Shot } from './LibraryModel';
 import type { Operation, OperationInput } from './Operation';

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Photo } from '../domain/photo';
 import { logUnexpectedError } from '../services/reportError';
-import { downloadOriginal } from '../services/sync/downloadOriginal';
+import { downloadOriginal } from '../services/sync/downloads/downloadOriginal';
 import { useServiceContext } from './useServiceContext';
 
 type DownloadState = { status: 'idle' | 'running' } | { status: 'failed'; error: unknown };

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { StorageTotals } from '../database/photoStorageQueries';
-import { getStorageTotals } from '../services/sync/storage';
+import { getStorageTotals } from '../services/sync/storage/storage';
 import { queryKeys } from './queryKeys';
 import { useServiceContext } from './useServiceContext';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { requestThumbnail } from '../services/sync/thumbnails';
+import { requestThumbnail } from '../services/sync/downloads/thumbnails';
 import { useServiceContext } from './useServiceContext';
 
 /** Requests the photo's thumbnail from the server while it is not on the phone. */

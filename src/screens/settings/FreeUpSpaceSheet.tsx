@@ -14,7 +14,7 @@ import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useAppNavigation } from '../../navigation/routes';
-import { freeUpSpace, getFreeableSpace } from '../../services/sync/storage';
+import { freeUpSpace, getFreeableSpace } from '../../services/sync/storage/storage';
 
 const DEFAULT_MIN_AGE_DAYS = 30;
 const MIN_AGES_IN_DAYS = [90, DEFAULT_MIN_AGE_DAYS, 0];

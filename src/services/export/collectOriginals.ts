@@ -4,10 +4,10 @@ import { AppError, getErrorCode } from '../../domain/AppError';
 import { isStoredOnServer, type Photo } from '../../domain/photo';
 import { findOriginal, resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
-import { downloadOriginal } from '../sync/downloadOriginal';
+import { downloadOriginal } from '../sync/downloads/downloadOriginal';
 import { canCallServer } from '../sync/syncConditions';
-import { type ExportRun, type LocalPhoto, runStage } from './ExportRun';
 import { assertFreeSpace } from './exportFiles';
+import { type ExportRun, type LocalPhoto, runStage } from './ExportRun';
 
 // Each of these failures can cost a whole timeout, so the remaining photos are not tried.
 const MAX_CONSECUTIVE_CONNECTION_FAILURES = 2;

@@ -2,7 +2,7 @@ import type { Photo } from '../../domain/photo';
 import { assertFreeSpace, publishExport, runInWorkingDirectory } from '../export/exportFiles';
 import { resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
-import { downloadOriginal } from '../sync/downloadOriginal';
+import { downloadOriginal } from '../sync/downloads/downloadOriginal';
 
 /** Resolves to the original's absolute path, after downloading a cloud-only photo. */
 export async function requireOriginal(

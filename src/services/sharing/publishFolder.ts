@@ -6,7 +6,7 @@ import { AppError } from '../../domain/AppError';
 import { isCreation } from '../../domain/syncJob';
 import { queueFolderCreation } from '../library/folderChanges';
 import type { ServiceContext } from '../ServiceContext';
-import { drainRecordQueue } from '../sync/pushRecords';
+import { drainRecordQueue } from '../sync/records/pushRecords';
 
 /** False for a local-only folder, and for one whose creation is still queued. */
 export async function isFolderOnServer(

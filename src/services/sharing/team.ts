@@ -13,8 +13,8 @@ import { parseEmailAddressList } from '../../domain/emailAddress';
 import type { Invite, Member } from '../../domain/sharing';
 import { getApiClient, getSession } from '../account/session';
 import type { ServiceContext } from '../ServiceContext';
-import { drainRecordQueue } from '../sync/pushRecords';
-import { syncRecords } from '../sync/syncRecords';
+import { drainRecordQueue } from '../sync/records/pushRecords';
+import { syncRecords } from '../sync/records/syncRecords';
 import { isFolderOnServer, publishFolder } from './publishFolder';
 
 export interface InviteResult {

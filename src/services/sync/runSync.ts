@@ -1,12 +1,12 @@
 import { AppError } from '../../domain/AppError';
 import { restoreSession } from '../account/session';
 import type { ServiceContext } from '../ServiceContext';
-import { findRunnableRecordJob } from './pushRecords';
+import { downloadThumbnails } from './downloads/thumbnails';
+import { findRunnableRecordJob } from './records/pushRecords';
+import { syncRecords } from './records/syncRecords';
 import { retryTransientFailures } from './retryJobs';
 import { getSyncBlocker, refreshConnectionType } from './syncConditions';
-import { syncRecords } from './syncRecords';
-import { downloadThumbnails } from './thumbnails';
-import { requeueInterruptedUploads, runUploadWorker } from './uploadQueue';
+import { requeueInterruptedUploads, runUploadWorker } from './uploads/uploadQueue';
 
 /** Reads again what can change while the app is not running, and requests a pull. */
 export async function prepareSync(context: ServiceContext): Promise<void> {

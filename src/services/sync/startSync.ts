@@ -5,7 +5,7 @@ import { deleteOldDoneJobs } from '../../database/syncJobQueries';
 import { refreshProfile } from '../account/profile';
 import type { ServiceContext } from '../ServiceContext';
 import { createCoalescedTask } from './coalescedTask';
-import { deletePartialDownloads } from './downloadFile';
+import { deletePartialDownloads } from './downloads/downloadFile';
 import { startLiveUpdates } from './liveUpdates';
 import { retryTransientFailures } from './retryJobs';
 import { prepareSync, runSyncUntilAborted } from './runSync';

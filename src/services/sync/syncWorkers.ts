@@ -4,11 +4,15 @@ import { findNextRetryTime } from '../../database/syncQueueQueries';
 import { runBusinessWorker } from '../business/syncBusinessDetails';
 import type { ServiceContext } from '../ServiceContext';
 import { createCoalescedTask } from './coalescedTask';
+import { downloadThumbnails } from './downloads/thumbnails';
+import { syncRecords } from './records/syncRecords';
 import { canCallServer } from './syncConditions';
 import { showSyncNotices } from './syncNotices';
-import { syncRecords } from './syncRecords';
-import { downloadThumbnails } from './thumbnails';
-import { abortObsoleteUploads, requeueInterruptedUploads, runUploadWorker } from './uploadQueue';
+import {
+  abortObsoleteUploads,
+  requeueInterruptedUploads,
+  runUploadWorker,
+} from './uploads/uploadQueue';
 
 // A failed pull, thumbnail or commit has no retry time of its own.
 const MAX_IDLE_TIME_MS = 30_000;

@@ -15,7 +15,7 @@ import {
 import { deleteFolderRows } from '../../../database/folderQueries';
 import { backUpAllPhotos } from '../../library/backUpPhotos';
 import { deletePhotos } from '../../library/deletePhotos';
-import { downloadOriginal } from '../../sync/downloadOriginal';
+import { downloadOriginal } from '../../sync/downloads/downloadOriginal';
 import { deleteAccount, getAccountUsage } from '../profile';
 import { signOut } from '../session';
 import { cancelSignIn, confirmAccountSwitch } from '../signIn';

@@ -19,9 +19,9 @@ import {
 } from '../../../../dev/testing/testPhone';
 import { confirmAccountSwitch } from '../../account/signIn';
 import { deletePhotos } from '../../library/deletePhotos';
-import { downloadOriginal } from '../downloadOriginal';
+import { downloadOriginal } from '../downloads/downloadOriginal';
 import { retryAllJobs } from '../retryJobs';
-import { freeUpSpace } from '../storage';
+import { freeUpSpace } from '../storage/storage';
 
 // These failures affect every client, so this file has a server of its own.
 let server;

@@ -1,11 +1,11 @@
-import { insertObsoletePaths } from '../../database/obsoleteFileQueries';
-import { findPhoto, updatePhotos } from '../../database/photoQueries';
-import { AppError } from '../../domain/AppError';
-import { isStoredOnServer, type Photo } from '../../domain/photo';
-import { getMissingBytes } from '../library/freeSpace';
-import { findOriginal } from '../library/photoPaths';
-import { deleteObsoleteFiles } from '../library/photoRemoval';
-import type { ServiceContext } from '../ServiceContext';
+import { insertObsoletePaths } from '../../../database/obsoleteFileQueries';
+import { findPhoto, updatePhotos } from '../../../database/photoQueries';
+import { AppError } from '../../../domain/AppError';
+import { isStoredOnServer, type Photo } from '../../../domain/photo';
+import { getMissingBytes } from '../../library/freeSpace';
+import { findOriginal } from '../../library/photoPaths';
+import { deleteObsoleteFiles } from '../../library/photoRemoval';
+import type { ServiceContext } from '../../ServiceContext';
 import { downloadFile } from './downloadFile';
 
 /** Gives the photo `downloadedPath` unless it has an original. Resolves to its `localPath`. */

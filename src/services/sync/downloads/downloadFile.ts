@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 
-import { downloadPhotoFile, type PhotoDownload } from '../../api/fileApi';
-import { AppError } from '../../domain/AppError';
-import type { FileSystem } from '../../platform/FileSystem';
-import { getApiClient } from '../account/session';
-import { getOriginalPath, getThumbnailPath, resolvePath } from '../library/photoPaths';
-import type { ServiceContext } from '../ServiceContext';
+import { downloadPhotoFile, type PhotoDownload } from '../../../api/fileApi';
+import { AppError } from '../../../domain/AppError';
+import type { FileSystem } from '../../../platform/FileSystem';
+import { getApiClient } from '../../account/session';
+import { getOriginalPath, getThumbnailPath, resolvePath } from '../../library/photoPaths';
+import type { ServiceContext } from '../../ServiceContext';
 
 function getDownloadDirectory(files: FileSystem): string {
   return `${files.cacheDirectory}/downloads`;

@@ -1,11 +1,14 @@
 import { groupBy, keyBy } from 'es-toolkit';
 
-import { saveFolders, selectFolderRows } from '../../database/folderQueries';
-import type { Executor } from '../../database/openDatabase';
-import { savePhotos, selectPhotoRows } from '../../database/photoQueries';
-import { selectPendingFolderJobs, selectPendingPhotoJobs } from '../../database/syncQueueQueries';
-import type { Photo } from '../../domain/photo';
-import { getIds } from '../../domain/records';
+import { saveFolders, selectFolderRows } from '../../../database/folderQueries';
+import type { Executor } from '../../../database/openDatabase';
+import { savePhotos, selectPhotoRows } from '../../../database/photoQueries';
+import {
+  selectPendingFolderJobs,
+  selectPendingPhotoJobs,
+} from '../../../database/syncQueueQueries';
+import type { Photo } from '../../../domain/photo';
+import { getIds } from '../../../domain/records';
 import {
   isNewlyStored,
   mergeFolder,
@@ -13,10 +16,10 @@ import {
   type ServerFolder,
   type ServerPhoto,
   type ServerRecords,
-} from '../../domain/serverRecords';
-import type { SyncJob } from '../../domain/syncJob';
-import type { ServiceContext } from '../ServiceContext';
-import { finishJobs } from './jobStates';
+} from '../../../domain/serverRecords';
+import type { SyncJob } from '../../../domain/syncJob';
+import type { ServiceContext } from '../../ServiceContext';
+import { finishJobs } from '../jobStates';
 
 async function applyFolders(transaction: Executor, serverFolders: ServerFolder[]): Promise<void> {
   const folderIds = getIds(serverFolders);

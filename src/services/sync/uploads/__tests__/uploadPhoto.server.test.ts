@@ -11,13 +11,13 @@ import {
   listPhotos,
   listSyncItems,
   syncPhones,
-} from '../../../../dev/testing/testPhone';
-import { waitUntil } from '../../../../dev/testing/waitUntil';
-import { getAccountUsage } from '../../account/profile';
-import { deletePhotos } from '../../library/deletePhotos';
-import { resolvePath } from '../../library/photoPaths';
-import { retryAllJobs, retryJob } from '../retryJobs';
-import { refreshLibrary } from '../runSync';
+} from '../../../../../dev/testing/testPhone';
+import { waitUntil } from '../../../../../dev/testing/waitUntil';
+import { getAccountUsage } from '../../../account/profile';
+import { deletePhotos } from '../../../library/deletePhotos';
+import { resolvePath } from '../../../library/photoPaths';
+import { retryAllJobs, retryJob } from '../../retryJobs';
+import { refreshLibrary } from '../../runSync';
 
 const CAPTIVE_PORTAL_PAGE = '<html>Accept the terms to continue</html>';
 

@@ -1,22 +1,22 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { chunk, partition, uniq } from 'es-toolkit';
 
-import { fetchStoredHashes, MAX_VERIFIED_PHOTO_COUNT } from '../../api/recordApi';
-import { readAppState, writeAppState } from '../../database/appStateQueries';
-import { selectFolderTree } from '../../database/folderQueries';
-import type { Executor } from '../../database/openDatabase';
-import { selectPhotosByIds, updatePhotos } from '../../database/photoQueries';
-import { selectPhotoIdsInState } from '../../database/photoStorageQueries';
-import { insertSyncNotice } from '../../database/syncNoticeQueries';
-import { getFolderPath } from '../../domain/folderTree';
-import { canEditFolder, isUploader } from '../../domain/permissions';
-import { isStoredOnServer, type Photo } from '../../domain/photo';
-import { getIds } from '../../domain/records';
-import { getApiClient } from '../account/session';
-import { queueFolderRecreation } from '../library/folderChanges';
-import { queuePhotoUpload } from '../library/photoChanges';
-import { getActor, type ServiceContext } from '../ServiceContext';
-import { pullChanges } from './pullChanges';
+import { fetchStoredHashes, MAX_VERIFIED_PHOTO_COUNT } from '../../../api/recordApi';
+import { readAppState, writeAppState } from '../../../database/appStateQueries';
+import { selectFolderTree } from '../../../database/folderQueries';
+import type { Executor } from '../../../database/openDatabase';
+import { selectPhotosByIds, updatePhotos } from '../../../database/photoQueries';
+import { selectPhotoIdsInState } from '../../../database/photoStorageQueries';
+import { insertSyncNotice } from '../../../database/syncNoticeQueries';
+import { getFolderPath } from '../../../domain/folderTree';
+import { canEditFolder, isUploader } from '../../../domain/permissions';
+import { isStoredOnServer, type Photo } from '../../../domain/photo';
+import { getIds } from '../../../domain/records';
+import { getApiClient } from '../../account/session';
+import { queueFolderRecreation } from '../../library/folderChanges';
+import { queuePhotoUpload } from '../../library/photoChanges';
+import { getActor, type ServiceContext } from '../../ServiceContext';
+import { pullChanges } from '../records/pullChanges';
 
 /** Only a photo's uploader can send it again under its id. Anyone else keeps it as `local`. */
 async function restoreLostPhotos(

@@ -1,19 +1,19 @@
-import { ApiError } from '../../api/ApiError';
-import { fetchFolder, fetchPhoto } from '../../api/recordApi';
-import { updateFolders } from '../../database/folderQueries';
-import type { Executor } from '../../database/openDatabase';
-import { findPhoto } from '../../database/photoQueries';
-import { deleteJob, deletePhotoJobs } from '../../database/syncJobQueries';
-import { insertSyncNotice } from '../../database/syncNoticeQueries';
-import { isPendingUpload, type Photo } from '../../domain/photo';
-import type { ServerRecords } from '../../domain/serverRecords';
-import { isCreation, isMove, type PhotoChange, type SyncJob } from '../../domain/syncJob';
-import { getApiClient } from '../account/session';
-import { queueUnderNewIds } from '../library/backUpPhotos';
-import { queueCloudDeletion } from '../library/photoChanges';
-import type { ServiceContext } from '../ServiceContext';
+import { ApiError } from '../../../api/ApiError';
+import { fetchFolder, fetchPhoto } from '../../../api/recordApi';
+import { updateFolders } from '../../../database/folderQueries';
+import type { Executor } from '../../../database/openDatabase';
+import { findPhoto } from '../../../database/photoQueries';
+import { deleteJob, deletePhotoJobs } from '../../../database/syncJobQueries';
+import { insertSyncNotice } from '../../../database/syncNoticeQueries';
+import { isPendingUpload, type Photo } from '../../../domain/photo';
+import type { ServerRecords } from '../../../domain/serverRecords';
+import { isCreation, isMove, type PhotoChange, type SyncJob } from '../../../domain/syncJob';
+import { getApiClient } from '../../account/session';
+import { queueUnderNewIds } from '../../library/backUpPhotos';
+import { queueCloudDeletion } from '../../library/photoChanges';
+import type { ServiceContext } from '../../ServiceContext';
+import { handleRefusedPhoto } from '../recovery';
 import { applyServerRecords } from './applyRecords';
-import { handleRefusedPhoto } from './recovery';
 import { withdrawNewContent } from './withdrawNewContent';
 
 /** Resolves to null when the user cannot see the job's record. The next pull then decides. */

@@ -1,15 +1,15 @@
 import { compact, without } from 'es-toolkit';
 
-import { insertObsoletePaths } from '../../database/obsoleteFileQueries';
-import type { Executor } from '../../database/openDatabase';
-import { selectPhotoRows, updatePhotos } from '../../database/photoQueries';
-import { selectPhotoIdsWithoutThumbnail } from '../../database/photoStorageQueries';
-import { getIds } from '../../domain/records';
-import type { Unsubscribe } from '../../platform/Unsubscribe';
-import { deleteObsoleteFiles } from '../library/photoRemoval';
-import type { ServiceContext } from '../ServiceContext';
+import { insertObsoletePaths } from '../../../database/obsoleteFileQueries';
+import type { Executor } from '../../../database/openDatabase';
+import { selectPhotoRows, updatePhotos } from '../../../database/photoQueries';
+import { selectPhotoIdsWithoutThumbnail } from '../../../database/photoStorageQueries';
+import { getIds } from '../../../domain/records';
+import type { Unsubscribe } from '../../../platform/Unsubscribe';
+import { deleteObsoleteFiles } from '../../library/photoRemoval';
+import type { ServiceContext } from '../../ServiceContext';
+import { canCallServer, canRunJobs } from '../syncConditions';
 import { downloadFile } from './downloadFile';
-import { canCallServer, canRunJobs } from './syncConditions';
 
 const BATCH_SIZE = 6;
 // More failures than this mean that the server or the disk is at fault, not single photos.

@@ -1,14 +1,17 @@
-import { selectFolders } from '../../database/folderQueries';
-import type { Executor } from '../../database/openDatabase';
-import { selectPhotosInFolders } from '../../database/photoQueries';
-import { updateJobs } from '../../database/syncJobQueries';
-import { selectPendingFolderJobs, selectPendingPhotoJobs } from '../../database/syncQueueQueries';
-import { buildFolderTree, getDescendants } from '../../domain/folderTree';
-import { isPendingUpload, isStoredOnServer } from '../../domain/photo';
-import { getIds } from '../../domain/records';
-import { findMoveTargetId } from '../../domain/syncJob';
-import type { ServiceContext } from '../ServiceContext';
-import { recoverPhotos } from './recovery';
+import { selectFolders } from '../../../database/folderQueries';
+import type { Executor } from '../../../database/openDatabase';
+import { selectPhotosInFolders } from '../../../database/photoQueries';
+import { updateJobs } from '../../../database/syncJobQueries';
+import {
+  selectPendingFolderJobs,
+  selectPendingPhotoJobs,
+} from '../../../database/syncQueueQueries';
+import { buildFolderTree, getDescendants } from '../../../domain/folderTree';
+import { isPendingUpload, isStoredOnServer } from '../../../domain/photo';
+import { getIds } from '../../../domain/records';
+import { findMoveTargetId } from '../../../domain/syncJob';
+import type { ServiceContext } from '../../ServiceContext';
+import { recoverPhotos } from '../recovery';
 
 /**
  * Keeps what the waiting jobs would add out of a folder's subtree. Photos that have yet to upload

@@ -4,14 +4,14 @@ import {
   deleteFolderRows,
   selectFolders,
   selectRemovedFolders,
-} from '../../database/folderQueries';
-import type { Executor } from '../../database/openDatabase';
-import { selectPhotosInFolders } from '../../database/photoQueries';
-import { buildFolderTree, getDescendants } from '../../domain/folderTree';
-import { isStoredOnServer } from '../../domain/photo';
-import { getIds } from '../../domain/records';
-import type { ServiceContext } from '../ServiceContext';
-import { recoverPhotos } from './recovery';
+} from '../../../database/folderQueries';
+import type { Executor } from '../../../database/openDatabase';
+import { selectPhotosInFolders } from '../../../database/photoQueries';
+import { buildFolderTree, getDescendants } from '../../../domain/folderTree';
+import { isStoredOnServer } from '../../../domain/photo';
+import { getIds } from '../../../domain/records';
+import type { ServiceContext } from '../../ServiceContext';
+import { recoverPhotos } from '../recovery';
 
 /**
  * Deletes the folders that pulls have marked as removed, with their local-only subfolders, and

@@ -8,10 +8,10 @@ import {
   listOriginalFiles,
   listPhotos,
   syncPhones,
-} from '../../../../dev/testing/testPhone';
-import { deletePhotos } from '../../library/deletePhotos';
+} from '../../../../../dev/testing/testPhone';
+import { deletePhotos } from '../../../library/deletePhotos';
+import { freeUpSpace, getFreeableSpace, getStorageTotals } from '../../storage/storage';
 import { downloadOriginal } from '../downloadOriginal';
-import { freeUpSpace, getFreeableSpace, getStorageTotals } from '../storage';
 import { requestThumbnail } from '../thumbnails';
 
 const { signal } = new AbortController();

@@ -7,9 +7,9 @@ import {
   type PhotoVolume,
   selectStorageTotals,
   type StorageTotals,
-} from '../../database/photoStorageQueries';
-import type { ServiceContext } from '../ServiceContext';
-import { pullChanges } from './pullChanges';
+} from '../../../database/photoStorageQueries';
+import type { ServiceContext } from '../../ServiceContext';
+import { pullChanges } from '../records/pullChanges';
 import { releaseOriginals } from './releaseOriginals';
 
 function getAgeLimit({ platform }: ServiceContext, minAgeDays: number): number {

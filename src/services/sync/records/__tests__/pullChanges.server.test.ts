@@ -8,12 +8,12 @@ import {
   listSyncItems,
   restartServices,
   syncPhones,
-} from '../../../../dev/testing/testPhone';
-import { deleteFolder } from '../../library/deleteFolder';
-import { moveFolder } from '../../library/editFolders';
-import { movePhotos, setPhotoNote, tagPhotos } from '../../library/editPhotos';
-import { refreshLibrary } from '../runSync';
-import { interceptRequests } from './networkFaults';
+} from '../../../../../dev/testing/testPhone';
+import { deleteFolder } from '../../../library/deleteFolder';
+import { moveFolder } from '../../../library/editFolders';
+import { movePhotos, setPhotoNote, tagPhotos } from '../../../library/editPhotos';
+import { interceptRequests } from '../../__tests__/networkFaults';
+import { refreshLibrary } from '../../runSync';
 
 const HOUR_MS = 3_600_000;
 const EMPTY_PAGE = { folders: [], photos: [], removedPhotoIds: [], nextSince: '' };

@@ -1,21 +1,21 @@
 import { attemptAsync } from 'es-toolkit';
 
-import { isRefusal } from '../../api/ApiError';
-import { uploadPhotoFile } from '../../api/fileApi';
-import type { Executor } from '../../database/openDatabase';
-import { findPhoto, updatePhotos } from '../../database/photoQueries';
-import { updateJobs } from '../../database/syncJobQueries';
-import { findJob } from '../../database/syncQueueQueries';
-import { AppError, getErrorCode } from '../../domain/AppError';
-import type { Photo } from '../../domain/photo';
-import type { ServerPhoto } from '../../domain/serverRecords';
-import type { SyncJob } from '../../domain/syncJob';
-import { getApiClient } from '../account/session';
-import { findOriginal } from '../library/photoPaths';
-import type { ServiceContext } from '../ServiceContext';
-import { finishJobs, recordFailedAttempt } from './jobStates';
-import { handleRefusedPhoto } from './recovery';
-import { watchInterruption } from './syncConditions';
+import { isRefusal } from '../../../api/ApiError';
+import { uploadPhotoFile } from '../../../api/fileApi';
+import type { Executor } from '../../../database/openDatabase';
+import { findPhoto, updatePhotos } from '../../../database/photoQueries';
+import { updateJobs } from '../../../database/syncJobQueries';
+import { findJob } from '../../../database/syncQueueQueries';
+import { AppError, getErrorCode } from '../../../domain/AppError';
+import type { Photo } from '../../../domain/photo';
+import type { ServerPhoto } from '../../../domain/serverRecords';
+import type { SyncJob } from '../../../domain/syncJob';
+import { getApiClient } from '../../account/session';
+import { findOriginal } from '../../library/photoPaths';
+import type { ServiceContext } from '../../ServiceContext';
+import { finishJobs, recordFailedAttempt } from '../jobStates';
+import { handleRefusedPhoto } from '../recovery';
+import { watchInterruption } from '../syncConditions';
 
 async function findJobPhoto(executor: Executor, { photoId }: SyncJob): Promise<Photo | null> {
   return photoId === null ? null : findPhoto(executor, photoId);

@@ -1,16 +1,16 @@
-import { ApiError, isRefusal } from '../../api/ApiError';
-import { deleteServerPhoto, putFolder, putPhoto } from '../../api/recordApi';
-import { selectPhotoRows } from '../../database/photoQueries';
-import { deleteJob } from '../../database/syncJobQueries';
-import { findDueRecordJob, findRecordQueueHead } from '../../database/syncQueueQueries';
-import type { RecordChange, SyncJob } from '../../domain/syncJob';
-import { getApiClient } from '../account/session';
-import { deleteObsoleteFiles, removePhotos } from '../library/photoRemoval';
-import type { ServiceContext } from '../ServiceContext';
+import { ApiError, isRefusal } from '../../../api/ApiError';
+import { deleteServerPhoto, putFolder, putPhoto } from '../../../api/recordApi';
+import { selectPhotoRows } from '../../../database/photoQueries';
+import { deleteJob } from '../../../database/syncJobQueries';
+import { findDueRecordJob, findRecordQueueHead } from '../../../database/syncQueueQueries';
+import type { RecordChange, SyncJob } from '../../../domain/syncJob';
+import { getApiClient } from '../../account/session';
+import { deleteObsoleteFiles, removePhotos } from '../../library/photoRemoval';
+import type { ServiceContext } from '../../ServiceContext';
+import { finishJobs, recordFailedAttempt } from '../jobStates';
+import { canRunJobs, watchInterruption } from '../syncConditions';
 import { applyServerRecords } from './applyRecords';
-import { finishJobs, recordFailedAttempt } from './jobStates';
 import { handleRefusedJob } from './refusedJobs';
-import { canRunJobs, watchInterruption } from './syncConditions';
 
 async function sendChange(
   context: ServiceContext,

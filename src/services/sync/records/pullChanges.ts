@@ -1,15 +1,15 @@
-import { fetchSyncPage } from '../../api/recordApi';
-import { readAppState, writeAppState } from '../../database/appStateQueries';
-import { selectRemovedFolders, updateFolders } from '../../database/folderQueries';
-import type { Executor } from '../../database/openDatabase';
-import { selectPhotoRows } from '../../database/photoQueries';
-import { isPendingUpload, isStoredOnServer } from '../../domain/photo';
-import type { SyncPage } from '../../domain/serverRecords';
-import { getApiClient } from '../account/session';
-import { deleteObsoleteFiles, removePhotos } from '../library/photoRemoval';
-import type { ServiceContext } from '../ServiceContext';
+import { fetchSyncPage } from '../../../api/recordApi';
+import { readAppState, writeAppState } from '../../../database/appStateQueries';
+import { selectRemovedFolders, updateFolders } from '../../../database/folderQueries';
+import type { Executor } from '../../../database/openDatabase';
+import { selectPhotoRows } from '../../../database/photoQueries';
+import { isPendingUpload, isStoredOnServer } from '../../../domain/photo';
+import type { SyncPage } from '../../../domain/serverRecords';
+import { getApiClient } from '../../account/session';
+import { deleteObsoleteFiles, removePhotos } from '../../library/photoRemoval';
+import type { ServiceContext } from '../../ServiceContext';
+import { recoverPhotos } from '../recovery';
 import { applyServerRecords } from './applyRecords';
-import { recoverPhotos } from './recovery';
 import { deleteRemovedFolders } from './removedFolders';
 
 async function applyPhotoRemovals(

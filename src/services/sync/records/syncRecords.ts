@@ -1,10 +1,10 @@
-import { ApiError } from '../../api/ApiError';
-import type { ServiceContext } from '../ServiceContext';
+import { ApiError } from '../../../api/ApiError';
+import type { ServiceContext } from '../../ServiceContext';
+import { releaseOriginals } from '../storage/releaseOriginals';
+import { verifyLibraryIfDue } from '../storage/verifyPhotos';
+import { canCallServer } from '../syncConditions';
 import { pullChanges } from './pullChanges';
 import { pushRecords } from './pushRecords';
-import { releaseOriginals } from './releaseOriginals';
-import { canCallServer } from './syncConditions';
-import { verifyLibraryIfDue } from './verifyPhotos';
 
 async function readServerState(context: ServiceContext): Promise<void> {
   const { connectionStore, platform, syncRuntime } = context;

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { signInByMail } from '../../../../dev/signInByMail';
-import { getTestServerUrl } from '../../../../dev/testing/getTestServerUrl';
+import { signInByMail } from '../../../../../dev/signInByMail';
+import { getTestServerUrl } from '../../../../../dev/testing/getTestServerUrl';
 import {
   addFolder,
   addPhoto,
@@ -10,11 +10,11 @@ import {
   listFolders,
   listPhotos,
   syncPhones,
-} from '../../../../dev/testing/testPhone';
-import { updatePhotos } from '../../../database/photoQueries';
-import { syncJobs } from '../../../database/schema';
-import { deletePhotos } from '../../library/deletePhotos';
-import { interceptRequests } from './networkFaults';
+} from '../../../../../dev/testing/testPhone';
+import { updatePhotos } from '../../../../database/photoQueries';
+import { syncJobs } from '../../../../database/schema';
+import { deletePhotos } from '../../../library/deletePhotos';
+import { interceptRequests } from '../../__tests__/networkFaults';
 
 let phone;
 let secondPhone;
