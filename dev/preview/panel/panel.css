@@ -57,6 +57,7 @@ body {
 
   .actions {
     display: flex;
+    flex-wrap: wrap;
     gap: 6px;
     white-space: nowrap;
 
@@ -65,7 +66,7 @@ body {
     }
 
     input {
-      min-width: 0;
+      width: 0;
     }
   }
 
