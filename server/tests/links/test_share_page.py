@@ -130,6 +130,12 @@ async def test_lightbox_draws_the_markup(client, owner_client, folder, link):
     assert '<path class="markup markup-red" d="M 10 20 L 30 40"/>' in page
 
 
+async def test_grid_draws_the_markup(client, owner_client, folder, link):
+    await create_photo(owner_client, folder, markup=[{"color": "red", "path": "M 10 20 L 30 40"}])
+
+    assert '<path class="markup markup-red" d="M 10 20 L 30 40"/>' in await get_page(client, link)
+
+
 class TestPairs:
     async def test_after_photo_follows_its_before_photo(self, client, owner_client, folder, link):
         pair_ids = await create_pair_ids(owner_client, folder, folder)

@@ -27,11 +27,19 @@
   filter: brightness(0.9);
 }
 
-.tile img {
+.tile img,
+.tile-markup {
   width: 100%;
   aspect-ratio: 9 / 8;
+}
+
+.tile img {
   background: var(--inset);
   object-fit: cover;
+}
+
+.tile-markup {
+  position: absolute;
 }
 
 .tile .tag {

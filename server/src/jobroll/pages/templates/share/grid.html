@@ -1,10 +1,15 @@
 {% from "share/icons.html" import render_icon %}
+{% from "share/markup.html" import render_shapes, render_view_box %}
 
 <ul class="grid" aria-label="{{ t('share.photos') }}">
   {% for photo in grid.photos %}
     <li>
       <a class="tile" id="photo-{{ photo.id }}" href="{{ location.build_page_url(location.page_number, photo.id) }}">
         <img src="{{ location.build_file_url(photo.id, 'thumbnail') }}" alt="{{ photo.file_name }}" loading="lazy">
+        {% if photo.markup %}
+          {# `slice` crops the markup as `object-fit: cover` crops the thumbnail. #}
+          <svg class="tile-markup" viewBox="{{ render_view_box(photo) }}" preserveAspectRatio="xMidYMid slice" aria-hidden="true">{{ render_shapes(photo) }}</svg>
+        {% endif %}
         {% if photo.tag != "none" %}
           <span class="tag tag-{{ photo.tag }}">{{ t("share." ~ photo.tag) }}</span>
         {% endif %}

@@ -1,4 +1,5 @@
 {% from "share/icons.html" import render_icon %}
+{% from "share/markup.html" import render_shapes, render_view_box %}
 
 <dialog class="lightbox" open aria-modal="true" aria-labelledby="lightbox-title" tabindex="-1">
   <div class="lightbox-bar">
@@ -9,17 +10,12 @@
   <div class="lightbox-photos">
     {% for photo in lightbox.displayed_photos %}
       <figure>
-        {# Markup is in units where the photo's long edge is 1000. The thumbnail shows until the preview has loaded. #}
-        {% set scale = 1000 / [photo.width, photo.height] | max %}
-        <svg class="lightbox-image" viewBox="0 0 {{ photo.width * scale }} {{ photo.height * scale }}" role="img" aria-label="{{ photo.file_name }}">
+        {# The thumbnail shows until the preview has loaded. #}
+        <svg class="lightbox-image" viewBox="{{ render_view_box(photo) }}" role="img" aria-label="{{ photo.file_name }}">
           <image href="{{ location.build_file_url(photo.id, 'thumbnail') }}" width="100%" height="100%"/>
           <image href="{{ location.build_file_url(photo.id, 'preview') }}" width="100%" height="100%"/>
           {# The nested element clips the markup to the photo. #}
-          <svg>
-            {% for shape in photo.markup %}
-              <path class="markup markup-{{ shape.color }}" d="{{ shape.path }}"/>
-            {% endfor %}
-          </svg>
+          <svg>{{ render_shapes(photo) }}</svg>
         </svg>
         <figcaption>
           {% if photo.tag != "none" %}
