@@ -17,6 +17,7 @@ from jobroll.links.router import router as links_router
 from jobroll.links.scope import LinkUnavailableError
 from jobroll.links.share_page import handle_link_unavailable
 from jobroll.pages.rendering import RevalidatedStaticFiles
+from jobroll.pages.router import router as home_page_router
 from jobroll.photos.router import router as photos_router
 from jobroll.sync.router import router as sync_router
 from jobroll.teams.router import router as teams_router
@@ -31,6 +32,7 @@ ROUTERS = [
     links_router,
     teams_router,
     share_page_router,
+    home_page_router,
 ]
 
 

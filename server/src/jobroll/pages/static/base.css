@@ -148,6 +148,18 @@ h2 {
   margin-top: 24px;
 }
 
+.message .message-address {
+  margin-top: 20px;
+  padding: 14px 16px;
+  border-radius: 14px;
+  background: var(--surface);
+  box-shadow: var(--card-shadow);
+  color: var(--text);
+  font-weight: 600;
+  overflow-wrap: anywhere;
+  user-select: all;
+}
+
 .message .message-hint {
   margin-top: 16px;
   font-size: 0.875rem;
