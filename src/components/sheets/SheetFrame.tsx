@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { noop } from 'es-toolkit';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -69,6 +70,7 @@ export function SheetFrame({ entry, isOnTop }: SheetFrameProps): ReactElement {
         }}
         containerStyle={styles.sheet}
         indicatorStyle={styles.indicator}
+        ExtraOverlayComponent={<DoubleTapGuard />}
         onRequestClose={handleCloseRequest}
         onClose={() => store.removeEntry(id)}
       >

@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,7 +36,12 @@ export function ExportProgressView({
 
   return (
     <ScreenScrollView
-      footer={<Button variant="neutral" label={t('common.cancel')} onPress={onCancel} />}
+      footer={
+        <>
+          <Button variant="neutral" label={t('common.cancel')} onPress={onCancel} />
+          <DoubleTapGuard />
+        </>
+      }
     >
       <EmptyState
         illustration={<PhotoStack photos={photos} />}
