@@ -1,29 +1,40 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native-svg';
+import { View } from 'react-native';
 
+import { Text } from '../../components/Text';
 import type { ColorName } from '../../theme/colors';
-import { TEXT_STYLES } from '../../theme/typography';
-import { useTheme } from '../../theme/useTheme';
+import { createStyles } from '../../theme/createStyles';
+import { RADII } from '../../theme/metrics';
 import type { DiagramPoint } from './diagramLayout';
+import { LABEL_SIZE } from './labelLayout';
 
 interface DiagramLabelProps extends DiagramPoint {
   color: ColorName;
   text: string;
 }
 
-/** Centred on `x`, with its baseline at `y`. An outline keeps it legible over lines. */
+/** Centred on its point. It is opaque, so that it stays legible over a circle's outline. */
 export function DiagramLabel({ x, y, color, text }: DiagramLabelProps): ReactElement {
-  const { colors } = useTheme();
-  const { fontFamily, fontSize } = TEXT_STYLES.badge;
-  const textProps = { x, y, fontFamily, fontSize, textAnchor: 'middle' } as const;
+  const styles = useStyles();
   return (
-    <>
-      <Text {...textProps} stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
+    <View style={[styles.label, { transform: [{ translateX: x }, { translateY: y }] }]}>
+      <Text variant="badge" color={color} numberOfLines={1} allowFontScaling={false}>
         {text}
       </Text>
-      <Text {...textProps} fill={colors[color]}>
-        {text}
-      </Text>
-    </>
+    </View>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  label: {
+    position: 'absolute',
+    maxWidth: LABEL_SIZE.width,
+    height: LABEL_SIZE.height,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.surface,
+  },
+}));

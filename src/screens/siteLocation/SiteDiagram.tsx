@@ -1,5 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
@@ -11,18 +11,15 @@ import { getDistanceM, type Position, type Site } from '../../domain/position';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../theme/useTheme';
 import { DiagramGrid } from './DiagramGrid';
-import { DiagramLabel } from './DiagramLabel';
 import {
   clampToDiagram,
   type DiagramLayout,
   getDiagramLayout,
-  hasRoomForLabel,
+  PIN_RADIUS,
   listNeighbors,
   projectCoordinates,
 } from './diagramLayout';
-
-const PIN_RADIUS = 17;
-const MAX_NAME_LENGTH = 16;
+import { SiteLabels } from './SiteLabels';
 
 export interface SiteDiagramProps {
   tree: FolderTree;
@@ -30,14 +27,6 @@ export interface SiteDiagramProps {
   site: Site;
   position: Position | null;
   size: Size;
-}
-
-/** SVG text has no `numberOfLines`. */
-function shortenName(name: string): string {
-  const characters = Array.from(name);
-  return characters.length > MAX_NAME_LENGTH
-    ? `${characters.slice(0, MAX_NAME_LENGTH - 1).join('')}…`
-    : name;
 }
 
 /** The site, the sites around it and the user, drawn to scale. */
@@ -54,6 +43,7 @@ export function SiteDiagram({
   const { width, height } = size;
   const layout = getDiagramLayout(site, size);
   const otherFolders = getDescendants(tree, null).filter(({ id }) => id !== folderId);
+  const neighbors = listNeighbors(layout, otherFolders);
   const siteRadius = site.radiusM * layout.pointsPerMeter;
   const radius = formatDistance(site.radiusM);
   const label = position
@@ -77,38 +67,25 @@ export function SiteDiagram({
         style={StyleSheet.absoluteFill}
       >
         <DiagramGrid layout={layout} />
-        {listNeighbors(layout, otherFolders).map((neighbor) => (
-          <Fragment key={neighbor.folder.id}>
-            <Circle
-              cx={neighbor.x}
-              cy={neighbor.y}
-              r={neighbor.radius}
-              fill={colors.outline}
-              fillOpacity={0.1}
-              stroke={colors.outline}
-              strokeDasharray="4 4"
-            />
-            {hasRoomForLabel(layout, neighbor) && (
-              <DiagramLabel
-                {...clampToDiagram(layout, neighbor)}
-                color="textMuted"
-                text={shortenName(neighbor.folder.name)}
-              />
-            )}
-          </Fragment>
+        {neighbors.map((neighbor) => (
+          <Circle
+            key={neighbor.folder.id}
+            cx={neighbor.x}
+            cy={neighbor.y}
+            r={neighbor.radius}
+            fill={colors.outline}
+            fillOpacity={0.1}
+            stroke={colors.outline}
+            strokeDasharray="4 4"
+          />
         ))}
         <Circle r={siteRadius} fill={colors.siteArea} stroke={colors.primary} strokeWidth={2} />
         <Line x2={siteRadius} stroke={colors.primary} strokeWidth={1.5} strokeDasharray="3 4" />
-        <DiagramLabel
-          x={Math.max((PIN_RADIUS + siteRadius) / 2, 2.5 * PIN_RADIUS)}
-          y={-8}
-          color="primary"
-          text={radius}
-        />
         <Circle r={PIN_RADIUS} fill={colors.primary} stroke={colors.surface} strokeWidth={3} />
         {position && <UserMarker layout={layout} position={position} />}
       </Svg>
       <Icon icon={MapPin} size={17} color="onPrimary" />
+      <SiteLabels layout={layout} neighbors={neighbors} position={position} />
     </View>
   );
 }
@@ -120,21 +97,11 @@ interface UserMarkerProps {
 
 /** A dot, a ring around the site's pin, or an arrow at the edge that points at a distant user. */
 function UserMarker({ layout, position }: UserMarkerProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDistance } = useFormatters();
   const { x, y, isClamped } = clampToDiagram(layout, projectCoordinates(layout, position));
-  const text = t('siteLocation.diagram.you', {
-    distance: formatDistance(getDistanceM(layout.site, position)),
-  });
 
   if (Math.hypot(x, y) < PIN_RADIUS) {
-    return (
-      <>
-        <Circle r={PIN_RADIUS + 3} fill="none" stroke={colors.success} strokeWidth={3} />
-        <DiagramLabel x={0} y={PIN_RADIUS + 22} color="success" text={text} />
-      </>
-    );
+    return <Circle r={PIN_RADIUS + 3} fill="none" stroke={colors.success} strokeWidth={3} />;
   }
   const degrees = (Math.atan2(y, x) * 180) / Math.PI;
   return (
@@ -156,7 +123,6 @@ function UserMarker({ layout, position }: UserMarkerProps): ReactElement {
           strokeWidth={2.5}
         />
       )}
-      <DiagramLabel x={x} y={y + 30} color="success" text={text} />
     </>
   );
 }

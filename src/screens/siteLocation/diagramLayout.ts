@@ -5,12 +5,13 @@ import { type Folder, getSite } from '../../domain/folder';
 import type { Size } from '../../domain/geometry';
 import { type Coordinates, getDistanceM, type Site } from '../../domain/position';
 
+export const PIN_RADIUS = 17;
 const SCALE_BAR_LENGTHS_M = [50, 100, 200];
 const MAX_SCALE_BAR_LENGTH_M = 500;
 /** The site's radius is at most two bars, which leaves a margin around the circle. */
 const SCALE_BARS_PER_SHORT_EDGE = 4.4;
 /** Leaves room for the label of a point at the edge. */
-const EDGE_MARGIN = { x: 56, y: 40 };
+const EDGE_MARGIN = { x: 56, y: 16 };
 const MAX_NEIGHBOR_COUNT = 4;
 const MIN_LABELLED_RADIUS = 24;
 
@@ -27,7 +28,7 @@ export interface DiagramLayout {
   pointsPerMeter: number;
 }
 
-interface Neighbor extends DiagramPoint {
+export interface Neighbor extends DiagramPoint {
   folder: Folder;
   radius: number;
 }
@@ -80,7 +81,7 @@ export function listNeighbors(layout: DiagramLayout, folders: Folder[]): Neighbo
   return sortBy(neighbors, [({ x, y }) => Math.hypot(x, y)]).slice(0, MAX_NEIGHBOR_COUNT);
 }
 
-/** A name on a small circle, or inside the site's own, would collide with the other labels. */
+/** A name on a small circle, or inside the site's own, would not identify its circle. */
 export function hasRoomForLabel(
   { site, pointsPerMeter }: DiagramLayout,
   { x, y, radius }: Neighbor,
