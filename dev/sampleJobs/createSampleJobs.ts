@@ -1,7 +1,8 @@
 import { createFolder } from '../../src/services/library/editFolders';
-import { setPhotoNote } from '../../src/services/library/editPhotos';
+import { setPhotoMarkup, setPhotoNote } from '../../src/services/library/editPhotos';
 import { createServiceContext, type ServiceContext } from '../../src/services/ServiceContext';
 import type { Device } from '../standIns/createDevice';
+import type { SceneName } from '../standIns/deviceState';
 import { captureTestPhoto } from '../testing/captureTestPhoto';
 import { SAMPLE_JOBS, type SampleFolder } from './sampleJobs';
 
@@ -18,10 +19,16 @@ async function createSampleFolder(
   if (site !== undefined) {
     device.state.setState({ coordinates: { lat: site.lat, lng: site.lng } });
   }
-  for (const [index, { scene, tag, daysAgo, note }] of photos.entries()) {
+  const photoIdsByScene = new Map<SceneName, string>();
+  for (const [index, { scene, tag, daysAgo, note, pairedScene, markup }] of photos.entries()) {
     const ageMs = daysAgo * DAY_MS + (photos.length - index) * SHOT_INTERVAL_MS;
     device.state.setState({ cameraScene: scene, clockOffsetMs: -ageMs });
-    const photo = await captureTestPhoto(device, context, { folderId, tag });
+    const pairedPhotoId = (pairedScene && photoIdsByScene.get(pairedScene)) ?? null;
+    const photo = await captureTestPhoto(device, context, { folderId, tag, pairedPhotoId });
+    photoIdsByScene.set(scene, photo.id);
+    if (markup !== undefined) {
+      await setPhotoMarkup(context, photo.id, markup);
+    }
     if (note !== undefined) {
       await setPhotoNote(context, photo.id, note);
     }

@@ -1,3 +1,6 @@
+import type { Point } from '../../src/domain/geometry';
+import type { MarkupColor, MarkupShape } from '../../src/domain/markup';
+import { buildMarkupPath, type MarkupTool } from '../../src/domain/markupPaths';
 import type { PhotoTag } from '../../src/domain/photo';
 import type { Site } from '../../src/domain/position';
 import { DEFAULT_COORDINATES, type SceneName } from '../standIns/deviceState';
@@ -7,6 +10,9 @@ interface SamplePhoto {
   tag: PhotoTag;
   daysAgo: number;
   note?: string;
+  /** The scene of an earlier Before photo in the same folder. */
+  pairedScene?: SceneName;
+  markup?: MarkupShape[];
 }
 
 export interface SampleFolder {
@@ -14,6 +20,10 @@ export interface SampleFolder {
   site?: Site;
   photos: SamplePhoto[];
   subfolders?: SampleFolder[];
+}
+
+function buildShape(tool: MarkupTool, color: MarkupColor, start: Point, end: Point): MarkupShape {
+  return { color, path: buildMarkupPath(tool, [start, end]) };
 }
 
 /** Oldest first. The device's default position is at the last job's site. */
@@ -28,7 +38,7 @@ export const SAMPLE_JOBS: SampleFolder[] = [
         daysAgo: 24,
         note: 'Three posts rotten at the base.',
       },
-      { scene: 'fence-after', tag: 'after', daysAgo: 22 },
+      { scene: 'fence-after', tag: 'after', daysAgo: 22, pairedScene: 'fence-before' },
     ],
   },
   {
@@ -36,14 +46,14 @@ export const SAMPLE_JOBS: SampleFolder[] = [
     site: { lat: 51.44862, lng: -2.60511, radiusM: 100 },
     photos: [
       { scene: 'room-before', tag: 'before', daysAgo: 12, note: 'Damp patch beside the window.' },
-      { scene: 'room-after', tag: 'after', daysAgo: 5 },
+      { scene: 'room-after', tag: 'after', daysAgo: 5, pairedScene: 'room-before' },
     ],
     subfolders: [
       {
         name: 'Bathroom',
         photos: [
           { scene: 'bathroom-before', tag: 'before', daysAgo: 12 },
-          { scene: 'bathroom-after', tag: 'after', daysAgo: 3 },
+          { scene: 'bathroom-after', tag: 'after', daysAgo: 3, pairedScene: 'bathroom-before' },
         ],
       },
     ],
@@ -53,7 +63,13 @@ export const SAMPLE_JOBS: SampleFolder[] = [
     site: { lat: 51.47208, lng: -2.56143, radiusM: 150 },
     photos: [
       { scene: 'deck-before', tag: 'before', daysAgo: 6 },
-      { scene: 'deck-after', tag: 'after', daysAgo: 1, note: 'Sanded, with two coats of oil.' },
+      {
+        scene: 'deck-after',
+        tag: 'after',
+        daysAgo: 1,
+        note: 'Sanded, with two coats of oil.',
+        pairedScene: 'deck-before',
+      },
     ],
   },
   {
@@ -63,7 +79,16 @@ export const SAMPLE_JOBS: SampleFolder[] = [
       { scene: 'fence-before', tag: 'none', daysAgo: 4, note: 'Side fence as found on arrival.' },
       { scene: 'deck-before', tag: 'none', daysAgo: 4 },
       { scene: 'room-before', tag: 'before', daysAgo: 4 },
-      { scene: 'pipes-before', tag: 'before', daysAgo: 4, note: 'Both gate valves seized.' },
+      {
+        scene: 'pipes-before',
+        tag: 'before',
+        daysAgo: 4,
+        note: 'Both gate valves seized.',
+        markup: [
+          buildShape('ellipse', 'yellow', { x: 80, y: 400 }, { x: 260, y: 560 }),
+          buildShape('arrow', 'red', { x: 600, y: 560 }, { x: 400, y: 700 }),
+        ],
+      },
       { scene: 'kitchen-before', tag: 'before', daysAgo: 4 },
       { scene: 'room-after', tag: 'after', daysAgo: 0 },
       {
@@ -71,6 +96,7 @@ export const SAMPLE_JOBS: SampleFolder[] = [
         tag: 'after',
         daysAgo: 0,
         note: 'New lever valves fitted and pressure tested.',
+        pairedScene: 'pipes-before',
       },
       { scene: 'kitchen-after', tag: 'after', daysAgo: 0 },
     ],
@@ -80,7 +106,7 @@ export const SAMPLE_JOBS: SampleFolder[] = [
         name: 'Plumbing',
         photos: [
           { scene: 'pipes-before', tag: 'before', daysAgo: 4 },
-          { scene: 'pipes-after', tag: 'after', daysAgo: 2 },
+          { scene: 'pipes-after', tag: 'after', daysAgo: 2, pairedScene: 'pipes-before' },
         ],
       },
     ],

@@ -80,7 +80,7 @@ async function saveCompareAndGuide(phone: Phone) {
   await phone.setState({ cameraScene: 'room-after' });
   await openCamera(page);
   await page.getByRole('switch', { name: 'Before guide' }).click();
-  await page.getByText('Before 1 of 2').waitFor();
+  await page.getByText('Before 1 of 1').waitFor();
   await saveScreenshot(page, 'camera-before-guide');
 }
 
@@ -117,8 +117,7 @@ async function saveCloudStates(phone: Phone) {
   await getButton(page, 'Compare').click();
   await page.getByText('No Before photo to pair').waitFor();
   await saveScreenshot(page, 'compare-pair-empty');
-  // The backdrop, above the sheet.
-  await page.mouse.click(160, 130);
+  await getButton(page, 'Close').click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
 
   await deleteShownPhoto(page, 'Cloud only');
