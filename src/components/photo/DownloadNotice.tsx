@@ -11,6 +11,7 @@ import { useTransferProgress } from '../../hooks/useTransferProgress';
 import { getDownloadErrorMessage } from '../../i18n/getDownloadErrorMessage';
 import { createStyles } from '../../theme/createStyles';
 import { GAP, RADII } from '../../theme/metrics';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { ProgressBar } from '../ProgressBar';
@@ -42,7 +43,7 @@ export function DownloadNotice({ photo }: DownloadNoticeProps): ReactElement | n
         color={hasFailed ? 'warning' : 'onMedia'}
       />
       <View style={styles.body}>
-        <Text variant="caption" color="onMedia">
+        <Text variant="caption" color="onMedia" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {message}
         </Text>
         {download.status === 'running' && (

@@ -15,6 +15,7 @@ import type { ViewerMode } from './useZoom';
 
 interface PagerButtonsProps {
   mode: ViewerMode;
+  topInset: number;
   bottomInset: number;
   hasPrevious: boolean;
   hasNext: boolean;
@@ -26,6 +27,7 @@ interface PagerButtonsProps {
 /** A button for each of the pager's gestures, for gloves, switch control and screen readers. */
 export function PagerButtons({
   mode,
+  topInset,
   bottomInset,
   hasPrevious,
   hasNext,
@@ -39,7 +41,7 @@ export function PagerButtons({
   const isZoomed = mode === 'zoomed';
   const position =
     mode === 'details'
-      ? { top: 0, bottom: bottomInset, left: 4, right: 4 }
+      ? { top: topInset, bottom: bottomInset, left: 4, right: 4 }
       : { bottom: edgeInset, left: GUTTER, right: GUTTER };
 
   return (

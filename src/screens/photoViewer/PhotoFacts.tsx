@@ -49,9 +49,15 @@ export function PhotoFacts({ photo }: PhotoFactsProps): ReactElement {
     uploadedAt === null
       ? t('viewer.facts.notUploaded')
       : `${formatDay(uploadedAt)}, ${formatTime(uploadedAt)}`;
+  const syncFact = (
+    <Fact icon={Cloud} label={t('viewer.facts.sync')} value={<SyncStatus photo={photo} />} />
+  );
+  // A row with a button comes first, because a small screen shows the last rows only on a scroll.
+  const hasSyncAction = userId !== null && ['local', 'failed'].includes(photo.syncState);
 
   return (
     <View>
+      {hasSyncAction && syncFact}
       <Fact icon={Clock} label={t('viewer.facts.taken')} value={captureTime} />
       <Fact icon={MapPin} label={t('viewer.facts.location')} value={location} />
       {userId !== null && (
@@ -61,7 +67,7 @@ export function PhotoFacts({ photo }: PhotoFactsProps): ReactElement {
           value={joinParts(photo.uploaderName, uploadTime)}
         />
       )}
-      <Fact icon={Cloud} label={t('viewer.facts.sync')} value={<SyncStatus photo={photo} />} />
+      {!hasSyncAction && syncFact}
     </View>
   );
 }

@@ -19,6 +19,8 @@ interface PhotoPagerProps {
   photo: Photo;
   adjacentPhotos: AdjacentPhotos;
   size: Size;
+  /** The height that the download notice covers. */
+  noticeHeight: number;
   /** The height that the details panel or the buttons cover. */
   bottomInset: number;
   mode: ViewerMode;
@@ -30,6 +32,7 @@ export function PhotoPager({
   photo,
   adjacentPhotos,
   size,
+  noticeHeight,
   bottomInset,
   mode,
   onModeChange,
@@ -89,6 +92,7 @@ export function PhotoPager({
       </GestureDetector>
       <PagerButtons
         mode={mode}
+        topInset={noticeHeight}
         bottomInset={bottomInset}
         hasPrevious={previousPhoto !== undefined}
         hasNext={nextPhoto !== undefined}

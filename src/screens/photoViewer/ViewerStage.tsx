@@ -23,6 +23,7 @@ interface ViewerStageProps {
 export function ViewerStage({ photo, adjacentPhotos, onAction }: ViewerStageProps): ReactElement {
   const [mode, setMode] = useState<ViewerMode>('details');
   const [panelHeight, setPanelHeight] = useState(0);
+  const [noticeHeight, setNoticeHeight] = useState(0);
   const buttonRowHeight = useBottomInsets().edgeInset + MIN_TARGET_SIZE + GAP;
   const bottomInset = { details: panelHeight, fullScreen: buttonRowHeight, zoomed: 0 }[mode];
 
@@ -34,13 +35,17 @@ export function ViewerStage({ photo, adjacentPhotos, onAction }: ViewerStageProp
             photo={photo}
             adjacentPhotos={adjacentPhotos}
             size={size}
+            noticeHeight={noticeHeight}
             bottomInset={bottomInset}
             mode={mode}
             onModeChange={setMode}
           />
         )}
       </SizedArea>
-      <View style={styles.notice}>
+      <View
+        style={styles.notice}
+        onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
+      >
         <DownloadNotice key={photo.id} photo={photo} />
       </View>
       <LayoutAnimationConfig skipEntering skipExiting>
