@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
+import { FailedCapturesBanner } from '../../components/FailedCapturesBanner';
 import { Text } from '../../components/Text';
 import { isInArchive } from '../../domain/folderArchive';
 import { FolderActions } from './FolderActions';
@@ -40,6 +41,7 @@ export function FolderOverview({ tree, folder }: FolderProps): ReactElement {
           }}
         />
       )}
+      <FailedCapturesBanner />
       <FolderActions tree={tree} folder={folder} />
       <SubfolderList tree={tree} folder={folder} />
     </>
