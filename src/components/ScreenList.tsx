@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GUTTER } from '../theme/metrics';
@@ -18,8 +19,11 @@ const POSITION_OPTIONS = { disabled: true };
 /** A virtualized list that fills a screen with a floating bar. */
 export function ScreenList<Item extends ListItem>(props: FlashListProps<Item>): ReactElement {
   const { floatingBarInset } = useBottomInsets();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   return (
     <FlashList
+      ref={listRef}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       maintainVisibleContentPosition={POSITION_OPTIONS}
