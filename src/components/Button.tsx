@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { MIN_TARGET_SIZE, RADII } from '../theme/metrics';
+import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,6 +18,9 @@ const VARIANT_COLORS = {
   link: { foreground: 'primary', background: null },
   dangerLink: { foreground: 'danger', background: null },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName | null }>;
+
+/** Buttons stand in fixed footers, where a larger label would leave no room for the content. */
+const MAX_LABEL_SCALE = 1.5;
 
 interface ButtonProps extends Pick<TouchableProps, 'aria-label' | 'style'> {
   label: string;
@@ -63,6 +67,7 @@ export function Button({
         variant={isCompact || background === null ? 'bodyStrong' : 'rowStrong'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={background === null ? COMPACT_FONT_SCALE : MAX_LABEL_SCALE}
         style={styles.label}
       >
         {label}

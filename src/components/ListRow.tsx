@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { GAP } from '../theme/metrics';
@@ -44,12 +44,17 @@ export function ListRow({
   style,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const titleLineCount = Math.ceil(2 * useWindowDimensions().fontScale);
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant="row" color={isDisabled ? 'textMuted' : 'text'} numberOfLines={2}>
+        <Text
+          variant="row"
+          color={isDisabled ? 'textMuted' : 'text'}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

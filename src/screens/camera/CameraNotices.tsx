@@ -90,5 +90,5 @@ const useStyles = createStyles(({ colors }) => ({
     gap: 8,
     pointerEvents: 'box-none',
   },
-  banner: { backgroundColor: colors.mediaOverlay },
+  banner: { backgroundColor: colors.surface },
 }));

@@ -15,6 +15,7 @@ import {
 import { estimateReportBytes } from '../../domain/export/imageLimits';
 import type { Photo } from '../../domain/photo';
 import { useFormatters } from '../../hooks/useFormatters';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 interface ExportFooterProps {
   photos: Photo[];
@@ -58,7 +59,12 @@ export function ExportFooter({
         />
       )}
       {photoCountError === null && (
-        <Text variant="caption" color="textMuted" align="center">
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {summary}
         </Text>
       )}

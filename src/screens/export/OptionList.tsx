@@ -12,7 +12,7 @@ import { findReportPairs } from '../../domain/export/reportPairs';
 import type { Folder } from '../../domain/folder';
 import type { Photo } from '../../domain/photo';
 
-const MAX_NAMED_SUBFOLDER_COUNT = 3;
+const MAX_SUBFOLDER_NAMES_LENGTH = 40;
 
 interface OptionListProps {
   photos: Photo[];
@@ -30,10 +30,11 @@ export function OptionList({
   const { t } = useTranslation();
   const isPdf = options.format === 'pdf';
   const pairCount = useMemo(() => findReportPairs(photos).length, [photos]);
+  const subfolderNames = subfolders.map(({ name }) => name).join(', ');
   const subfolderText =
-    subfolders.length > MAX_NAMED_SUBFOLDER_COUNT
+    subfolderNames.length > MAX_SUBFOLDER_NAMES_LENGTH
       ? t('export.subfolderCount', { count: subfolders.length })
-      : subfolders.map(({ name }) => name).join(', ');
+      : subfolderNames;
 
   return (
     <ListCard>
