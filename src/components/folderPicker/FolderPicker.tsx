@@ -1,5 +1,4 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,16 +35,14 @@ export function FolderPicker({
         title={title}
         subtitle={subtitle}
         isScrollable={false}
+        hasCloseButton
         accessory={
-          <View style={styles.actions}>
-            <IconButton
-              variant="soft"
-              icon={FolderPlus}
-              label={t('folders.new.job.title')}
-              onPress={() => setIsCreating(true)}
-            />
-            <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} />
-          </View>
+          <IconButton
+            variant="soft"
+            icon={FolderPlus}
+            label={t('folders.new.job.title')}
+            onPress={() => setIsCreating(true)}
+          />
         }
         onClose={onClose}
       >
@@ -67,7 +64,6 @@ export function FolderPicker({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 4, marginRight: -8 },
   // A fixed height keeps the search field still while the results change.
   body: { height: 480, flexShrink: 1 },
   skeleton: { marginHorizontal: GUTTER },

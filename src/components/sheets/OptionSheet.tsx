@@ -24,7 +24,7 @@ interface OptionSheetProps {
 
 export function OptionSheet({ title, subtitle, options, onClose }: OptionSheetProps): ReactElement {
   return (
-    <Sheet title={title} subtitle={subtitle} onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} hasCloseButton onClose={onClose}>
       <View>
         {options.map(({ isSelected, disabledReason = null, onPress, ...rowProps }) => (
           <ListRow

@@ -1,14 +1,17 @@
+import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useId, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
 import { GAP, GUTTER } from '../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
+import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useSheetStore } from './sheetStore';
 
-interface SheetContentProps {
+interface SheetProps {
   title: string;
   subtitle?: string;
   /** Shown beside the title. */
@@ -17,10 +20,9 @@ interface SheetContentProps {
   footer?: ReactNode;
   /** False when the children include their own list. */
   isScrollable?: boolean;
+  /** For a sheet without a Cancel button. At full height it leaves no backdrop to tap. */
+  hasCloseButton?: boolean;
   children?: ReactNode;
-}
-
-interface SheetProps extends SheetContentProps {
   /** Called on a swipe down, a tap outside and Android's back button. */
   onClose: () => void;
 }
@@ -29,14 +31,15 @@ interface SheetProps extends SheetContentProps {
  * A bottom sheet that is open while it is mounted. SheetHost renders the children one commit
  * later, so a text field's state belongs in a component inside the sheet.
  */
-export function Sheet({ onClose, ...contentProps }: SheetProps): null {
+export function Sheet(props: SheetProps): null {
+  const { title, onClose } = props;
   const id = useId();
   const theme = useTheme();
   const store = useSheetStore();
 
   useLayoutEffect(() => {
-    const content = <SheetContent {...contentProps} />;
-    store.upsertEntry({ id, title: contentProps.title, content, theme, onClose, isClosing: false });
+    const content = <SheetContent {...props} />;
+    store.upsertEntry({ id, title, content, theme, onClose, isClosing: false });
   });
   useLayoutEffect(() => () => store.markClosing(id), [store, id]);
 
@@ -49,8 +52,11 @@ function SheetContent({
   accessory,
   footer,
   isScrollable = true,
+  hasCloseButton = false,
   children,
-}: SheetContentProps): ReactElement {
+  onClose,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
       <View style={styles.header}>
@@ -70,6 +76,15 @@ function SheetContent({
           )}
         </View>
         {accessory}
+        {hasCloseButton && (
+          <IconButton
+            variant="plain"
+            icon={X}
+            label={t('common.close')}
+            style={styles.closeButton}
+            onPress={onClose}
+          />
+        )}
       </View>
       {isScrollable ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
@@ -92,6 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: GAP,
   },
   titles: { flex: 1 },
+  closeButton: { marginHorizontal: -8, marginVertical: -9 },
   footer: { paddingTop: 6 },
   body: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: 14 },
 });

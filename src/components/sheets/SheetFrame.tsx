@@ -1,4 +1,3 @@
-import { DoubleTapGuard } from '../DoubleTapGuard';
 import { noop } from 'es-toolkit';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { useAnnouncement } from '../useAnnouncement';
 import { type SheetEntry, useSheetStore } from './sheetStore';
 

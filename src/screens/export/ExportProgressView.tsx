@@ -1,8 +1,8 @@
-import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { EmptyState } from '../../components/EmptyState';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScreenScrollView } from '../../components/ScreenScrollView';

@@ -38,6 +38,7 @@ export function PairSheet({ photo, onClose }: PairSheetProps): ReactElement {
       <Sheet
         title={t('compare.pair.sideTitle')}
         subtitle={t('compare.pair.sideHint')}
+        hasCloseButton
         onClose={onClose}
       >
         {PAIR_SIDES.map((pairSide) => (
@@ -57,6 +58,7 @@ export function PairSheet({ photo, onClose }: PairSheetProps): ReactElement {
       title={t(`compare.pair.title.${otherSide}`)}
       subtitle={t('compare.pair.hint')}
       isScrollable={false}
+      hasCloseButton
       onClose={onClose}
     >
       <PairCandidates photo={photo} side={otherSide} onSelect={pairing.mutate} />
