@@ -10,8 +10,8 @@ import { planReport, selectCoverPhoto } from '../../../domain/export/reportPlan'
 import { getSite } from '../../../domain/folder';
 import { getBusinessDetails } from '../../business/businessDetails';
 import type { ServiceContext } from '../../ServiceContext';
-import { type ExportRun, type LocalPhoto, runStage } from '../ExportRun';
 import { assertFreeSpace } from '../exportFiles';
+import { type ExportRun, type LocalPhoto, runStage } from '../ExportRun';
 import { downscalePhoto } from './downscalePhoto';
 import { writeReport } from './writeReport';
 

@@ -6,8 +6,8 @@ import type { ExportContent } from '../../../domain/export/exportContent';
 import type { ExportOptions } from '../../../domain/export/exportOptions';
 import { resolvePath } from '../../library/photoPaths';
 import type { ServiceContext } from '../../ServiceContext';
-import { type ExportRun, type LocalPhoto, runStage } from '../ExportRun';
 import { assertFreeSpace } from '../exportFiles';
+import { type ExportRun, type LocalPhoto, runStage } from '../ExportRun';
 import { formatEvidenceList } from './evidenceList';
 
 /** The native archiver takes entry names from the file system, so the photos are copied first. */
