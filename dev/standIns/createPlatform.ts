@@ -17,6 +17,13 @@ export function createPlatform(context: StandInContext): Platform {
   const { host, state, records, urlListeners, backgroundTasks, runCall, watchState } = context;
   const network = createNetwork(context);
 
+  function openSystemSettings(): Promise<void> {
+    return runCall(() => {
+      records.systemSettingsOpenCount += 1;
+      host.systemUi.openSettings();
+    });
+  }
+
   return {
     appearance: {
       getColorScheme: () => state.getState().colorScheme,
@@ -60,11 +67,8 @@ export function createPlatform(context: StandInContext): Platform {
         urlListeners.add(listener);
         return () => urlListeners.delete(listener);
       },
-      openSystemSettings: () =>
-        runCall(() => {
-          records.systemSettingsOpenCount += 1;
-          host.systemUi.openSettings();
-        }),
+      openSystemSettings,
+      openLocationSettings: openSystemSettings,
     },
     locale: {
       getLanguageTags: () => [state.getState().languageTag],

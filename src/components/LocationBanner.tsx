@@ -1,10 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useOpenSystemSettings } from '../hooks/useOpenSystemSettings';
 import type { PositionState } from '../hooks/usePosition';
+import { usePlatform } from '../hooks/useServiceContext';
 import { Banner } from './Banner';
 
 interface LocationBannerProps {
@@ -21,7 +22,11 @@ export function LocationBanner({
   style,
 }: LocationBannerProps): ReactElement | null {
   const { t } = useTranslation();
-  const openSystemSettings = useOpenSystemSettings();
+  const { links } = usePlatform();
+  const { mutate: openSettings } = useMutation({
+    mutationFn: () =>
+      access === 'servicesDisabled' ? links.openLocationSettings() : links.openSystemSettings(),
+  });
   if (access === null || access === 'granted') {
     return null;
   }
@@ -29,7 +34,7 @@ export function LocationBanner({
   const action =
     access === 'undetermined' || access === 'denied'
       ? { label: t('location.allow'), onPress: requestAccess }
-      : { label: t('location.settings'), onPress: openSystemSettings };
+      : { label: t('location.settings'), onPress: openSettings };
 
   return (
     <Banner
