@@ -20,6 +20,10 @@ body {
 .phone-screen div[style*='display: none'] {
   display: flex !important;
   visibility: hidden;
+
+  [style*='visibility'] {
+    visibility: inherit !important;
+  }
 }
 
 .device-image {
