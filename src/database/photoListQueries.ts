@@ -3,7 +3,7 @@ import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { PhotoTotals } from '../domain/folderSummary';
 import { type Photo, type TagFilter } from '../domain/photo';
 import type { PhotoEntry } from '../domain/photoSequence';
-import { getSearchTerms } from '../domain/text';
+import { getSearchTerms } from '../domain/searchText';
 import type { Executor } from './openDatabase';
 import { IS_PHOTO_VISIBLE, PHOTO_COLUMNS } from './photoQueries';
 import { photoCounts, photos } from './schema';

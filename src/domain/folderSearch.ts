@@ -1,6 +1,6 @@
 import type { Folder } from './folder';
 import { type FolderTree, getFolderPath } from './folderTree';
-import { getSearchTerms, getSearchKey } from './text';
+import { getSearchTerms, getSearchKey } from './searchText';
 
 // Unicode normalization is a native call on Hermes, too slow to repeat for every keystroke.
 const searchKeysByFolder = new WeakMap<Folder, string>();

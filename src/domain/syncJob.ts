@@ -57,10 +57,7 @@ export function isMove(change: RecordChange): boolean {
     : change.changedFields.includes('folderId');
 }
 
-/** Null when `change` is not a move, or moves a folder to the top level. */
-export function findMoveTargetId(change: RecordChange): string | null {
-  if (!isMove(change)) {
-    return null;
-  }
-  return change.recordType === 'folder' ? change.folder.parentId : change.photo.folderId;
+export function isMoveInto(change: RecordChange, folderIds: string[]): boolean {
+  const targetId = change.recordType === 'folder' ? change.folder.parentId : change.photo.folderId;
+  return isMove(change) && targetId !== null && folderIds.includes(targetId);
 }

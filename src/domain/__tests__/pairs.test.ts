@@ -13,8 +13,11 @@ describe('findPairs', () => {
     expect(findPairs([after])).toEqual([]);
   });
 
-  it('finds no pair when either photo has lost its tag', () => {
+  it('finds no pair when the Before photo has lost its tag', () => {
     expect(findPairs([{ ...before, tag: 'none' }, after])).toEqual([]);
+  });
+
+  it('finds no pair when the After photo has lost its tag', () => {
     expect(findPairs([before, { ...after, tag: 'before' }])).toEqual([]);
   });
 

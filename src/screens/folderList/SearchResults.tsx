@@ -15,7 +15,7 @@ import { formatFolderPath, searchFolders } from '../../domain/folderSearch';
 import type { FolderSummary } from '../../domain/folderSummary';
 import type { FolderTree } from '../../domain/folderTree';
 import type { Photo } from '../../domain/photo';
-import { getSearchExcerpt } from '../../domain/text';
+import { getSearchExcerpt } from '../../domain/searchText';
 import { loadNextPage } from '../../hooks/loadNextPage';
 import { useAppNavigation } from '../../navigation/routes';
 import { listSearchItems, type SearchItem } from './searchItems';

@@ -51,7 +51,7 @@ export async function collectOriginals(
   const { files } = context.platform;
   const remotePhotos: Photo[] = [];
   for (const photo of photos.filter(isStoredOnServer)) {
-    // A `cloudOnly` photo's original can be released at any time, until a download makes it `synced`.
+    // A `cloudOnly` photo's file can be released until `downloadOriginal` makes it `synced`.
     if (photo.syncState === 'cloudOnly' || (await findOriginal(files, photo)) === null) {
       remotePhotos.push(photo);
     }

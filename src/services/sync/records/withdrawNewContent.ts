@@ -9,7 +9,7 @@ import {
 import { buildFolderTree, getDescendants } from '../../../domain/folderTree';
 import { isPendingUpload, isStoredOnServer } from '../../../domain/photo';
 import { getIds } from '../../../domain/records';
-import { findMoveTargetId } from '../../../domain/syncJob';
+import { isMoveInto } from '../../../domain/syncJob';
 import type { ServiceContext } from '../../ServiceContext';
 import { recoverPhotos } from '../recovery';
 
@@ -35,7 +35,7 @@ export async function withdrawNewContent(
   let undoneMoveCount = 0;
   for (const job of jobs) {
     const { change, state } = job;
-    if (change !== null && folderIds.some((id) => id === findMoveTargetId(change))) {
+    if (change !== null && isMoveInto(change, folderIds)) {
       // A request without changed fields edits nothing, and its reply restores the phone's record.
       await updateJobs(transaction, [job], { state, change: { ...change, changedFields: [] } });
       undoneMoveCount += 1;

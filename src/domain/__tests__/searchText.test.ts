@@ -1,4 +1,4 @@
-import { getSearchExcerpt } from '../text';
+import { getSearchExcerpt } from '../searchText';
 
 it('keeps the start of a note that matches early', () => {
   expect(getSearchExcerpt('Both gate\nvalves seized.', 'valve')).toBe('Both gate valves seized.');
