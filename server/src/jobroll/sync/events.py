@@ -7,6 +7,7 @@ from uuid import UUID
 import structlog
 from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from jobroll.accounts.sessions import authenticate_user
 from jobroll.database import SessionFactory, open_autocommit_session
@@ -77,7 +78,7 @@ async def serve_events(
         await exchange_messages(websocket, session_factory, listener)
     except* (UnauthorizedError, ValidationError, TimeoutError):
         await close_websocket(websocket, status.WS_1008_POLICY_VIOLATION)
-    except* DatabaseUnavailableError:
+    except* (DatabaseUnavailableError, PoolTimeoutError):
         await close_websocket(websocket, status.WS_1013_TRY_AGAIN_LATER)
     except* WebSocketDisconnect:
         logger.debug("websocket_disconnected")
