@@ -79,6 +79,20 @@ test('folder detail', async ({ samplePhone }) => {
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Move' }).click();
   await saveScreenshots(samplePhone, 'folder-picker');
+
+  await page.getByRole('searchbox').fill('harbour bath');
+  await saveScreenshots(samplePhone, 'folder-picker-search');
+
+  await page.getByRole('radio', { name: 'Bathroom' }).click();
+  await page.getByText('3 photos moved to “Bathroom”').waitFor();
+  await page.getByRole('radio', { name: 'After 0' }).click();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await saveScreenshots(samplePhone, 'folder-detail-filter-empty');
+
+  await page.getByRole('button', { name: 'Show all photos' }).click();
+  await selectPhotos(page, 2);
+  await page.getByRole('button', { name: 'Tag' }).click();
+  await saveScreenshots(samplePhone, 'folder-selection-tag');
 });
 
 test('small phone', async ({ samplePhone }) => {

@@ -32,8 +32,8 @@ export function MovePhotosSheet({
   const { data: photos = [], isPending } = usePhotos(photoIds);
   const move = useMutation({
     mutationFn: (folderId: string) => movePhotos(context, photoIds, folderId),
-    onSuccess: () => {
-      showToast(t('folders.movePhotos.done', { count: photoIds.length }));
+    onSuccess: ({ name }) => {
+      showToast(t('folders.movePhotos.done', { count: photoIds.length, name }));
       onClose();
       onMoved?.();
     },

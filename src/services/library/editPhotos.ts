@@ -1,6 +1,7 @@
 import { selectFolderTree } from '../../database/folderQueries';
 import { selectPhotosByIds } from '../../database/photoQueries';
 import { AppError } from '../../domain/AppError';
+import type { Folder } from '../../domain/folder';
 import { getFolder } from '../../domain/folderTree';
 import type { MarkupShape } from '../../domain/markup';
 import { canMovePhoto } from '../../domain/permissions';
@@ -43,12 +44,12 @@ export async function setPhotoMarkup(
   await editPhotos(context, [photoId], { markup });
 }
 
-/** Moves every photo or, when one of them may not be moved, none. */
+/** Moves every photo or, when one of them may not be moved, none. Resolves to the target folder. */
 export function movePhotos(
   context: ServiceContext,
   photoIds: string[],
   folderId: string,
-): Promise<void> {
+): Promise<Folder> {
   return context.database.runTransaction(async (transaction) => {
     const actor = getActor(context);
     const tree = await selectFolderTree(transaction);
@@ -65,5 +66,6 @@ export function movePhotos(
       { folderId },
       context.platform.clock.getTime(),
     );
+    return target;
   });
 }
