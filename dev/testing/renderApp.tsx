@@ -1,11 +1,8 @@
-import { configure, render, type RenderResult } from '@testing-library/react-native';
+import { render, type RenderResult } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { SimulatedSafeArea } from '../SimulatedSafeArea';
 import type { Device } from '../standIns/createDevice';
-
-// The default of one second is shorter than the first render on a busy machine.
-configure({ asyncUtilTimeout: 30_000 });
 
 /** The app starts asynchronously, so the first query must be a `findBy…`. */
 export function renderApp(device: Device): RenderResult {

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { pressButton } from '../screens/__tests__/renderLibrary';
+import { pressButton } from '../../dev/testing/screenActions';
 import { FOLDER_PARAMS, layOutViews, openScreen, VIEWER_PARAMS } from './openScreen';
 
 async function pressBackButton() {

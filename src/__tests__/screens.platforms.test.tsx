@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../screens/__tests__/renderLibrary';
+import { pressButton } from '../../dev/testing/screenActions';
 import { FOLDER_PARAMS, layOutViews, openScreen, VIEWER_PARAMS } from './openScreen';
 
 const TEXT_HOST_TYPES = ['Text', 'TextInput'];

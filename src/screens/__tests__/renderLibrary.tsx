@@ -1,4 +1,4 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SimulatedSafeArea } from '../../../dev/SimulatedSafeArea';
@@ -6,8 +6,6 @@ import { ServicesProvider } from '../../components/ServicesProvider';
 import { ToastHost } from '../../components/ToastHost';
 import { AppNavigation } from '../../navigation/AppNavigation';
 import { createTestLibrary } from '../../services/library/__tests__/testLibrary';
-
-configure({ asyncUtilTimeout: 30_000 });
 
 /** Renders the screens over given rows. No background service runs, so the rows stay as given. */
 export async function renderLibrary(options) {
@@ -22,8 +20,4 @@ export async function renderLibrary(options) {
     { wrapper: SimulatedSafeArea },
   );
   return library;
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }

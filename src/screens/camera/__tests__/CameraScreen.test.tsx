@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton, pressControl, setDeviceState } from '../../../../dev/testing/screenActions';
 import { createTestPhone, launchApp, listPhotos } from '../../../../dev/testing/testPhone';
 
 let phone;
@@ -11,18 +12,10 @@ beforeEach(async () => {
   await launchApp(phone);
 });
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
 async function openCamera(state = {}) {
   phone.device.state.setState(state);
   renderApp(phone.device);
-  await pressControl('button', 'Open camera');
-}
-
-function setDeviceState(state) {
-  return act(async () => phone.device.state.setState(state));
+  await pressButton('Open camera');
 }
 
 function waitForPhotos(expectedPhotos) {
@@ -33,7 +26,7 @@ it('starts with the default tag and watermark of the settings', async () => {
   await phone.context.settingsStore.saveSettings({ defaultTag: 'before', watermarkDefault: false });
   await openCamera();
 
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
 
   await waitForPhotos([{ tag: 'before', watermarked: false }]);
 });
@@ -43,7 +36,7 @@ it('saves the photo with the chosen tag and watermark', async () => {
 
   await pressControl('radio', 'After');
   await pressControl('switch', 'Watermark');
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
 
   await waitForPhotos([{ tag: 'after', watermarked: false }]);
 });
@@ -61,19 +54,19 @@ it('keeps a whole burst when the camera is closed straight after it', async () =
 it('fires the chosen flash mode', async () => {
   await openCamera();
 
-  await pressControl('button', 'Flash: Off');
+  await pressButton('Flash: Off');
   await pressControl('radio', 'Auto');
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
 
   await waitFor(() => expect(phone.device.records.captureFlashModes).toEqual(['auto']));
 });
 
 it('turns the torch off for a camera that has none', async () => {
   await openCamera();
-  await pressControl('button', 'Flash: Off');
+  await pressButton('Flash: Off');
   await pressControl('radio', 'Torch');
 
-  await pressControl('button', 'Switch to the front camera');
+  await pressButton('Switch to the front camera');
 
   expect(await screen.findByRole('button', { name: 'Flash: Off' })).toBeDisabled();
 });
@@ -92,7 +85,7 @@ it("zooms with a pinch, up to the camera's limit", async () => {
 it('says that a shot was not saved on a full disk', async () => {
   await openCamera({ isDiskFull: true });
 
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
 
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
 });
@@ -101,10 +94,10 @@ it('offers to retry a shot that could not be processed', async () => {
   const { imageProcessor } = phone.device.platform;
   jest.spyOn(imageProcessor, 'runSkiaTask').mockRejectedValueOnce(new Error('Out of memory'));
   await openCamera();
-  await pressControl('button', 'Take photo');
+  await pressButton('Take photo');
   await screen.findByText("1 photo isn't in its folder yet");
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Open the last photo' })).toBeOnTheScreen();
 });
@@ -117,11 +110,11 @@ it('asks for the camera and then for location on first use', async () => {
 
 it('starts after a denied camera is allowed in the system settings', async () => {
   await openCamera({ cameraPermission: 'blocked' });
-  await pressControl('button', 'Open settings');
+  await pressButton('Open settings');
   await waitFor(() => expect(phone.device.records.systemSettingsOpenCount).toBe(1));
 
-  await setDeviceState({ isInForeground: false });
-  await setDeviceState({ isInForeground: true, cameraPermission: 'granted' });
+  await setDeviceState(phone.device, { isInForeground: false });
+  await setDeviceState(phone.device, { isInForeground: true, cameraPermission: 'granted' });
 
   expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
 });
@@ -129,9 +122,9 @@ it('starts after a denied camera is allowed in the system settings', async () =>
 it('restarts a camera that has failed', async () => {
   await openCamera({ isCameraAvailable: false });
   await screen.findByText("The camera didn't start");
-  await setDeviceState({ isCameraAvailable: true });
+  await setDeviceState(phone.device, { isCameraAvailable: true });
 
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Take photo' })).toBeEnabled();
 });

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_COORDINATES } from '../../../../dev/standIns/deviceState';
 import { renderApp } from '../../../../dev/testing/renderApp';
-import { addPhoto, createTestPhone } from '../../../../dev/testing/testPhone';
+import { pressButton, pressControl, setDeviceState } from '../../../../dev/testing/screenActions';
+import { addPhoto, createTestPhone, launchApp } from '../../../../dev/testing/testPhone';
 import { getFolderChoice } from '../../../services/capture/folderChoice';
 import { createFolder } from '../../../services/library/editFolders';
-import { startApp } from '../../../services/startApp';
 
 const FENCE_COORDINATES = { ...DEFAULT_COORDINATES, lat: DEFAULT_COORDINATES.lat + 0.03 };
 
@@ -26,22 +26,14 @@ function createJob(name, coordinates) {
   });
 }
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
 async function launchCamera() {
-  phone.context = await startApp(phone.device.relaunchApp());
+  await launchApp(phone);
   renderApp(phone.device);
-  await pressControl('button', 'Open camera');
+  await pressButton('Open camera');
 }
 
 function findHeader(label) {
   return screen.findByRole('button', { name: `${label}. Change folder` });
-}
-
-function setDeviceState(state) {
-  return act(async () => phone.device.state.setState(state));
 }
 
 function waitForPickerToClose() {
@@ -66,14 +58,14 @@ it('announces the folder of a site that the user arrives at', async () => {
   await findHeader('Auto: Kitchen');
   phone.device.records.hapticEffects.length = 0;
 
-  await setDeviceState({ coordinates: FENCE_COORDINATES });
+  await setDeviceState(phone.device, { coordinates: FENCE_COORDINATES });
 
   expect(screen.getByText('Now saving to Fence')).toBeOnTheScreen();
   expect(phone.device.records.hapticEffects).toEqual(['success']);
 });
 
 it("says how far away the last-used folder's site is", async () => {
-  await setDeviceState({
+  await setDeviceState(phone.device, {
     coordinates: { ...FENCE_COORDINATES, lat: FENCE_COORDINATES.lat + 0.02 },
   });
 
@@ -83,11 +75,11 @@ it("says how far away the last-used folder's site is", async () => {
 });
 
 it('ignores a 3-hour-old position', async () => {
-  await setDeviceState({ positionAgeMs: 3 * 3_600_000, accuracyM: 2 });
+  await setDeviceState(phone.device, { positionAgeMs: 3 * 3_600_000, accuracyM: 2 });
   await launchCamera();
   await screen.findByText('No GPS');
 
-  await setDeviceState({ accuracyM: 1 });
+  await setDeviceState(phone.device, { accuracyM: 1 });
 
   expect(screen.getByText('No GPS')).toBeOnTheScreen();
   expect(await findHeader('Fence')).toBeOnTheScreen();
@@ -106,8 +98,12 @@ it('forgets the site after hours in the background', async () => {
   await launchCamera();
   await findHeader('Auto: Kitchen');
 
-  await setDeviceState({ isInForeground: false });
-  await setDeviceState({ isInForeground: true, coordinates: null, clockOffsetMs: 3 * 3_600_000 });
+  await setDeviceState(phone.device, { isInForeground: false });
+  await setDeviceState(phone.device, {
+    isInForeground: true,
+    coordinates: null,
+    clockOffsetMs: 3 * 3_600_000,
+  });
 
   expect(await findHeader('Fence')).toBeOnTheScreen();
 });
@@ -125,20 +121,20 @@ it('keeps a folder chosen by hand over a restart', async () => {
 it('ends that choice when the user leaves the site', async () => {
   await chooseFenceAtKitchen();
 
-  await setDeviceState({ coordinates: { lat: 50, lng: 0 } });
-  await setDeviceState({ coordinates: DEFAULT_COORDINATES });
+  await setDeviceState(phone.device, { coordinates: { lat: 50, lng: 0 } });
+  await setDeviceState(phone.device, { coordinates: DEFAULT_COORDINATES });
 
   expect(await findHeader('Auto: Kitchen')).toBeOnTheScreen();
 });
 
 it('creates a job with its site from "New job here"', async () => {
-  await setDeviceState({ coordinates: { lat: 50, lng: 0 } });
+  await setDeviceState(phone.device, { coordinates: { lat: 50, lng: 0 } });
   await launchCamera();
 
   fireEvent.press(await findHeader('Fence'));
-  await pressControl('button', /New job here/);
+  await pressButton(/New job here/);
   fireEvent.changeText(await screen.findByLabelText('Folder name'), 'Roof');
-  await pressControl('button', 'Create');
+  await pressButton('Create');
   await waitForPickerToClose();
 
   expect(await findHeader('Auto: Roof')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../dev/testing/screenActions';
 import { FOLDER_PARAMS, openScreen } from '../../../__tests__/openScreen';
-import { pressButton } from '../../__tests__/renderLibrary';
 
 it('holds a wake lock until the export ends', async () => {
   const { platform } = await openScreen('Export', FOLDER_PARAMS);

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../../dev/testing/screenActions';
 import { deleteFolder } from '../../../services/library/deleteFolder';
-import { pressButton, renderLibrary } from '../../__tests__/renderLibrary';
+import { renderLibrary } from '../../__tests__/renderLibrary';
 
 const CREW_FOLDERS = [{ id: 'job', ownerId: 'dana', isShared: true, crewCount: 1 }];
 
@@ -41,6 +42,18 @@ it('says so when the open folder is deleted elsewhere', async () => {
   const { context } = await openJob();
 
   await act(() => deleteFolder(context, { folderId: 'job', scope: 'both', confirmedPhotoIds: [] }));
+
+  expect(await screen.findByText('This folder is no longer here')).toBeOnTheScreen();
+});
+
+it('says so when the folder is deleted while Export is open', async () => {
+  const { context } = await openJob({ photos: [{ id: 'photo' }] });
+  await pressButton('Export');
+  await screen.findByLabelText('Report title');
+
+  await act(() =>
+    deleteFolder(context, { folderId: 'job', scope: 'both', confirmedPhotoIds: ['photo'] }),
+  );
 
   expect(await screen.findByText('This folder is no longer here')).toBeOnTheScreen();
 });

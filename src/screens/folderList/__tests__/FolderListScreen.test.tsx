@@ -2,9 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../dev/testing/createTestDevice';
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/screenActions';
 import { createFolder } from '../../../services/library/editFolders';
 import { startApp } from '../../../services/startApp';
-import { pressButton, renderLibrary } from '../../__tests__/renderLibrary';
+import { renderLibrary } from '../../__tests__/renderLibrary';
 
 it('marks a job whose photos wait to upload', async () => {
   await renderLibrary({ photos: [{ syncState: 'queued' }, { syncState: 'synced' }] });

@@ -1,22 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildFolder, buildPhoto } from '../../../../dev/testing/builders';
-import { renderApp } from '../../../../dev/testing/renderApp';
-import { createTestPhone } from '../../../../dev/testing/testPhone';
+import { pressButton } from '../../../../dev/testing/screenActions';
+import { deleteOriginalFile } from '../../../../dev/testing/testPhone';
 import { SizedArea } from '../../../components/photo/SizedArea';
-import { ServicesProvider } from '../../../components/ServicesProvider';
-import { writeAppState } from '../../../database/appStateQueries';
-import { insertFolder } from '../../../database/folderQueries';
-import { deletePhotoRows, insertPhotos } from '../../../database/photoQueries';
+import { deletePhotoRows } from '../../../database/photoQueries';
+import { renderLibrary } from '../../__tests__/renderLibrary';
 import { PhotoPage } from '../PhotoPage';
 
-const USER = { id: 'sam', email: 'sam@example.com', displayName: 'Sam', createdAt: 0 };
 const PHOTO_NAME = /^(Before|After|Untagged) photo,/;
-
-async function pressButton(name) {
-  const [button] = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 function performAction(element, actionName) {
   return act(async () =>
@@ -31,24 +22,27 @@ function layOutPhotoAreas() {
   }
 }
 
-/** Opens the newest photo of a folder in which the user is crew. */
-async function openViewer(photos) {
-  const { device, context } = await createTestPhone();
-  const folder = buildFolder({ ownerId: 'dana', isShared: true });
-  await context.database.runTransaction(async (transaction) => {
-    await writeAppState(transaction, 'account', { serverUrl: 'http://127.0.0.1', user: USER });
-    await insertFolder(transaction, folder);
-    await insertPhotos(
-      transaction,
-      photos.map((photo) => buildPhoto({ folderId: folder.id, ...photo })),
-    );
-  });
-  device.state.setState({ connectionType: 'offline' });
-  renderApp(device);
-  await pressButton(/Kitchen Refit/);
-  await pressButton(PHOTO_NAME);
+async function openNewestPhoto() {
+  fireEvent.press(await screen.findByText('job'));
+  fireEvent.press((await screen.findAllByLabelText(PHOTO_NAME))[0]);
   await screen.findByText('Taken');
   layOutPhotoAreas();
+}
+
+/** The user is crew in the photos' folder. */
+async function openViewer(photos) {
+  const { context } = await renderLibrary({
+    folders: [{ id: 'job', ownerId: 'dana', isShared: true }],
+    photos,
+  });
+  await openNewestPhoto();
+  return context;
+}
+
+function deleteRowElsewhere({ database }, photoId) {
+  return act(() =>
+    database.runTransaction((transaction) => deletePhotoRows(transaction, [photoId])),
+  );
 }
 
 it('mounts only the neighbours of the current photo in a folder of 2,000', async () => {
@@ -61,14 +55,32 @@ it('mounts only the neighbours of the current photo in a folder of 2,000', async
 });
 
 it('announces that sync has removed the photo on screen', async () => {
-  await openViewer([{ id: 'shown', takenAt: 2 }, { takenAt: 1 }]);
-  const { database } = screen.UNSAFE_getByType(ServicesProvider).props.context;
+  const context = await openViewer([{ id: 'shown', takenAt: 2 }, { takenAt: 1 }]);
 
-  await act(() =>
-    database.runTransaction((transaction) => deletePhotoRows(transaction, ['shown'])),
-  );
+  await deleteRowElsewhere(context, 'shown');
 
   expect(await screen.findByText('That photo is no longer in this folder.')).toBeOnTheScreen();
+});
+
+it('announces that removal also after the user cancelled a delete', async () => {
+  const context = await openViewer([{ id: 'shown', takenAt: 2 }, { takenAt: 1 }]);
+  await pressButton('Delete');
+  await pressButton('Cancel');
+
+  await deleteRowElsewhere(context, 'shown');
+
+  expect(await screen.findByText('That photo is no longer in this folder.')).toBeOnTheScreen();
+});
+
+it("does not announce the user's own delete as a removal", async () => {
+  const context = await openViewer([{ takenAt: 2, syncState: 'queued' }, { takenAt: 1 }]);
+  const showToast = jest.spyOn(context.toastStore, 'showToast');
+  await pressButton('Delete');
+
+  await pressButton('Delete for good');
+
+  await screen.findByText('1 of 1');
+  expect(showToast).not.toHaveBeenCalledWith(expect.anything(), 'warning');
 });
 
 it("tells crew why another person's photo cannot be moved", async () => {
@@ -83,13 +95,18 @@ it("tells crew why another person's photo cannot be moved", async () => {
 });
 
 it('asks a signed-out user to sign in for a cloud-only photo', async () => {
-  await openViewer([{ syncState: 'cloudOnly', localPath: null }]);
+  await renderLibrary({ userId: null, photos: [{ syncState: 'cloudOnly', localPath: null }] });
+
+  await openNewestPhoto();
 
   expect(await screen.findByText(/^Sign in from Settings/)).toBeOnTheScreen();
 });
 
 it('says when the original cannot be opened', async () => {
-  await openViewer([{ localPath: 'photos/missing.jpg' }]);
+  const library = await renderLibrary({ photos: [{ id: 'photo' }] });
+  await deleteOriginalFile(library, await library.findPhoto('photo'));
+
+  await openNewestPhoto();
 
   expect(await screen.findByText("Can't open the full photo")).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Button } from 'react-native';
 
 import { renderApp } from '../../../../dev/testing/renderApp';
+import { pressButton } from '../../../../dev/testing/screenActions';
 import { createTestPhone, launchApp, listFolders } from '../../../../dev/testing/testPhone';
 import { createFolder } from '../../../services/library/editFolders';
 
@@ -11,10 +12,6 @@ beforeEach(async () => {
   phone = await createTestPhone();
   await launchApp(phone);
 });
-
-async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 /** Resolves to the coordinates field. */
 async function openSiteLocation(site = null) {

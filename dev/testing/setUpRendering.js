@@ -1,0 +1,12 @@
+/* global afterEach */
+const { cleanup, configure } = require('@testing-library/react-native/pure');
+const { NativeModules, ReactNativeVersion } = require('react-native');
+
+// The default of one second is shorter than the first render on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
+
+// The preset reports version 1000, for which the stack navigator selects a deprecated API.
+NativeModules.PlatformConstants.getConstants = () => ({ reactNativeVersion: ReactNativeVersion });
+
+// The library's own clean-up yields first, which lets queries and lists update outside `act`.
+afterEach(() => cleanup());
