@@ -1,6 +1,7 @@
 import { and, asc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import { chunk, omit } from 'es-toolkit';
 
+import type { ExportPhoto } from '../domain/export/exportContent';
 import type { EditablePhotoFields, Photo, PhotoTag } from '../domain/photo';
 import { getSearchKey } from '../domain/searchText';
 import { isOneOf, MAX_ROWS_PER_INSERT, upsertRows } from './bulk';
@@ -9,6 +10,7 @@ import type { Executor } from './openDatabase';
 import { photos } from './schema';
 
 export const PHOTO_COLUMNS = omit(getTableColumns(photos), ['noteSearchKey']);
+const OLDEST_FIRST = [asc(photos.takenAt), asc(photos.id)];
 
 /** Excludes the photos whose deletion waits for the server. */
 export const IS_PHOTO_VISIBLE = isNull(photos.deletedAt);
@@ -19,7 +21,7 @@ async function selectVisiblePhotos(executor: Executor, ...conditions: SQL[]): Pr
     .select(PHOTO_COLUMNS)
     .from(photos)
     .where(and(...conditions, IS_PHOTO_VISIBLE))
-    .orderBy(asc(photos.takenAt), asc(photos.id));
+    .orderBy(...OLDEST_FIRST);
 }
 
 export function selectPhotosByIds(executor: Executor, photoIds: string[]): Promise<Photo[]> {
@@ -29,6 +31,20 @@ export function selectPhotosByIds(executor: Executor, photoIds: string[]): Promi
 export async function findPhoto(executor: Executor, photoId: string): Promise<Photo | null> {
   const [photo] = await selectPhotosByIds(executor, [photoId]);
   return photo ?? null;
+}
+
+/** The rows of `selectPhotosInFolders` with a third of the columns. */
+export async function selectExportPhotos(
+  executor: Executor,
+  folderIds: string[],
+): Promise<ExportPhoto[]> {
+  const { id, folderId, tag, pairedPhotoId, bytes, localPath, thumbnailPath, watermarked, lat } =
+    photos;
+  return executor
+    .select({ id, folderId, tag, pairedPhotoId, bytes, localPath, thumbnailPath, watermarked, lat })
+    .from(photos)
+    .where(and(isOneOf(folderId, folderIds), IS_PHOTO_VISIBLE))
+    .orderBy(...OLDEST_FIRST);
 }
 
 export function selectPhotosInFolders(executor: Executor, folderIds: string[]): Promise<Photo[]> {

@@ -2,17 +2,18 @@ import type { Photo } from './photo';
 
 export const PAIR_SIDES = ['before', 'after'] as const;
 export type PairSide = (typeof PAIR_SIDES)[number];
-export type PhotoPair = Record<PairSide, Photo>;
+export type PhotoPair<Item = Photo> = Record<PairSide, Item>;
+export type PairingFields = Pick<Photo, 'id' | 'tag' | 'pairedPhotoId'>;
 
 /**
  * An After photo is paired with the Before photo that its `pairedPhotoId` names, if that is among
  * `photos`. `photos` is oldest first: when two After photos name one Before, the older has it.
  */
-export function findPairs(photos: Photo[]): PhotoPair[] {
-  const unpairedBeforesById = new Map<string | null, Photo>(
+export function findPairs<Item extends PairingFields>(photos: Item[]): PhotoPair<Item>[] {
+  const unpairedBeforesById = new Map<string | null, Item>(
     photos.filter(({ tag }) => tag === 'before').map((photo) => [photo.id, photo]),
   );
-  const pairs: PhotoPair[] = [];
+  const pairs: PhotoPair<Item>[] = [];
   for (const after of photos.filter(({ tag }) => tag === 'after')) {
     const before = unpairedBeforesById.get(after.pairedPhotoId);
     if (before !== undefined) {
@@ -23,7 +24,10 @@ export function findPairs(photos: Photo[]): PhotoPair[] {
   return pairs;
 }
 
-export function excludePairedPhotos(photos: Photo[], pairs: PhotoPair[]): Photo[] {
+export function excludePairedPhotos<Item extends PairingFields>(
+  photos: Item[],
+  pairs: PhotoPair<Item>[],
+): Item[] {
   const pairedIds = new Set(pairs.flatMap(({ before, after }) => [before.id, after.id]));
   return photos.filter(({ id }) => !pairedIds.has(id));
 }

@@ -9,6 +9,8 @@ export const queryKeys = {
   accountUsage: ['accountUsage'],
   businessDetails: [DATABASE_KEY, 'businessDetails'],
   cameraPermission: ['cameraPermission'],
+  exportPhotos: (folderIds: string[] | undefined) =>
+    [DATABASE_KEY, 'exportPhotos', folderIds] as const,
   folderChoice: [DATABASE_KEY, 'folderChoice'],
   folderSummaries: [DATABASE_KEY, 'folderSummaries'],
   freeableSpace: (minAgeDays: number) => [DATABASE_KEY, 'freeableSpace', minAgeDays] as const,

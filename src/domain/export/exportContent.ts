@@ -8,7 +8,21 @@ export interface ExportSource {
   photoIds?: string[];
 }
 
-export interface ExportContent<Item extends Photo = Photo> {
+/** The fields from which an export is selected, planned and described. */
+export type ExportPhoto = Pick<
+  Photo,
+  | 'id'
+  | 'folderId'
+  | 'tag'
+  | 'pairedPhotoId'
+  | 'bytes'
+  | 'localPath'
+  | 'thumbnailPath'
+  | 'watermarked'
+  | 'lat'
+>;
+
+export interface ExportContent<Item extends ExportPhoto = Photo> {
   root: Folder;
   /** Holds `root`, as its only root folder, and the included subfolders in name order. */
   tree: FolderTree;
@@ -20,11 +34,11 @@ export interface ExportContent<Item extends Photo = Photo> {
 const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
 
 /** The exported folder's ancestors are left out, so that their names reach no recipient. */
-export function selectExportContent(
-  library: { tree: FolderTree; photos: Photo[] },
+export function selectExportContent<Item extends ExportPhoto>(
+  library: { tree: FolderTree; photos: Item[] },
   { folderId, photoIds }: ExportSource,
   includesSubfolders: boolean,
-): ExportContent {
+): ExportContent<Item> {
   const selectedIds = photoIds === undefined ? null : new Set(photoIds);
   const root = { ...getFolder(library.tree, folderId), parentId: null };
   const subfolders =

@@ -1,13 +1,13 @@
 import { groupBy } from 'es-toolkit';
 
 import { excludePairedPhotos, findPairs, type PhotoPair } from '../pairs';
-import type { Photo } from '../photo';
+import type { ExportPhoto } from './exportContent';
 
 /**
  * Returns the explicit pairs, then the n-th remaining Before with the n-th remaining After of each
  * folder. `photos` is oldest first, and no photo is in two pairs.
  */
-export function findReportPairs(photos: Photo[]): PhotoPair[] {
+export function findReportPairs<Item extends ExportPhoto>(photos: Item[]): PhotoPair<Item>[] {
   const pairs = findPairs(photos);
   const unpairedPhotos = excludePairedPhotos(photos, pairs);
   const beforesByFolderId = groupBy(

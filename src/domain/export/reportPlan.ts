@@ -4,7 +4,7 @@ import { getFolderPath, getSubtree } from '../folderTree';
 import type { Size } from '../geometry';
 import { excludePairedPhotos } from '../pairs';
 import type { Photo } from '../photo';
-import type { ExportContent } from './exportContent';
+import type { ExportContent, ExportPhoto } from './exportContent';
 import type { ExportOptions } from './exportOptions';
 import { findReportPairs } from './reportPairs';
 
@@ -12,21 +12,21 @@ const A4_SIZE = { width: 595.28, height: 841.89 };
 const LETTER_SIZE = { width: 612, height: 792 };
 const LETTER_COUNTRY_CODES = ['US', 'CA'];
 
-export interface ReportEntry {
-  photo: Photo;
+export interface ReportEntry<Item = Photo> {
+  photo: Item;
   /** Counts from 1 through the whole report. */
   photoNumber: number;
 }
 
-export interface PhotoPagePlan {
+export interface PhotoPagePlan<Item = Photo> {
   /** From the exported folder down to the folder of this page. */
   folderNames: string[];
-  entries: ReportEntry[];
+  entries: ReportEntry<Item>[];
 }
 
-export interface ReportPlan {
+export interface ReportPlan<Item = Photo> {
   /** The pages after the title page. */
-  photoPages: PhotoPagePlan[];
+  photoPages: PhotoPagePlan<Item>[];
   pairCount: number;
 }
 
@@ -34,16 +34,16 @@ export interface ReportPlan {
  * Each folder starts a new page with its pairs, so a pair is never split when a page holds 2 or 4
  * photos. A pair whose photos are in two folders goes with its After photo.
  */
-export function planReport(
-  { root, tree, photos }: ExportContent,
+export function planReport<Item extends ExportPhoto>(
+  { root, tree, photos }: ExportContent<Item>,
   { photosPerPage, pairsPhotos }: Pick<ExportOptions, 'photosPerPage' | 'pairsPhotos'>,
-): ReportPlan {
+): ReportPlan<Item> {
   const pairs = pairsPhotos ? findReportPairs(photos) : [];
   const unpairedPhotos = excludePairedPhotos(photos, pairs);
   const pairsByFolderId = groupBy(pairs, ({ after }) => after.folderId);
   const unpairedByFolderId = groupBy(unpairedPhotos, ({ folderId }) => folderId);
 
-  const photoPages: PhotoPagePlan[] = [];
+  const photoPages: PhotoPagePlan<Item>[] = [];
   let nextNumber = 1;
   for (const { id } of getSubtree(tree, root.id)) {
     const folderNames = getFolderPath(tree, id).map(({ name }) => name);

@@ -9,14 +9,14 @@ import { Divider } from '../../components/Divider';
 import { Icon } from '../../components/Icon';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
-import type { ExportContent } from '../../domain/export/exportContent';
+import type { ExportContent, ExportPhoto } from '../../domain/export/exportContent';
 import { getFolderPath, getSubtree } from '../../domain/folderTree';
 
 const MAX_ROW_COUNT = 12;
 const INDENT_WIDTH = 18;
 
 interface ArchiveContentsProps {
-  content: ExportContent;
+  content: ExportContent<ExportPhoto>;
 }
 
 /** The folder tree that the archive will hold. */

@@ -5,9 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import { type ExportSource, selectExportContent } from '../../domain/export/exportContent';
+import {
+  type ExportPhoto,
+  type ExportSource,
+  selectExportContent,
+} from '../../domain/export/exportContent';
 import { type FolderTree, getChildren } from '../../domain/folderTree';
-import type { Photo } from '../../domain/photo';
 import { useSettings } from '../../hooks/useSettings';
 import { useAppNavigation } from '../../navigation/routes';
 import { ExportForm } from './ExportForm';
@@ -19,7 +22,7 @@ interface ExportFlowProps {
   source: ExportSource;
   tree: FolderTree;
   /** The photos of the source folder's whole subtree. */
-  photos: Photo[];
+  photos: ExportPhoto[];
 }
 
 /** The form, then the progress, then the result. */

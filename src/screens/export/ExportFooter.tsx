@@ -7,18 +7,18 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Text } from '../../components/Text';
+import type { ExportPhoto } from '../../domain/export/exportContent';
 import {
   type ExportOptions,
   findPhotoCountError,
   LARGE_REPORT_PHOTO_COUNT,
 } from '../../domain/export/exportOptions';
 import { estimateReportBytes } from '../../domain/export/imageLimits';
-import type { Photo } from '../../domain/photo';
 import { useFormatters } from '../../hooks/useFormatters';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 
 interface ExportFooterProps {
-  photos: Photo[];
+  photos: ExportPhoto[];
   options: ExportOptions;
   photoPageCount: number;
   error: Error | null;

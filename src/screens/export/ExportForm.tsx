@@ -9,7 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { getErrorCode } from '../../domain/AppError';
-import type { ExportContent } from '../../domain/export/exportContent';
+import type { ExportContent, ExportPhoto } from '../../domain/export/exportContent';
 import type { ExportOptions } from '../../domain/export/exportOptions';
 import { planReport } from '../../domain/export/reportPlan';
 import type { Folder } from '../../domain/folder';
@@ -22,7 +22,7 @@ import { LayoutPicker } from './LayoutPicker';
 import { OptionList } from './OptionList';
 
 interface ExportFormProps {
-  content: ExportContent;
+  content: ExportContent<ExportPhoto>;
   /** The direct subfolders that the user can include. */
   subfolders: Folder[];
   options: ExportOptions;

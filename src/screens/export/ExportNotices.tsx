@@ -6,12 +6,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import type { ExportPhoto } from '../../domain/export/exportContent';
 import type { ExportOptions } from '../../domain/export/exportOptions';
-import type { Photo } from '../../domain/photo';
 import { useSyncBlocker } from '../../hooks/useSyncBlocker';
 
 interface ExportNoticesProps {
-  photos: Photo[];
+  photos: ExportPhoto[];
   options: ExportOptions;
 }
 

@@ -8,15 +8,15 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import type { ExportPhoto } from '../../domain/export/exportContent';
 import type { ExportFormat } from '../../domain/export/exportOptions';
-import type { Photo } from '../../domain/photo';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import type { ExportProgress } from '../../services/export/ExportRun';
 import { PhotoStack } from './PhotoStack';
 
 interface ExportProgressViewProps {
   format: ExportFormat;
-  photos: Photo[];
+  photos: ExportPhoto[];
   progress: ExportProgress | null;
   onCancel: () => void;
 }

@@ -12,7 +12,7 @@ import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import type { Photo } from '../../domain/photo';
+import type { ExportPhoto } from '../../domain/export/exportContent';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import type { ExportResult } from '../../services/export/createExport';
@@ -22,7 +22,7 @@ import { SkippedPhotoList } from './SkippedPhotoList';
 
 interface ExportResultViewProps {
   result: ExportResult;
-  photos: Photo[];
+  photos: ExportPhoto[];
   onReset: () => void;
 }
 

@@ -13,16 +13,16 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Skeleton } from '../../components/Skeleton';
 import { isFolderOwner } from '../../domain/permissions';
 import { useFolderTree } from '../../hooks/useFolderTree';
-import { useSubtreePhotos } from '../../hooks/usePhotos';
 import { useActor } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { ExportFlow } from './ExportFlow';
+import { useExportPhotos } from './useExportPhotos';
 
 export function ExportScreen({ route, navigation }: ScreenProps<'Export'>): ReactElement {
   const { t } = useTranslation();
   const actor = useActor();
   const treeQuery = useFolderTree();
-  const photosQuery = useSubtreePhotos(route.params.folderId);
+  const photosQuery = useExportPhotos(treeQuery.data, route.params.folderId);
   const { data: tree } = treeQuery;
   const { data: photos } = photosQuery;
   const folder = tree?.foldersById.get(route.params.folderId);

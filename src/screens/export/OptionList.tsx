@@ -7,15 +7,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../components/Card';
 import { SwitchRow } from '../../components/SwitchRow';
+import type { ExportPhoto } from '../../domain/export/exportContent';
 import type { ExportOptions } from '../../domain/export/exportOptions';
 import { findReportPairs } from '../../domain/export/reportPairs';
 import type { Folder } from '../../domain/folder';
-import type { Photo } from '../../domain/photo';
 
 const MAX_SUBFOLDER_NAMES_LENGTH = 40;
 
 interface OptionListProps {
-  photos: Photo[];
+  photos: ExportPhoto[];
   subfolders: Folder[];
   options: ExportOptions;
   onChange: (changes: Partial<ExportOptions>) => void;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PhotoThumbnail } from '../../components/PhotoThumbnail';
-import type { Photo } from '../../domain/photo';
+import type { ExportPhoto } from '../../domain/export/exportContent';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
 
@@ -17,7 +17,7 @@ const POSITIONS = [
 
 interface PhotoStackProps {
   /** Oldest first. */
-  photos: Photo[];
+  photos: ExportPhoto[];
 }
 
 /** The newest photos, overlapping. Decorative. */

@@ -9,7 +9,12 @@ import {
   selectPhotosByNote,
   selectPhotoTotalsByFolder,
 } from '../../database/photoListQueries';
-import { selectPhotosByIds, selectPhotosInFolders } from '../../database/photoQueries';
+import {
+  selectExportPhotos,
+  selectPhotosByIds,
+  selectPhotosInFolders,
+} from '../../database/photoQueries';
+import type { ExportPhoto } from '../../domain/export/exportContent';
 import { type FolderSummary, summarizeFolders } from '../../domain/folderSummary';
 import { getSubtree } from '../../domain/folderTree';
 import type { Photo, TagFilter } from '../../domain/photo';
@@ -88,4 +93,11 @@ export async function listSubtreePhotos(
 ): Promise<Photo[]> {
   const tree = await selectFolderTree(database.reader);
   return selectPhotosInFolders(database.reader, getIds(getSubtree(tree, folderId)));
+}
+
+export function listExportPhotos(
+  { database }: ServiceContext,
+  folderIds: string[],
+): Promise<ExportPhoto[]> {
+  return selectExportPhotos(database.reader, folderIds);
 }
