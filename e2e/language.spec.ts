@@ -8,6 +8,7 @@ test('choosing Español changes the screens and the PDF report without a restart
   phone,
 }) => {
   const { page } = phone;
+  await phone.setState({ fixedTime: Date.parse('2026-03-10T09:00:00Z') });
   await createJob(page, 'Baño de Muñoz');
   await addPhotos(phone, 1);
   await returnToJobs(page);

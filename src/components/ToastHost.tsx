@@ -13,8 +13,8 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-const CONFIRMATION_DURATION_MS = 3000;
-const PROBLEM_DURATION_MS = 7000;
+const SUCCESS_DURATION_MS = 3000;
+const ERROR_DURATION_MS = 7000;
 
 /** Shows toasts at the top, where no keyboard or sheet covers them. Touches pass through. */
 export function ToastHost(): ReactElement | null {
@@ -28,7 +28,7 @@ export function ToastHost(): ReactElement | null {
     if (toast === undefined) {
       return;
     }
-    const durationMs = toast.tone === 'success' ? CONFIRMATION_DURATION_MS : PROBLEM_DURATION_MS;
+    const durationMs = toast.tone === 'success' ? SUCCESS_DURATION_MS : ERROR_DURATION_MS;
     const timer = setTimeout(() => toastStore.dismissToast(toast.id), durationMs);
     return () => clearTimeout(timer);
   }, [toast, toastStore]);

@@ -12,3 +12,8 @@ export function useSession(): SessionState {
 export function useActor(): Actor {
   return useStore(useServiceContext().sessionStore, useShallow(selectActor));
 }
+
+/** False until the first sign-in. Until then, uploads wait without being shown. */
+export function useHasAccount(): boolean {
+  return useStore(useServiceContext().sessionStore, ({ account }) => account !== null);
+}

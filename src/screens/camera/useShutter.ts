@@ -8,7 +8,7 @@ import { type CaptureOptions, takePhoto } from '../../services/capture/takePhoto
 
 export interface Shutter {
   pressCount: number;
-  /** True while the camera still owes a file. Stopping the session would lose that shot. */
+  /** True until the camera has returned every file. Stopping the session would lose a shot. */
   isExposing: boolean;
   /** Why a shot failed. It stays until it is dismissed or the shutter is pressed again. */
   error: Error | null;

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useBackUp } from '../../hooks/useBackUp';
 import { usePhotoEntries } from '../../hooks/usePhotos';
-import { useActor } from '../../hooks/useSession';
+import { useHasAccount } from '../../hooks/useSession';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
 
@@ -24,7 +24,7 @@ export function BackUpButton({
 }: BackUpButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { userId } = useActor();
+  const hasAccount = useHasAccount();
   const backUp = useBackUp();
   const { data: entries = [] } = usePhotoEntries(folderId);
   const selectedIds = new Set(photoIds);
@@ -32,7 +32,7 @@ export function BackUpButton({
     ({ id, syncState }) => syncState === 'local' && selectedIds.has(id),
   ).length;
 
-  if (userId === null || count === 0) {
+  if (!hasAccount || count === 0) {
     return null;
   }
   return (

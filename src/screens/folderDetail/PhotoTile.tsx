@@ -16,7 +16,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getInitials } from '../../domain/initials';
 import type { Photo } from '../../domain/photo';
-import { useActor } from '../../hooks/useSession';
+import { useHasAccount } from '../../hooks/useSession';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -46,9 +46,8 @@ export const PhotoTile = memo(function PhotoTile({
   const { t } = useTranslation();
   const styles = useStyles();
   const getPhotoLabel = usePhotoLabel();
-  const { userId } = useActor();
-  // Until the first sign-in, uploads wait without being shown.
-  const syncState = userId === null || photo.syncState === 'synced' ? null : photo.syncState;
+  const hasAccount = useHasAccount();
+  const syncState = !hasAccount || photo.syncState === 'synced' ? null : photo.syncState;
   const initials = getInitials(photo.uploaderName ?? '');
   const label = compact([
     getPhotoLabel(photo),

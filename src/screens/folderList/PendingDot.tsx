@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FolderSummary } from '../../domain/folderSummary';
-import { useActor } from '../../hooks/useSession';
+import { useHasAccount } from '../../hooks/useSession';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
 
@@ -11,14 +11,13 @@ interface PendingDotProps {
   folder: FolderSummary;
 }
 
-/** Until the first sign-in, uploads wait without being shown. */
 export function PendingDot({
   folder: { pendingUploadCount },
 }: PendingDotProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { userId } = useActor();
-  if (userId === null || pendingUploadCount === 0) {
+  const hasAccount = useHasAccount();
+  if (!hasAccount || pendingUploadCount === 0) {
     return null;
   }
   return (

@@ -15,7 +15,7 @@ import type { Photo } from '../../domain/photo';
 import { formatCoordinates } from '../../domain/position';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePlatform } from '../../hooks/useServiceContext';
-import { useActor } from '../../hooks/useSession';
+import { useHasAccount } from '../../hooks/useSession';
 import { SyncStatus } from './SyncStatus';
 
 interface PhotoFactsProps {
@@ -29,7 +29,7 @@ function joinParts(...parts: (string | false | null)[]): string {
 export function PhotoFacts({ photo }: PhotoFactsProps): ReactElement {
   const { t } = useTranslation();
   const { clock } = usePlatform();
-  const { userId } = useActor();
+  const hasAccount = useHasAccount();
   const { formatDateTime, formatDay, formatTime, formatDistance } = useFormatters();
   const { lat, lng, accuracyM, uploadedAt, utcOffsetMinutes } = photo;
 
@@ -53,14 +53,14 @@ export function PhotoFacts({ photo }: PhotoFactsProps): ReactElement {
     <Fact icon={Cloud} label={t('viewer.facts.sync')} value={<SyncStatus photo={photo} />} />
   );
   // A row with a button comes first, because a small screen shows the last rows only on a scroll.
-  const hasSyncAction = userId !== null && ['local', 'failed'].includes(photo.syncState);
+  const hasSyncAction = hasAccount && ['local', 'failed'].includes(photo.syncState);
 
   return (
     <View>
       {hasSyncAction && syncFact}
       <Fact icon={Clock} label={t('viewer.facts.taken')} value={captureTime} />
       <Fact icon={MapPin} label={t('viewer.facts.location')} value={location} />
-      {userId !== null && (
+      {hasAccount && (
         <Fact
           icon={User}
           label={t('viewer.facts.uploaded')}

@@ -12,7 +12,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import type { Photo } from '../../domain/photo';
 import { useBackUp } from '../../hooks/useBackUp';
-import { useActor } from '../../hooks/useSession';
+import { useHasAccount } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
 
 const BADGES = {
@@ -32,8 +32,7 @@ export function SyncStatus({ photo }: SyncStatusProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const backUp = useBackUp();
-  const hasAccount = useActor().userId !== null;
-  // Until the first sign-in, uploads wait without being shown.
+  const hasAccount = useHasAccount();
   const syncState = hasAccount ? photo.syncState : 'local';
 
   return (

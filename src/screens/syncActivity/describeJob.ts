@@ -46,7 +46,7 @@ export function describeJobError(
   }
   const isFileIntact = kind === 'upload' && !LOCAL_FILE_ERROR_CODES.includes(lastError);
   return compact([
-    // A job runs only while the phone is online, so this code means that the server was silent.
+    // A job runs only while the phone is online, so this code means that the server did not reply.
     lastError === 'needs_connection'
       ? t('syncActivity.item.noReply')
       : t(`errors.${lastError}`, { replace: { maxDepth: MAX_FOLDER_DEPTH } }),

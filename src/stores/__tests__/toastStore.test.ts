@@ -2,7 +2,7 @@ import { createToastStore } from '../toastStore';
 
 const listMessages = (store) => store.getState().toasts.map(({ message }) => message);
 
-it('replaces a confirmation with the next toast', () => {
+it('replaces a success toast with the next toast', () => {
   const store = createToastStore();
 
   store.showToast('Photo moved');
@@ -11,7 +11,7 @@ it('replaces a confirmation with the next toast', () => {
   expect(listMessages(store)).toEqual(['Tag changed']);
 });
 
-it('queues a confirmation behind a problem', () => {
+it('queues a success toast behind an error', () => {
   const store = createToastStore();
 
   store.showToast('Storage is full', 'danger');
@@ -20,7 +20,7 @@ it('queues a confirmation behind a problem', () => {
   expect(listMessages(store)).toEqual(['Storage is full', 'Tag changed']);
 });
 
-it('shows a repeated problem once', () => {
+it('shows a repeated error once', () => {
   const store = createToastStore();
 
   store.showToast('Storage is full', 'danger');

@@ -42,15 +42,13 @@ it('does not ask for location permission, although a job has a site', async () =
 });
 
 it("updates a job's day when the app returns to the foreground a day later", async () => {
-  const device = createTestDevice();
-  const getTime = jest.spyOn(device.platform.clock, 'getTime');
-  getTime.mockReturnValue(Date.parse('2026-03-10T17:00Z'));
+  const device = createTestDevice({ fixedTime: Date.parse('2026-03-10T17:00Z') });
   await createFolder(await startApp(device.platform), { parentId: null, name: 'Roof' });
   renderApp(device);
   await screen.findByText('0 photos · Today');
 
   act(() => device.state.setState({ isInForeground: false }));
-  getTime.mockReturnValue(Date.parse('2026-03-11T08:00Z'));
+  device.state.setState({ fixedTime: Date.parse('2026-03-11T08:00Z') });
   act(() => device.state.setState({ isInForeground: true }));
 
   expect(await screen.findByText('0 photos · Yesterday')).toBeOnTheScreen();
