@@ -1,5 +1,5 @@
 /* global afterEach */
-const { cleanup, configure } = require('@testing-library/react-native/pure');
+const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
 const { NativeModules, ReactNativeVersion } = require('react-native');
 
 // The default of one second is shorter than the first render on a busy machine.
@@ -9,4 +9,4 @@ configure({ asyncUtilTimeout: 30_000 });
 NativeModules.PlatformConstants.getConstants = () => ({ reactNativeVersion: ReactNativeVersion });
 
 // The library's own clean-up yields first, which lets queries and lists update outside `act`.
-afterEach(() => cleanup());
+afterEach(() => cleanupAsync());
