@@ -79,6 +79,16 @@ export function planFolderDeletes(
   return canEditFolder(actor, folder) ? plans : { ...plans, cloud: refusal, both: refusal };
 }
 
+/**
+ * True when `plan` leaves a photo that needs the folder. The folder then keeps its members and
+ * links. `photos` are those of the folder's subtree.
+ */
+export function isFolderKept(scope: DeleteScope, plan: DeletePlan, photos: Photo[]): boolean {
+  const blockingPhotos =
+    scope === 'cloud' ? photos.filter(({ syncState }) => syncState !== 'local') : photos;
+  return scope === 'device' || plan.photos.length < blockingPhotos.length;
+}
+
 /** The scope that loses nothing, else the only one that applies, else none. */
 export function selectDefaultScope(plans: DeletePlans): DeleteScope | null {
   const [firstScope = null, ...otherScopes] = DELETE_SCOPES.filter(

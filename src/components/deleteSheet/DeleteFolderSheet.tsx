@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type DeleteScope, planFolderDeletes } from '../../domain/deleteScopes';
+import { type DeleteScope, isFolderKept, planFolderDeletes } from '../../domain/deleteScopes';
 import type { Folder } from '../../domain/folder';
 import type { FolderTree } from '../../domain/folderTree';
 import { getIds } from '../../domain/records';
@@ -37,16 +37,28 @@ export function DeleteFolderSheet({
   const showToast = useShowToast();
   const photosQuery = useSubtreePhotos(folder.id);
   const { data: photos = [], error, refetch } = photosQuery;
+  const plans = planFolderDeletes(folder, photos, tree, actor);
   const deletion = useMutation({
-    mutationFn: (request: FolderDeletion) => deleteFolder(context, request),
-    onSuccess: (_result, { scope }) => showToast(t(`deleteSheet.${scope}.folderDone`)),
+    mutationFn: (request: FolderDeletion & { successMessage: string }) =>
+      deleteFolder(context, request),
+    onSuccess: (_result, { successMessage }) => showToast(successMessage),
   });
   const title = t('deleteSheet.folderTitle', { name: folder.name });
 
   function confirmScope(scope: DeleteScope): void {
-    deletion.mutate({ folderId: folder.id, scope, confirmedPhotoIds: getIds(photos) });
+    const isKept = isFolderKept(scope, plans[scope], photos);
+    const successMessage =
+      isKept && scope !== 'device'
+        ? t(`deleteSheet.${scope}.done`, { count: plans[scope].photos.length })
+        : t(`deleteSheet.${scope}.folderDone`);
+    deletion.mutate({
+      folderId: folder.id,
+      scope,
+      confirmedPhotoIds: getIds(photos),
+      successMessage,
+    });
     onClose();
-    if (scope !== 'device') {
+    if (!isKept) {
       onRemove();
     }
   }
@@ -79,7 +91,7 @@ export function DeleteFolderSheet({
       subtitle={t('deleteSheet.folderSubtitle', { count: photos.length })}
       target="folder"
       photos={photos}
-      plans={planFolderDeletes(folder, photos, tree, actor)}
+      plans={plans}
       onConfirm={confirmScope}
       onClose={onClose}
     />

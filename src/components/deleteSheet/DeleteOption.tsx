@@ -6,7 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { DeletePlan, DeleteScope } from '../../domain/deleteScopes';
+import { type DeletePlan, type DeleteScope, isFolderKept } from '../../domain/deleteScopes';
+import type { Photo } from '../../domain/photo';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
@@ -21,7 +22,8 @@ interface DeleteOptionProps {
   scope: DeleteScope;
   target: DeleteTarget;
   plan: DeletePlan;
-  totalCount: number;
+  /** Includes the photos that `plan` leaves as they are. */
+  allPhotos: Photo[];
   isSelected: boolean;
   onSelect: (scope: DeleteScope) => void;
 }
@@ -29,17 +31,23 @@ interface DeleteOptionProps {
 export function DeleteOption({
   scope,
   target,
-  plan: { photos, restriction },
-  totalCount,
+  plan,
+  allPhotos,
   isSelected,
   onSelect,
 }: DeleteOptionProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatBytes } = useFormatters();
+  const { photos, restriction } = plan;
   const count = photos.length;
+  const totalCount = allPhotos.length;
   const isDisabled = count === 0;
   const size = formatBytes(sumBy(photos, ({ bytes }) => bytes));
+  const outcome =
+    target === 'folder' && scope !== 'device' && isFolderKept(scope, plan, allPhotos)
+      ? t(`deleteSheet.${scope}.keptFolder`)
+      : t(`deleteSheet.${scope}.${target}`, { count, size });
 
   return (
     <ListRow
@@ -49,9 +57,7 @@ export function DeleteOption({
       tone={scope === 'both' ? 'danger' : 'primary'}
       title={t(`deleteSheet.${scope}.title`)}
       subtitle={
-        isDisabled && restriction !== null
-          ? t(`deleteSheet.restrictions.${restriction}`)
-          : t(`deleteSheet.${scope}.${target}`, { count, size })
+        isDisabled && restriction !== null ? t(`deleteSheet.restrictions.${restriction}`) : outcome
       }
       isDisabled={isDisabled}
       trailing={!isDisabled && <View style={[styles.radio, isSelected && styles.selectedRadio]} />}

@@ -73,7 +73,7 @@ export function DeleteSheet({
             scope={optionScope}
             target={target}
             plan={plans[optionScope]}
-            totalCount={photos.length}
+            allPhotos={photos}
             isSelected={optionScope === scope}
             onSelect={setSelectedScope}
           />

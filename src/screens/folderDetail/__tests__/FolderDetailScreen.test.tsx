@@ -22,6 +22,25 @@ async function selectAllPhotos(photoCount) {
 
 const findOption = (name) => screen.findByRole('radio', { name });
 
+describe('"Cloud only" on a folder', () => {
+  const CLOUD_ONLY_PHOTO = { syncState: 'cloudOnly', localPath: null };
+
+  async function findCloudOption(otherPhoto) {
+    await openJob({ photos: [{ syncState: 'synced' }, otherPhoto] });
+    await pressButton('Folder options');
+    await pressButton('Delete');
+    return findOption(/Cloud only/);
+  }
+
+  it('says that sharing ends when every photo becomes local', async () => {
+    expect(await findCloudOption({ syncState: 'local' })).toHaveTextContent(/links lose it/);
+  });
+
+  it('says that sharing continues when a cloud-only photo remains', async () => {
+    expect(await findCloudOption(CLOUD_ONLY_PHOTO)).toHaveTextContent(/keeps its crew and links/);
+  });
+});
+
 it("labels a tile with the photo's tag, uploader and sync state", async () => {
   await openJob({ photos: [{ tag: 'after', uploaderName: 'Dana Moss', syncState: 'cloudOnly' }] });
 
