@@ -5,10 +5,12 @@ import { writeAppState } from '../../database/appStateQueries';
 import { saveFolders, selectFolderTree } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
 import { savePhotos } from '../../database/photoQueries';
+import { selectPendingFolderJobs } from '../../database/syncQueueQueries';
 import type { Folder } from '../../domain/folder';
 import { getDescendants, getSubtree } from '../../domain/folderTree';
 import { isFolderOwner, isUploader } from '../../domain/permissions';
 import { isStoredOnServer, type Photo } from '../../domain/photo';
+import { getIds } from '../../domain/records';
 import { findOrCreateDefaultFolder } from '../library/defaultFolders';
 import { assignNewPhotoId, createNewIds, type NewIds } from '../library/newIds';
 import { removePhotos } from '../library/photoRemoval';
@@ -52,9 +54,17 @@ async function recoverOrphanedPhotos(
   return photos.map((photo) => (foldersById.has(photo.folderId) ? photo : { ...photo, folderId }));
 }
 
+/** The folders that the server lacks, or holds in an older version. */
+async function filterUnsentFolders(transaction: Executor, folders: Folder[]): Promise<Folder[]> {
+  const jobs = await selectPendingFolderJobs(transaction, getIds(folders));
+  const pendingIds = new Set(jobs.map(({ folderId }) => folderId));
+  return folders.filter(({ id, isLocalOnly }) => isLocalOnly || pendingIds.has(id));
+}
+
 /**
  * Separates the library from its account. Each kept photo becomes `local`, in a copy of its
- * folder. Jobs, `cloudOnly` records and the pull cursor are dropped.
+ * folder. Jobs, `cloudOnly` records and the pull cursor are dropped. With `keptUploaders` 'own' the
+ * account still exists, so a folder without kept photos is dropped too, unless it is unsent.
  */
 export async function detachLibrary(
   context: ServiceContext,
@@ -69,11 +79,13 @@ export async function detachLibrary(
   });
   const photos = await recoverOrphanedPhotos(context, transaction, keptPhotos);
   const tree = await selectFolderTree(transaction);
-  const usedFolderIds = new Set(photos.map(({ folderId }) => folderId));
-  const folders = getDescendants(tree, null).filter(
-    (folder) =>
-      isFolderOwner(actor, folder) ||
-      getSubtree(tree, folder.id).some(({ id }) => usedFolderIds.has(id)),
+  const allFolders = getDescendants(tree, null);
+  const ownFolders = allFolders.filter((folder) => isFolderOwner(actor, folder));
+  const keptOwnFolders =
+    keptUploaders === 'all' ? ownFolders : await filterUnsentFolders(transaction, ownFolders);
+  const keptIds = new Set([...getIds(keptOwnFolders), ...photos.map(({ folderId }) => folderId)]);
+  const folders = allFolders.filter((folder) =>
+    getSubtree(tree, folder.id).some(({ id }) => keptIds.has(id)),
   );
   const newIds = createNewIds([...folders, ...photos]);
 

@@ -84,9 +84,19 @@ it("drops cloud-only records and other people's photos and folders", async () =>
 
   await switchAccount();
 
-  expect(await listFolders(phone)).toMatchObject([{ name: 'Unsorted' }]);
+  expect(await listFolders(phone)).toEqual([]);
   expect(await listPhotos(phone)).toEqual([]);
   expect(phone.device.listFiles()).toEqual([]);
+});
+
+it('keeps an empty folder only if the previous account lacks it', async () => {
+  await addFolder(phone, 'Sent');
+  await syncPhones(phone);
+  await addFolder(phone, 'Unsent');
+
+  await switchAccount();
+
+  expect(await listFolders(phone)).toMatchObject([{ name: 'Unsent' }]);
 });
 
 it('backs up a kept photo to the next account on request', async () => {
