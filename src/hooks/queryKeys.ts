@@ -15,6 +15,7 @@ export const queryKeys = {
   folderSummaries: [DATABASE_KEY, 'folderSummaries'],
   freeableSpace: (minAgeDays: number) => [DATABASE_KEY, 'freeableSpace', minAgeDays] as const,
   guidePhotos: (folderId: string | null) => [DATABASE_KEY, 'guidePhotos', folderId] as const,
+  hasPulledLibrary: [DATABASE_KEY, 'hasPulledLibrary'],
   invites: ['invites'],
   links: (folderId: string) => ['links', folderId] as const,
   members: (folderId: string) => ['members', folderId] as const,

@@ -28,7 +28,7 @@ export function FirstJobState({ onCreate }: FirstJobStateProps): ReactElement {
       <EmptyState
         illustration={<BeforeAfterIllustration />}
         title={t('folderList.empty.title')}
-        message={t('folderList.empty.message')}
+        message={t(isSignedIn ? 'folderList.empty.signedInMessage' : 'folderList.empty.message')}
       >
         <Button icon={Plus} label={t('folders.new.job.title')} onPress={onCreate} />
         {!isSignedIn && (

@@ -8,7 +8,7 @@ import type { FolderSummary } from '../../domain/folderSummary';
 import type { FolderTree } from '../../domain/folderTree';
 import { toggleId } from '../../domain/records';
 import { ArchiveToggle } from './ArchiveToggle';
-import { FirstJobState } from './FirstJobState';
+import { EmptyJobList } from './EmptyJobList';
 import { type JobListItem, listJobItems } from './jobListItems';
 import { JobNotices } from './JobNotices';
 import { JobTreeRow } from './JobTreeRow';
@@ -55,7 +55,7 @@ export function JobList({ tree, onCreate }: JobListProps): ReactElement {
       renderItem={renderItem}
       refreshControl={refreshControl}
       ListHeaderComponent={<JobNotices tree={tree} />}
-      ListEmptyComponent={<FirstJobState onCreate={onCreate} />}
+      ListEmptyComponent={<EmptyJobList onCreate={onCreate} />}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { readAppState } from '../../database/appStateQueries';
 import { measurePhotosInStates, type PhotoVolume } from '../../database/photoStorageQueries';
 import {
   countDelayedJobs,
@@ -45,4 +46,9 @@ export async function getSyncSummary({ database }: ServiceContext): Promise<Sync
     unfinishedJobCount: await countUnfinishedJobs(database.reader),
     delayedJobCount: await countDelayedJobs(database.reader),
   };
+}
+
+/** False until this phone receives the first page of the current account's records. */
+export async function hasPulledLibrary({ database }: ServiceContext): Promise<boolean> {
+  return (await readAppState(database.reader, 'syncCursor')) !== null;
 }

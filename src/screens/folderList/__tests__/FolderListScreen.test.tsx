@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestDevice } from '../../../../dev/testing/createTestDevice';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { pressButton } from '../../../../dev/testing/screenActions';
+import { writeAppState } from '../../../database/appStateQueries';
 import { createFolder } from '../../../services/library/editFolders';
 import { startApp } from '../../../services/startApp';
 import { renderLibrary } from '../../__tests__/renderLibrary';
@@ -19,6 +20,23 @@ it('shows no pending dot before the first sign-in', async () => {
   await screen.findByText('job');
 
   expect(screen.queryByLabelText('1 waiting to upload')).toBeNull();
+});
+
+it('does not call an account empty before its first pull', async () => {
+  await renderLibrary({ folders: [] });
+
+  expect(await screen.findByText("Your jobs haven't loaded yet")).toBeOnTheScreen();
+  expect(screen.queryByText('Create your first job folder')).toBeNull();
+});
+
+it('offers the first job after a pull that brings none', async () => {
+  const { context } = await renderLibrary({ folders: [] });
+
+  await act(() =>
+    context.database.runTransaction((transaction) => writeAppState(transaction, 'syncCursor', '1')),
+  );
+
+  expect(await screen.findByText('Create your first job folder')).toBeOnTheScreen();
 });
 
 it('marks a shared job', async () => {
