@@ -58,6 +58,20 @@ test('with "Wi-Fi only", an upload waits on cellular', async ({ phone }) => {
   await expect(getActivityRows(page, 'Done')).toHaveCount(1);
 });
 
+test('turning off "Wi-Fi only" in Sync starts a waiting upload', async ({ phone }) => {
+  const { page } = phone;
+  await signInNewUser(phone);
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Upload on Wi-Fi only' }).click();
+  await phone.setState({ connectionType: 'cellular' });
+  await addPhotos(phone, 1);
+  await openTab(page, 'Sync');
+
+  await getButton(page, 'Turn off “Wi-Fi only”').click();
+
+  await expect(getActivityRows(page, 'Done')).toHaveCount(1);
+});
+
 test('failed uploads show the reason, and are retried singly or all at once', async ({ phone }) => {
   const { page } = phone;
   const failedRows = getActivityRows(page, 'cloud storage is full. Still safe on this phone.');

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -11,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
@@ -49,7 +51,8 @@ interface StatusSummaryProps {
 export function StatusSummary({ summary }: StatusSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatBytes } = useFormatters();
-  const { connectionStore } = useServiceContext();
+  const { connectionStore, settingsStore } = useServiceContext();
+  const { mutate: saveSettings } = useMutation({ mutationFn: settingsStore.saveSettings });
   const hasPullError = useStore(connectionStore, ({ pullError }) => pullError !== null);
   const status = getSyncStatus(summary, { blocker: useSyncBlocker(), hasPullError });
   const { photoCount: count, bytes } = summary.activeUpload;
@@ -73,6 +76,14 @@ export function StatusSummary({ summary }: StatusSummaryProps): ReactElement {
       </View>
       {status === 'uploading' && (
         <ProgressBar label={t('syncActivity.totalProgress')} fraction={fraction} />
+      )}
+      {status === 'waitingForWifi' && (
+        <Button
+          isCompact
+          variant="soft"
+          label={t('syncActivity.status.waitingForWifi.action')}
+          onPress={() => saveSettings({ uploadOnWifiOnly: false })}
+        />
       )}
     </>
   );
