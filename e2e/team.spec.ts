@@ -57,14 +57,27 @@ test('several addresses are invited at once', async ({ phone }) => {
 
 test('a refused address stays in the field with its reason', async ({ phone }) => {
   const { page } = phone;
+  await openNewTeam(phone);
+  await page.route('**/folders/*/invites', (route) =>
+    route.fulfill({ status: 422, json: { code: 'email_refused', detail: 'refused' } }),
+  );
+
+  await sendInvites(page, 'lee@example.com');
+
+  await expect(page.getByText("lee@example.com: That address doesn't accept mail")).toBeVisible();
+  await expect(getInviteField(page)).toHaveValue('lee@example.com');
+});
+
+test("a member's address is reported and leaves the field", async ({ phone }) => {
+  const { page } = phone;
   const ownEmail = await signInNewUser(phone);
   await createJob(page, JOB_NAME);
   await getButton(page, 'Invite').click();
 
   await sendInvites(page, `${ownEmail}, ${createEmail('lee')}`);
 
-  await expect(page.getByText(`${ownEmail}: This person is already on the team.`)).toBeVisible();
-  await expect(getInviteField(page)).toHaveValue(ownEmail);
+  await expect(page.getByText(`${ownEmail}: This person is already a member.`)).toBeVisible();
+  await expect(getInviteField(page)).toHaveValue('');
   await expect(page.getByRole('button', { name: /Pending$/ })).toHaveCount(1);
 });
 

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import type { Tone } from '../theme/colors';
 import { GAP } from '../theme/metrics';
 import { Icon } from './Icon';
@@ -16,7 +17,7 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
-  /** Shown in an IconTile of the given `tone`. */
+  /** Shown in an IconTile of the given `tone`, unless large text needs the width. */
   icon?: LucideIcon;
   tone?: Tone;
   leading?: ReactNode;
@@ -45,9 +46,10 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const titleLineCount = Math.ceil(2 * useWindowDimensions().fontScale);
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />}
       {leading}
       <View style={styles.texts}>
         <Text
@@ -57,6 +59,7 @@ export function ListRow({
         >
           {title}
         </Text>
+        {value !== undefined && hasLargeText && <Text color="textMuted">{value}</Text>}
         {subtitle !== undefined && (
           <Text variant="caption" color="textMuted">
             {subtitle}
@@ -64,7 +67,7 @@ export function ListRow({
         )}
         {children}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <Text color="textMuted" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

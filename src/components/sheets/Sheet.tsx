@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-actions-sheet';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { GAP, GUTTER } from '../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
@@ -16,7 +17,7 @@ interface SheetProps {
   subtitle?: string;
   /** Shown beside the title. */
   accessory?: ReactNode;
-  /** Stays visible while the children scroll. */
+  /** Stays visible while the children scroll, except with large text, where it would hide them. */
   footer?: ReactNode;
   /** False when the children include their own list. */
   isScrollable?: boolean;
@@ -57,6 +58,7 @@ function SheetContent({
   onClose,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
+  const isFooterInline = useHasLargeText() && isScrollable;
   return (
     <>
       <View style={styles.header}>
@@ -89,11 +91,14 @@ function SheetContent({
       {isScrollable ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
           {children}
+          {isFooterInline && footer}
         </ScrollView>
       ) : (
         children
       )}
-      {footer ? <View style={[styles.body, styles.footer]}>{footer}</View> : null}
+      {footer && !isFooterInline ? (
+        <View style={[styles.body, styles.footer]}>{footer}</View>
+      ) : null}
     </>
   );
 }

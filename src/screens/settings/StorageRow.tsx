@@ -68,6 +68,12 @@ export function StorageRow(): ReactElement {
 const styles = StyleSheet.create({
   skeleton: { margin: 14 },
   row: { gap: 10, padding: 14 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 4, marginVertical: -10 },
-  total: { flex: 1, paddingVertical: 10 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 4,
+    marginVertical: -10,
+  },
+  total: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
 });

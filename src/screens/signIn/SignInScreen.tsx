@@ -60,7 +60,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         style={styles.closeButton}
         onPress={navigation.goBack}
       />
-      <ScreenScrollView>
+      {/* The key resets the scroll offset for each step. */}
+      <ScreenScrollView key={step}>
         <View style={styles.step}>
           {step === 'email' && (
             <EmailStep draft={draft} isSwitchingAccount={isSwitchingAccount} onChange={setDraft} />

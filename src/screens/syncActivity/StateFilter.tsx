@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import type { SyncActivityFilter } from '../../database/syncActivityQueries';
 import type { SyncJobState } from '../../domain/syncJob';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -24,6 +25,7 @@ export function StateFilter({ counts, filter, onChange }: StateFilterProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatCount } = useFormatters();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.tiles}>
@@ -35,7 +37,12 @@ export function StateFilter({ counts, filter, onChange }: StateFilterProps): Rea
             key={state}
             role="checkbox"
             aria-checked={isSelected}
-            style={[styles.tile, hasFailures && styles.failed, isSelected && styles.selected]}
+            style={[
+              styles.tile,
+              hasLargeText && styles.halfWidth,
+              hasFailures && styles.failed,
+              isSelected && styles.selected,
+            ]}
             onPress={() => onChange(isSelected ? 'all' : state)}
           >
             <Text
@@ -72,6 +79,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.tile,
     backgroundColor: colors.inset,
   },
+  halfWidth: { flexBasis: '40%' },
   failed: { borderColor: colors.dangerSoft, backgroundColor: colors.dangerSoft },
   selected: { borderColor: colors.primary },
 }));

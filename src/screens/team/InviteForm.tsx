@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { UnsavedChangesGuard } from '../../components/sheets/UnsavedChangesGuard';
 import { TextField } from '../../components/TextField';
 import { queryKeys } from '../../hooks/queryKeys';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
@@ -22,18 +23,20 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
   const context = useServiceContext();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
+  const hasLargeText = useHasLargeText();
   const [input, setInput] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   const submission = useMutation({
     mutationFn: () => inviteMembers(context, folderId, input),
     onSuccess(results) {
-      // The addresses that failed stay in the field, to be corrected or sent again.
       const failures = results.filter(({ error }) => error !== null);
       const messages = failures.map(({ email, error }) =>
         t('team.invite.failure', { email, reason: getErrorMessage(t, error) }),
       );
-      setInput(failures.map(({ email }) => email).join(', '));
+      // These addresses stay in the field, to be corrected or sent again.
+      const retryable = failures.filter(({ error }) => error?.code !== 'already_member');
+      setInput(retryable.map(({ email }) => email).join(', '));
       setErrorMessage(failures.length === 0 ? null : messages.join('\n'));
       if (failures.length < results.length) {
         showToast(t('team.invite.sent', { count: results.length - failures.length }));
@@ -55,6 +58,16 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
     }
   }
 
+  const button = (
+    <Button
+      isCompact
+      label={t('team.invite.action')}
+      isLoading={submission.isPending}
+      style={!hasLargeText && styles.inlineButton}
+      onPress={submitInvites}
+    />
+  );
+
   return (
     <View style={styles.form}>
       <TextField
@@ -70,24 +83,17 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="send"
-        trailing={
-          <Button
-            isCompact
-            label={t('team.invite.action')}
-            isLoading={submission.isPending}
-            style={styles.button}
-            onPress={submitInvites}
-          />
-        }
+        trailing={!hasLargeText && button}
         onChangeText={changeInput}
         onSubmitEditing={submitInvites}
       />
+      {hasLargeText && button}
       <UnsavedChangesGuard hasChanges={input.trim() !== ''} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { paddingHorizontal: 14, paddingVertical: 12 },
-  button: { margin: 3, marginLeft: -10, borderRadius: RADII.photo },
+  form: { gap: 8, paddingHorizontal: 14, paddingVertical: 12 },
+  inlineButton: { margin: 3, marginLeft: -10, borderRadius: RADII.photo },
 });

@@ -13,6 +13,7 @@ import { isFolderOwner } from '../../domain/permissions';
 import { getMemberName, type Member } from '../../domain/sharing';
 import { useFolderTree } from '../../hooks/useFolderTree';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useActor } from '../../hooks/useSession';
 import { MemberSheets } from './MemberSheets';
 
@@ -32,6 +33,7 @@ export function MemberRow({ folder, member }: MemberRowProps): ReactElement {
   const { formatDay } = useFormatters();
   const actor = useActor();
   const { data: tree } = useFolderTree();
+  const hasLargeText = useHasLargeText();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   // The zero-width space makes a long address wrap before its domain.
@@ -44,16 +46,19 @@ export function MemberRow({ folder, member }: MemberRowProps): ReactElement {
   const dateText = t(isPending ? 'team.members.invited' : 'team.members.joined', {
     day: formatDay(member.joinedAt ?? member.createdAt),
   });
+  const badge = <Badge tone={TONES[category].badge} label={t(`team.members.${category}`)} />;
 
   return (
     <>
       <ListRow
         leading={
-          <Avatar
-            name={member.displayName ?? ''}
-            tone={TONES[category].avatar}
-            fallbackIcon={Mail}
-          />
+          !hasLargeText && (
+            <Avatar
+              name={member.displayName ?? ''}
+              tone={TONES[category].avatar}
+              fallbackIcon={Mail}
+            />
+          )
         }
         title={member.userId === actor.userId ? t('team.members.self', { name }) : name}
         subtitle={
@@ -63,12 +68,14 @@ export function MemberRow({ folder, member }: MemberRowProps): ReactElement {
         }
         trailing={
           <View style={[styles.trailing, editableId !== null && styles.withMenu]}>
-            <Badge tone={TONES[category].badge} label={t(`team.members.${category}`)} />
+            {!hasLargeText && badge}
             {editableId !== null && <Icon icon={EllipsisVertical} size={18} color="textMuted" />}
           </View>
         }
         onPress={editableId === null ? undefined : () => setIsMenuOpen(true)}
-      />
+      >
+        {hasLargeText && <View style={styles.badgeLine}>{badge}</View>}
+      </ListRow>
       {editableId !== null && (
         <MemberSheets
           member={member}
@@ -84,5 +91,6 @@ export function MemberRow({ folder, member }: MemberRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  badgeLine: { flexDirection: 'row', marginTop: 4 },
   withMenu: { marginRight: -6 },
 });
