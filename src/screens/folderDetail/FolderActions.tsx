@@ -7,6 +7,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, ActionButton } from '../../components/ActionBar';
+import { ListCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { getFolderPath } from '../../domain/folderTree';
 import { canEditFolder, isFolderOwner } from '../../domain/permissions';
 import { useActor } from '../../hooks/useSession';
@@ -22,6 +24,17 @@ export function FolderActions({ tree, folder }: FolderProps): ReactElement {
   const folderId = folder.id;
   const [root = folder] = getFolderPath(tree, folderId);
 
+  function openTeam(): void {
+    navigation.navigate('Team', { folderId: root.id, firstSection: 'members' });
+  }
+
+  if (!canEditFolder(actor, folder)) {
+    return (
+      <ListCard>
+        <ListRow icon={Users} title={t('folderDetail.actions.team')} onPress={openTeam} />
+      </ListCard>
+    );
+  }
   return (
     <ActionBar variant="card">
       {isFolderOwner(actor, folder) ? (
@@ -51,19 +64,15 @@ export function FolderActions({ tree, folder }: FolderProps): ReactElement {
           {...BUTTON_COLORS}
           icon={Users}
           label={t('folderDetail.actions.team')}
-          onPress={() =>
-            navigation.navigate('Team', { folderId: root.id, firstSection: 'members' })
-          }
+          onPress={openTeam}
         />
       )}
-      {canEditFolder(actor, folder) && (
-        <ActionButton
-          {...BUTTON_COLORS}
-          icon={MapPinned}
-          label={t('folderDetail.actions.site')}
-          onPress={() => navigation.navigate('SiteLocation', { folderId })}
-        />
-      )}
+      <ActionButton
+        {...BUTTON_COLORS}
+        icon={MapPinned}
+        label={t('folderDetail.actions.site')}
+        onPress={() => navigation.navigate('SiteLocation', { folderId })}
+      />
     </ActionBar>
   );
 }
