@@ -5,7 +5,15 @@ import { expect, test } from '../support/fixtures';
 import { createJob, JOB_NAME, openFolder, returnToJobs } from '../support/folders';
 import { saveNarrowScreenshot, saveScreenshots } from '../support/screenshots';
 import { PHOTO_FILE_URL, QUOTA_REFUSAL, waitForBackup } from '../support/sync';
-import { acceptInvite, createLink, inviteCrew, openNewTeam, sendInvites } from '../support/team';
+import {
+  acceptInvite,
+  createLink,
+  createSharedJob,
+  inviteCrew,
+  openNewTeam,
+  removeCrew,
+  sendInvites,
+} from '../support/team';
 
 test('owner and crew', async ({ phone: owner, openPhone }) => {
   const { page } = owner;
@@ -29,12 +37,26 @@ test('owner and crew', async ({ phone: owner, openPhone }) => {
   await saveScreenshots(owner, 'team-invite-options');
 
   await openFolder(crew.page, JOB_NAME);
+  await saveScreenshots(crew, 'folder-detail-crew');
+
   await getButton(crew.page, 'Team').click();
   await crew.page.getByText('Dana Moss (you)').waitFor();
   await saveScreenshots(crew, 'team-crew');
 
   await getButton(crew.page, 'Leave this folder').click();
   await saveScreenshots(crew, 'team-leave');
+});
+
+test('removed member', async ({ phone: owner, openPhone }) => {
+  const crew = await openPhone('crew');
+  await createSharedJob(owner, crew);
+  await openFolder(crew.page, JOB_NAME);
+  await crew.setState({ connectionType: 'offline' });
+  await addPhotos(crew, 1);
+  await removeCrew(owner.page);
+  await crew.setState({ connectionType: 'wifi' });
+  await crew.page.getByText('This folder is no longer here').waitFor();
+  await saveScreenshots(crew, 'folder-detail-removed');
 });
 
 test('share links', async ({ phone }) => {
