@@ -32,6 +32,15 @@ function countLoadedJobs() {
   return getActivityList().props.data.filter(({ type }) => type === 'job').length;
 }
 
+it('counts the photos that are not backed up after a sign-out', async () => {
+  const { context } = await renderLibrary({ photos: [{ syncState: 'queued' }] });
+  fireEvent.press(await screen.findByRole('tab', { name: 'Sync' }));
+
+  act(() => context.sessionStore.setState({ sessionToken: null }));
+
+  expect(await screen.findByText(/^1 photo isn't backed up/)).toBeOnTheScreen();
+});
+
 it('shows upload progress without rendering any row again', async () => {
   const renderRow = jest.spyOn(listRow, 'ListRow');
   const { context, photos } = await openSyncTab(2, 'running');
