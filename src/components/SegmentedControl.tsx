@@ -161,6 +161,7 @@ const useStyles = createStyles(({ shadows }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 4,
+    paddingVertical: 6,
   },
   label: { flexShrink: 1 },
 }));

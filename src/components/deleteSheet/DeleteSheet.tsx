@@ -9,6 +9,7 @@ import {
   selectDefaultScope,
 } from '../../domain/deleteScopes';
 import type { Photo } from '../../domain/photo';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 import { Sheet } from '../sheets/Sheet';
 import { SheetButtons } from '../sheets/SheetButtons';
@@ -38,6 +39,7 @@ export function DeleteSheet({
   onClose,
 }: DeleteSheetProps): ReactElement {
   const { t } = useTranslation();
+  const thumbnailCount = useHasLargeText() ? 1 : MAX_THUMBNAIL_COUNT;
   // Chosen once, so that an upload that finishes meanwhile cannot change what the button does.
   const [selectedScope, setSelectedScope] = useState(() => selectDefaultScope(plans));
   const scope =
@@ -49,7 +51,7 @@ export function DeleteSheet({
       subtitle={subtitle}
       accessory={
         <View style={styles.thumbnails}>
-          {photos.slice(-MAX_THUMBNAIL_COUNT).map((photo) => (
+          {photos.slice(-thumbnailCount).map((photo) => (
             <PhotoThumbnail key={photo.id} photo={photo} size={34} />
           ))}
         </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';
 
@@ -11,6 +12,7 @@ export function AccountRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { account, sessionToken } = useSession();
+  const hasLargeText = useHasLargeText();
 
   if (account === null || sessionToken === null) {
     return (
@@ -25,7 +27,7 @@ export function AccountRow(): ReactElement {
   const { displayName, email } = account.user;
   return (
     <ListRow
-      leading={<Avatar name={displayName} />}
+      leading={!hasLargeText && <Avatar name={displayName} />}
       title={displayName || t('account.name.missing')}
       subtitle={email}
       onPress={() => navigation.navigate('Account')}
