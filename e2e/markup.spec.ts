@@ -1,6 +1,6 @@
 import { decodePixels, hasColorAt } from '../dev/testing/jpegPixels';
 import { loadSkia } from '../dev/testing/wasmModules';
-import { MARKUP_COLORS } from '../src/domain/markup';
+import { MARKUP_COLORS } from '../src/domain/photos/markup';
 import { expectNoAxeViolations } from './support/accessibility';
 import { createJobWithPhotos, listOriginalPaths } from './support/camera';
 import { getButton, getRadio } from './support/controls';

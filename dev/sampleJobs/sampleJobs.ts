@@ -1,8 +1,8 @@
 import type { Point } from '../../src/domain/geometry';
-import type { MarkupColor, MarkupShape } from '../../src/domain/markup';
-import { buildMarkupPath, type MarkupTool } from '../../src/domain/markupPaths';
-import type { PhotoTag } from '../../src/domain/photo';
-import type { Site } from '../../src/domain/position';
+import type { Site } from '../../src/domain/location/position';
+import type { MarkupColor, MarkupShape } from '../../src/domain/photos/markup';
+import { buildMarkupPath, type MarkupTool } from '../../src/domain/photos/markupPaths';
+import type { PhotoTag } from '../../src/domain/photos/photo';
 import { DEFAULT_COORDINATES, type SceneName } from '../standIns/deviceState';
 
 interface SamplePhoto {

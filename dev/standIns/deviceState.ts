@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Coordinates } from '../../src/domain/position';
+import type { Coordinates } from '../../src/domain/location/position';
 import type { ColorScheme } from '../../src/platform/Appearance';
 import type { LocationAccess } from '../../src/platform/LocationProvider';
 import type { ConnectionType } from '../../src/platform/Network';

@@ -1,4 +1,4 @@
-import type { Position } from '../../src/domain/position';
+import type { Position } from '../../src/domain/location/position';
 import type { LocationProvider } from '../../src/platform/LocationProvider';
 import type { Unsubscribe } from '../../src/platform/Unsubscribe';
 import { getDeviceTime, type DeviceState } from './deviceState';

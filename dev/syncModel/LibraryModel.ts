@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 
 import type { DeleteScope } from '../../src/domain/deleteScopes';
-import type { Folder } from '../../src/domain/folder';
-import type { Photo } from '../../src/domain/photo';
+import type { Folder } from '../../src/domain/folders/folder';
+import type { Photo } from '../../src/domain/photos/photo';
 
 /** One press of the shutter. Recovery and "Back up" give it new photo ids. */
 export interface Shot {

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { AppError } from '../../src/domain/AppError';
-import type { Photo } from '../../src/domain/photo';
+import type { Photo } from '../../src/domain/photos/photo';
 import { resolvePath } from '../../src/services/library/photoPaths';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import { startApp } from '../../src/services/startApp';

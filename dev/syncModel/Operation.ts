@@ -1,5 +1,5 @@
-import type { Folder } from '../../src/domain/folder';
-import type { Photo } from '../../src/domain/photo';
+import type { Folder } from '../../src/domain/folders/folder';
+import type { Photo } from '../../src/domain/photos/photo';
 import type { TestPhone } from '../testing/testPhone';
 import type { LibraryModel } from './LibraryModel';
 import type { ModelPhone } from './ModelPhone';

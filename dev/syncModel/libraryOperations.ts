@@ -1,6 +1,6 @@
 import { DELETE_SCOPES, type DeleteScope, planDelete } from '../../src/domain/deleteScopes';
-import { buildFolderTree, getSubtree } from '../../src/domain/folderTree';
-import { isPendingUpload, type Photo, PHOTO_TAGS } from '../../src/domain/photo';
+import { buildFolderTree, getSubtree } from '../../src/domain/folders/folderTree';
+import { isPendingUpload, type Photo, PHOTO_TAGS } from '../../src/domain/photos/photo';
 import { getIds } from '../../src/domain/records';
 import { backUpPhotos } from '../../src/services/library/backUpPhotos';
 import { deleteFolder } from '../../src/services/library/deleteFolder';

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
-import { DEFAULT_SITE_RADIUS_M, type Folder } from '../../src/domain/folder';
-import type { Photo } from '../../src/domain/photo';
+import { DEFAULT_SITE_RADIUS_M, type Folder } from '../../src/domain/folders/folder';
+import type { Photo } from '../../src/domain/photos/photo';
 
 const CREATION_TIME = Date.parse('2026-03-10T09:00:00Z');
 

@@ -1,5 +1,5 @@
-import type { Photo } from '../../src/domain/photo';
-import { MAX_POSITION_AGE_MS } from '../../src/domain/position';
+import { MAX_POSITION_AGE_MS } from '../../src/domain/location/position';
+import type { Photo } from '../../src/domain/photos/photo';
 import { type CaptureOptions, takePhoto } from '../../src/services/capture/takePhoto';
 import { getPhotos } from '../../src/services/library/readLibrary';
 import { canReadPosition } from '../../src/services/location/trackLocation';

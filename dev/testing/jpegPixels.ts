@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { WATERMARK_FONT } from '../../src/domain/capture/watermark';
 import type { Point, Size } from '../../src/domain/geometry';
-import { WATERMARK_FONT } from '../../src/domain/watermark';
 import type { SkiaApi } from '../../src/platform/ImageProcessor';
 import { PHOTO_QUALITY, renderPhoto } from '../../src/services/capture/renderPhoto';
 import {

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { copyToWorkletRuntime } from '../../dev/testing/copyToWorkletRuntime';
 import { createTestDevice } from '../../dev/testing/createTestDevice';
-import { buildMarkupPath, MARKUP_TOOLS } from '../domain/markupPaths';
+import { buildMarkupPath, MARKUP_TOOLS } from '../domain/photos/markupPaths';
 import { readImageSize, renderLogo } from '../services/business/renderLogo';
 import { renderPhoto } from '../services/capture/renderPhoto';
 import { renderTextImage } from '../services/export/pdf/renderTextImage';

@@ -1,4 +1,4 @@
-import type { AccountUsage, User } from '../domain/account';
+import type { AccountUsage, User } from '../domain/account/account';
 import { type ApiClient, requestJson, requestNoContent, type Schemas } from './ApiClient';
 
 export type Credentials = Schemas['TokenCredentials'] | Schemas['CodeCredentials'];

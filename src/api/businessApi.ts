@@ -1,4 +1,4 @@
-import type { BusinessText, BusinessTextField } from '../domain/business';
+import type { BusinessText, BusinessTextField } from '../domain/account/business';
 import { patchUser } from './accountApi';
 import { type ApiClient, requestJson, requestNoContent, type Schemas } from './ApiClient';
 import { downloadServerFile, readUploadReply } from './fileApi';

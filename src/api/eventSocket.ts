@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
 
-import type { Session } from '../domain/account';
+import type { Session } from '../domain/account/account';
 import type { Platform } from '../platform/Platform';
 import type { Unsubscribe } from '../platform/Unsubscribe';
 

@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
 
-import type { ServerPhoto } from '../domain/serverRecords';
+import type { ServerPhoto } from '../domain/sync/serverRecords';
 import { type ApiClient, readJsonReply } from './ApiClient';
 import { ApiError } from './ApiError';
 import { convertPhotoResponse } from './recordConversion';

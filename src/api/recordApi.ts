@@ -1,5 +1,5 @@
-import type { ServerRecords, SyncPage } from '../domain/serverRecords';
-import type { FolderChange, PhotoChange } from '../domain/syncJob';
+import type { ServerRecords, SyncPage } from '../domain/sync/serverRecords';
+import type { FolderChange, PhotoChange } from '../domain/sync/syncJob';
 import { type ApiClient, requestJson, requestNoContent, type Schemas } from './ApiClient';
 import {
   buildFolderRequest,

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 
-import type { ServerFolder, ServerPhoto } from '../domain/serverRecords';
-import type { FolderChange, PhotoChange } from '../domain/syncJob';
+import type { ServerFolder, ServerPhoto } from '../domain/sync/serverRecords';
+import type { FolderChange, PhotoChange } from '../domain/sync/syncJob';
 import type { Schemas } from './ApiClient';
 import { formatTimestamp, parseNullableTimestamp } from './timestamps';
 

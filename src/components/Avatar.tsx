@@ -3,7 +3,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getInitials } from '../domain/initials';
+import { getInitials } from '../domain/account/initials';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../theme/typography';

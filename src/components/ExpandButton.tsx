@@ -3,8 +3,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Folder } from '../domain/folder';
-import type { FolderRow } from '../domain/folderRows';
+import type { Folder } from '../domain/folders/folder';
+import type { FolderRow } from '../domain/folders/folderRows';
 import { IconButton } from './IconButton';
 
 interface ExpandButtonProps {

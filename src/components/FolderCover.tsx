@@ -1,7 +1,7 @@
 import FolderIcon from 'lucide-react-native/icons/folder';
 import type { ReactElement } from 'react';
 
-import type { FolderSummary } from '../domain/folderSummary';
+import type { FolderSummary } from '../domain/folders/folderSummary';
 import { IconTile } from './IconTile';
 import { PhotoThumbnail } from './PhotoThumbnail';
 

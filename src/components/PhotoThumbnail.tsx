@@ -2,7 +2,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { Photo } from '../domain/photo';
+import type { Photo } from '../domain/photos/photo';
 import { usePlatform } from '../hooks/useServiceContext';
 import { useThumbnailDownload } from '../hooks/useThumbnailDownload';
 import { resolvePath } from '../services/library/photoPaths';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PhotoTag } from '../domain/photo';
+import type { PhotoTag } from '../domain/photos/photo';
 import { TONE_COLORS } from '../theme/colors';
 import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';

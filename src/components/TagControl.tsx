@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PHOTO_TAGS, type PhotoTag } from '../domain/photo';
+import { PHOTO_TAGS, type PhotoTag } from '../domain/photos/photo';
 import { SegmentedControl, type SegmentedControlProps } from './SegmentedControl';
 
 type TagControlProps = Omit<SegmentedControlProps<PhotoTag>, 'label' | 'segments'>;

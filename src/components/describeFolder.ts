@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
-import { isInArchive } from '../domain/folderArchive';
-import { formatFolderPath } from '../domain/folderSearch';
-import type { FolderSummary } from '../domain/folderSummary';
-import { type FolderTree, getFolderPath } from '../domain/folderTree';
+import { isInArchive } from '../domain/folders/folderArchive';
+import { formatFolderPath } from '../domain/folders/folderSearch';
+import type { FolderSummary } from '../domain/folders/folderSummary';
+import { type FolderTree, getFolderPath } from '../domain/folders/folderTree';
 
 /** "12 photos · Shared · Archived" */
 export function describeFolder(t: TFunction, tree: FolderTree, folder: FolderSummary): string {

@@ -1,7 +1,7 @@
 import { eq, isNull, or } from 'drizzle-orm';
 
-import { buildUploaderFields, type User } from '../domain/account';
-import type { Photo } from '../domain/photo';
+import { buildUploaderFields, type User } from '../domain/account/account';
+import type { Photo } from '../domain/photos/photo';
 import type { Executor } from './openDatabase';
 import { PHOTO_COLUMNS } from './photoQueries';
 import { folders, photos, syncJobs, syncNotices } from './schema';

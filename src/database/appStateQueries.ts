@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
-import type { Account, SessionStatus, SignInRequest } from '../domain/account';
-import type { FolderChoice } from '../domain/autoFolder';
-import type { BusinessRecord } from '../domain/businessRecord';
+import type { Account, SessionStatus, SignInRequest } from '../domain/account/account';
+import type { BusinessRecord } from '../domain/account/businessRecord';
+import type { FolderChoice } from '../domain/location/autoFolder';
 import type { Executor } from './openDatabase';
 import { appState } from './schema';
 

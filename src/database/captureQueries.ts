@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { Capture } from '../domain/capture';
+import type { Capture } from '../domain/capture/capture';
 import { isOneOf } from './bulk';
 import type { Executor } from './openDatabase';
 import { captures } from './schema';

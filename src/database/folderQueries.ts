@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
-import type { EditableFolderFields, Folder } from '../domain/folder';
-import { buildFolderTree, type FolderTree } from '../domain/folderTree';
+import type { EditableFolderFields, Folder } from '../domain/folders/folder';
+import { buildFolderTree, type FolderTree } from '../domain/folders/folderTree';
 import { isOneOf, selectRows, upsertRows } from './bulk';
 import { getEditTime } from './editTime';
 import type { Executor } from './openDatabase';

@@ -1,8 +1,8 @@
 import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
 
-import type { PhotoTotals } from '../domain/folderSummary';
-import { type Photo, type TagFilter } from '../domain/photo';
-import type { PhotoEntry } from '../domain/photoSequence';
+import type { PhotoTotals } from '../domain/folders/folderSummary';
+import { type Photo, type TagFilter } from '../domain/photos/photo';
+import type { PhotoEntry } from '../domain/photos/photoSequence';
 import { getSearchTerms } from '../domain/searchText';
 import type { Executor } from './openDatabase';
 import { IS_PHOTO_VISIBLE, PHOTO_COLUMNS } from './photoQueries';

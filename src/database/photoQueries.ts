@@ -2,7 +2,7 @@ import { and, asc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import { chunk, omit } from 'es-toolkit';
 
 import type { ExportPhoto } from '../domain/export/exportContent';
-import type { EditablePhotoFields, Photo, PhotoTag } from '../domain/photo';
+import type { EditablePhotoFields, Photo, PhotoTag } from '../domain/photos/photo';
 import { getSearchKey } from '../domain/searchText';
 import { isOneOf, MAX_ROWS_PER_INSERT, upsertRows } from './bulk';
 import { getEditTime } from './editTime';

@@ -13,7 +13,7 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { PENDING_UPLOAD_STATES, type Photo, type SyncState } from '../domain/photo';
+import { PENDING_UPLOAD_STATES, type Photo, type SyncState } from '../domain/photos/photo';
 import { getIds } from '../domain/records';
 import { isOneOf } from './bulk';
 import type { Executor } from './openDatabase';

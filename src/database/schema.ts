@@ -1,11 +1,11 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { ErrorCode } from '../domain/AppError';
-import type { MarkupShape } from '../domain/markup';
-import type { PhotoTag, SyncState } from '../domain/photo';
-import type { Position } from '../domain/position';
-import type { RecordChange, SyncJobKind, SyncJobState } from '../domain/syncJob';
-import type { SyncNotice } from '../domain/syncNotice';
+import type { Position } from '../domain/location/position';
+import type { MarkupShape } from '../domain/photos/markup';
+import type { PhotoTag, SyncState } from '../domain/photos/photo';
+import type { RecordChange, SyncJobKind, SyncJobState } from '../domain/sync/syncJob';
+import type { SyncNotice } from '../domain/sync/syncNotice';
 
 // These definitions type the queries. migrations.ts creates the tables and their indexes.
 

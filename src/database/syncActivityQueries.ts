@@ -1,7 +1,7 @@
 import { and, count, eq, gt, isNotNull, ne, or, sql } from 'drizzle-orm';
 
-import type { Photo } from '../domain/photo';
-import type { SyncJob, SyncJobState } from '../domain/syncJob';
+import type { Photo } from '../domain/photos/photo';
+import type { SyncJob, SyncJobState } from '../domain/sync/syncJob';
 import type { Executor } from './openDatabase';
 import { folders, photos, syncJobs } from './schema';
 

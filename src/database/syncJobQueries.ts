@@ -2,9 +2,9 @@ import { and, desc, eq, lt, ne, notInArray, or } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 
-import type { SyncState } from '../domain/photo';
+import type { SyncState } from '../domain/photos/photo';
 import { getIds } from '../domain/records';
-import { getUploadPhotoIds, type SyncJob, type SyncJobState } from '../domain/syncJob';
+import { getUploadPhotoIds, type SyncJob, type SyncJobState } from '../domain/sync/syncJob';
 import { isOneOf, MAX_ROWS_PER_INSERT } from './bulk';
 import type { Executor } from './openDatabase';
 import { updatePhotos } from './photoQueries';

@@ -1,6 +1,6 @@
 import { eq, lte, max, sql } from 'drizzle-orm';
 
-import type { SyncNotice } from '../domain/syncNotice';
+import type { SyncNotice } from '../domain/sync/syncNotice';
 import type { Executor } from './openDatabase';
 import { syncNotices } from './schema';
 

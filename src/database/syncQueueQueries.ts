@@ -14,8 +14,8 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { MAX_RETRY_DELAY_MS, TRANSIENT_ERROR_CODES } from '../domain/retryPolicy';
-import type { SyncJob } from '../domain/syncJob';
+import { MAX_RETRY_DELAY_MS, TRANSIENT_ERROR_CODES } from '../domain/sync/retryPolicy';
+import type { SyncJob } from '../domain/sync/syncJob';
 import { isOneOf } from './bulk';
 import type { Executor } from './openDatabase';
 import { syncJobs } from './schema';

@@ -1,8 +1,8 @@
-import type { Actor } from './account';
-import type { Folder } from './folder';
-import { type FolderTree, getFolder } from './folderTree';
+import type { Actor } from './account/account';
+import type { Folder } from './folders/folder';
+import { type FolderTree, getFolder } from './folders/folderTree';
 import { canEditFolder, canRemovePhoto } from './permissions';
-import { isStoredOnServer, type Photo } from './photo';
+import { isStoredOnServer, type Photo } from './photos/photo';
 
 export const DELETE_SCOPES = ['device', 'cloud', 'both'] as const;
 export type DeleteScope = (typeof DELETE_SCOPES)[number];

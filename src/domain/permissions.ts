@@ -1,6 +1,6 @@
-import type { Actor } from './account';
-import type { Folder } from './folder';
-import type { Photo } from './photo';
+import type { Actor } from './account/account';
+import type { Folder } from './folders/folder';
+import type { Photo } from './photos/photo';
 
 // The server enforces these rules. The app applies them to explain a refusal while offline.
 

@@ -1,6 +1,6 @@
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from './export/exportOptions';
 import type { Language } from './language';
-import type { PhotoTag } from './photo';
+import type { PhotoTag } from './photos/photo';
 
 export interface Settings {
   autoFolderEnabled: boolean;

@@ -1,6 +1,6 @@
 import type { PhotoList } from '../database/photoListQueries';
 import type { SyncActivityFilter } from '../database/syncActivityQueries';
-import type { PairSide } from '../domain/pairs';
+import type { PairSide } from '../domain/photos/pairs';
 
 /** Every commit to the phone's database invalidates the keys that start with this one. */
 export const DATABASE_KEY = 'database';

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { BusinessDetails } from '../domain/business';
+import type { BusinessDetails } from '../domain/account/business';
 import { getBusinessDetails } from '../services/business/businessDetails';
 import { queryKeys } from './queryKeys';
 import { useServiceContext } from './useServiceContext';

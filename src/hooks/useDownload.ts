@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { Photo } from '../domain/photo';
+import type { Photo } from '../domain/photos/photo';
 import { logUnexpectedError } from '../services/reportError';
 import { downloadOriginal } from '../services/sync/downloads/downloadOriginal';
 import { useServiceContext } from './useServiceContext';

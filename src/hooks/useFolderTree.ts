@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { FolderSummary } from '../domain/folderSummary';
-import { buildFolderTree, type FolderTree } from '../domain/folderTree';
+import type { FolderSummary } from '../domain/folders/folderSummary';
+import { buildFolderTree, type FolderTree } from '../domain/folders/folderTree';
 import { listFolderSummaries } from '../services/library/readLibrary';
 import { queryKeys } from './queryKeys';
 import { useServiceContext } from './useServiceContext';

@@ -8,8 +8,8 @@ import {
 } from '@tanstack/react-query';
 
 import type { PhotoCursor, PhotoList } from '../database/photoListQueries';
-import type { Photo, TagFilter } from '../domain/photo';
-import type { PhotoEntry } from '../domain/photoSequence';
+import type { Photo, TagFilter } from '../domain/photos/photo';
+import type { PhotoEntry } from '../domain/photos/photoSequence';
 import {
   getPhotoPage,
   getPhotos,

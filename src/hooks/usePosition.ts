@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { getFreshPosition, MAX_POSITION_AGE_MS, type Position } from '../domain/position';
+import { getFreshPosition, MAX_POSITION_AGE_MS, type Position } from '../domain/location/position';
 import type { LocationAccess } from '../platform/LocationProvider';
 import { canReadPosition, trackLocation } from '../services/location/trackLocation';
 import { useIsInForeground } from './useIsInForeground';

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { Actor } from '../domain/account';
+import type { Actor } from '../domain/account/account';
 import { selectActor, type SessionState } from '../stores/sessionStore';
 import { useServiceContext } from './useServiceContext';
 

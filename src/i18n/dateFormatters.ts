@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { memoize, upperFirst } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
-import { type CaptureTime, getWallClockDate } from '../domain/captureTime';
+import { type CaptureTime, getWallClockDate } from '../domain/capture/captureTime';
 import type { Clock } from '../platform/Clock';
 
 const DAYS_PER_WEEK = 7;

@@ -1,7 +1,7 @@
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
-import type { TagFilter } from '../domain/photo';
+import type { TagFilter } from '../domain/photos/photo';
 
 export type TabParamList = {
   Jobs: undefined;

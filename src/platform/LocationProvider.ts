@@ -1,4 +1,4 @@
-import type { Position } from '../domain/position';
+import type { Position } from '../domain/location/position';
 import type { PermissionStatus } from './PermissionStatus';
 import type { Unsubscribe } from './Unsubscribe';
 

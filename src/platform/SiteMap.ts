@@ -1,6 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import type { Coordinates, Site } from '../domain/position';
+import type { Coordinates, Site } from '../domain/location/position';
 
 export interface SiteMapProps {
   site: Site;

@@ -2,7 +2,7 @@ import type { i18n as I18n } from 'i18next';
 
 import { readAppState } from '../database/appStateQueries';
 import { type Database, openDatabase } from '../database/openDatabase';
-import type { Actor } from '../domain/account';
+import type { Actor } from '../domain/account/account';
 import { createI18n } from '../i18n/createI18n';
 import type { Platform } from '../platform/Platform';
 import { type CaptureStore, createCaptureStore } from '../stores/captureStore';

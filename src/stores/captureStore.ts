@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppError } from '../domain/AppError';
-import type { Capture } from '../domain/capture';
+import type { Capture } from '../domain/capture/capture';
 
 /** A raw file that has yet to become a photo. */
 interface QueuedCapture extends Pick<Capture, 'id' | 'takenAt'> {

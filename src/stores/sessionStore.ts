@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Account, Actor } from '../domain/account';
+import type { Account, Actor } from '../domain/account/account';
 
 export interface SessionState {
   account: Account | null;

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Session, SignInRequest } from '../domain/account';
+import type { Session, SignInRequest } from '../domain/account/account';
 
 export interface SignInState {
   /** The sign-in mail that this phone is waiting for. It outlasts a restart. */

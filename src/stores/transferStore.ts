@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Photo } from '../domain/photo';
+import type { Photo } from '../domain/photos/photo';
 
 /** From 0 to 1, by photo id, for each running upload or download of an original. */
 type TransferProgress = Record<string, number>;

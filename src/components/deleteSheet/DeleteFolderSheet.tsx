@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type DeleteScope, isFolderKept, planFolderDeletes } from '../../domain/deleteScopes';
-import type { Folder } from '../../domain/folder';
-import type { FolderTree } from '../../domain/folderTree';
+import type { Folder } from '../../domain/folders/folder';
+import type { FolderTree } from '../../domain/folders/folderTree';
 import { getIds } from '../../domain/records';
 import { useSubtreePhotos } from '../../hooks/usePhotos';
 import { useServiceContext } from '../../hooks/useServiceContext';

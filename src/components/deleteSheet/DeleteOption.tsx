@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type DeletePlan, type DeleteScope, isFolderKept } from '../../domain/deleteScopes';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type DeleteScope, planPhotoDeletes } from '../../domain/deleteScopes';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import { useFolderTree } from '../../hooks/useFolderTree';
 import { usePhotos } from '../../hooks/usePhotos';

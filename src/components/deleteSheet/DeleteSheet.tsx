@@ -8,7 +8,7 @@ import {
   type DeleteScope,
   selectDefaultScope,
 } from '../../domain/deleteScopes';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 import { Sheet } from '../sheets/Sheet';

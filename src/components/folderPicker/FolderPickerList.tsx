@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-actions-sheet';
 
-import { getUnarchivedChildren } from '../../domain/folderArchive';
-import { type FolderRow, listFolderRows } from '../../domain/folderRows';
-import { searchFolders } from '../../domain/folderSearch';
-import type { FolderSummary } from '../../domain/folderSummary';
-import { type FolderTree, getFolderPath } from '../../domain/folderTree';
+import { getUnarchivedChildren } from '../../domain/folders/folderArchive';
+import { type FolderRow, listFolderRows } from '../../domain/folders/folderRows';
+import { searchFolders } from '../../domain/folders/folderSearch';
+import type { FolderSummary } from '../../domain/folders/folderSummary';
+import { type FolderTree, getFolderPath } from '../../domain/folders/folderTree';
 import { getIds, toggleId } from '../../domain/records';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';

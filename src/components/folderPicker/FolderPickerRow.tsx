@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { FolderRow } from '../../domain/folderRows';
-import type { FolderSummary } from '../../domain/folderSummary';
-import type { FolderTree } from '../../domain/folderTree';
+import type { FolderRow } from '../../domain/folders/folderRows';
+import type { FolderSummary } from '../../domain/folders/folderSummary';
+import type { FolderTree } from '../../domain/folders/folderTree';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
 import { describeFolder, describeFolderWithPath } from '../describeFolder';

@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Folder } from '../../domain/folder';
-import type { FolderTree } from '../../domain/folderTree';
+import type { Folder } from '../../domain/folders/folder';
+import type { FolderTree } from '../../domain/folders/folderTree';
 import { canMovePhoto } from '../../domain/permissions';
 import { usePhotos } from '../../hooks/usePhotos';
 import { useServiceContext } from '../../hooks/useServiceContext';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { useDownload } from '../../hooks/useDownload';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTransferProgress } from '../../hooks/useTransferProgress';

@@ -8,7 +8,7 @@ import {
   MARKUP_COLORS,
   MARKUP_STROKE_WIDTH,
   type MarkupShape,
-} from '../../domain/markup';
+} from '../../domain/photos/markup';
 
 interface MarkupLayerProps {
   /** The size at which the photo below is drawn. */

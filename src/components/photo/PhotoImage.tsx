@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Size } from '../../domain/geometry';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { usePlatform } from '../../hooks/useServiceContext';
 import { useThumbnailDownload } from '../../hooks/useThumbnailDownload';
 import { resolvePath } from '../../services/library/photoPaths';

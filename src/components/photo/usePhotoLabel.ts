@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { useFormatters } from '../../hooks/useFormatters';
 
 /** Returns a function that names a photo for screen readers. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_FOLDER_NAME_LENGTH } from '../../domain/folderName';
+import { MAX_FOLDER_NAME_LENGTH } from '../../domain/folders/folderName';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { createFolder, type NewFolder } from '../../services/library/editFolders';
 import { TextEntrySheet } from './TextEntrySheet';

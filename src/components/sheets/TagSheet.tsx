@@ -2,7 +2,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PHOTO_TAGS, type PhotoTag } from '../../domain/photo';
+import { PHOTO_TAGS, type PhotoTag } from '../../domain/photos/photo';
 import { OptionSheet } from './OptionSheet';
 
 interface TagSheetProps {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { buildPhoto } from '../../../dev/testing/builders';
 import { createTestDevice } from '../../../dev/testing/createTestDevice';
-import { isPendingUpload } from '../../domain/photo';
+import { isPendingUpload } from '../../domain/photos/photo';
 import { openDatabase } from '../openDatabase';
 import { selectPhotoTotalsByFolder } from '../photoListQueries';
 import { deletePhotoRows, savePhotos, selectPhotosInFolders } from '../photoQueries';

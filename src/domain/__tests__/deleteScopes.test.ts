@@ -1,6 +1,6 @@
 import { buildFolder, buildPhoto } from '../../../dev/testing/builders';
 import { DELETE_SCOPES, planDelete, planPhotoDeletes, selectDefaultScope } from '../deleteScopes';
-import { buildFolderTree } from '../folderTree';
+import { buildFolderTree } from '../folders/folderTree';
 
 const OWNER = { userId: 'sam', isSignedIn: true };
 const CREW = { userId: 'dana', isSignedIn: true };

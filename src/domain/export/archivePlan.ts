@@ -1,7 +1,7 @@
 import { groupBy } from 'es-toolkit';
 
-import { getChildren } from '../folderTree';
-import type { Photo } from '../photo';
+import { getChildren } from '../folders/folderTree';
+import type { Photo } from '../photos/photo';
 import { createNameAllocator } from './entryNames';
 import type { ExportContent } from './exportContent';
 

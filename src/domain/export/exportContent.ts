@@ -1,6 +1,6 @@
-import type { Folder } from '../folder';
-import { buildFolderTree, type FolderTree, getDescendants, getFolder } from '../folderTree';
-import type { Photo } from '../photo';
+import type { Folder } from '../folders/folder';
+import { buildFolderTree, type FolderTree, getDescendants, getFolder } from '../folders/folderTree';
+import type { Photo } from '../photos/photo';
 
 /** A whole folder or, with `photoIds`, a selection of its photos. */
 export interface ExportSource {

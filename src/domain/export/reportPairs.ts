@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
-import { excludePairedPhotos, findPairs, type PhotoPair } from '../pairs';
+import { excludePairedPhotos, findPairs, type PhotoPair } from '../photos/pairs';
 import type { ExportPhoto } from './exportContent';
 
 /**

@@ -1,9 +1,9 @@
 import { chunk, groupBy } from 'es-toolkit';
 
-import { getFolderPath, getSubtree } from '../folderTree';
+import { getFolderPath, getSubtree } from '../folders/folderTree';
 import type { Size } from '../geometry';
-import { excludePairedPhotos } from '../pairs';
-import type { Photo } from '../photo';
+import { excludePairedPhotos } from '../photos/pairs';
+import type { Photo } from '../photos/photo';
 import type { ExportContent, ExportPhoto } from './exportContent';
 import type { ExportOptions } from './exportOptions';
 import { findReportPairs } from './reportPairs';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-maps';
 
-import type { Site } from '../../domain/position';
+import type { Site } from '../../domain/location/position';
 import type { SiteMapProps } from '../SiteMap';
 
 const METERS_PER_LATITUDE_DEGREE = 111_320;

@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 
-import type { Position } from '../../domain/position';
+import type { Position } from '../../domain/location/position';
 import type { LocationAccess, LocationProvider } from '../LocationProvider';
 
 const WATCH_OPTIONS: Location.LocationOptions = {

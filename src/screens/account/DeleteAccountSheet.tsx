@@ -11,7 +11,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconList } from '../../components/IconList';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { Skeleton } from '../../components/Skeleton';
-import type { AccountUsage } from '../../domain/account';
+import type { AccountUsage } from '../../domain/account/account';
 import { queryKeys } from '../../hooks/queryKeys';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServerQuery } from '../../hooks/useServerQuery';

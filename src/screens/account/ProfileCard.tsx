@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { TextEntrySheet } from '../../components/sheets/TextEntrySheet';
-import { type Account, MAX_DISPLAY_NAME_LENGTH } from '../../domain/account';
-import { formatServerUrl } from '../../domain/serverUrl';
+import { type Account, MAX_DISPLAY_NAME_LENGTH } from '../../domain/account/account';
+import { formatServerUrl } from '../../domain/account/serverUrl';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { setDisplayName } from '../../services/account/profile';
 

@@ -18,7 +18,7 @@ import {
   type BusinessText,
   type BusinessTextField,
   parseBusinessField,
-} from '../../domain/business';
+} from '../../domain/account/business';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';

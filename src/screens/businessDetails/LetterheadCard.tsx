@@ -11,7 +11,7 @@ import { Card } from '../../components/Card';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import type { BusinessDetails } from '../../domain/business';
+import type { BusinessDetails } from '../../domain/account/business';
 import { fitSize } from '../../domain/geometry';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { chooseLogo, removeLogo } from '../../services/business/businessDetails';

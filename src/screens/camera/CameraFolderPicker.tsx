@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { FolderPicker } from '../../components/folderPicker/FolderPicker';
 import { ListRow } from '../../components/ListRow';
 import { NewFolderSheet } from '../../components/sheets/NewFolderSheet';
-import { DEFAULT_SITE_RADIUS_M } from '../../domain/folder';
-import { isPositionAccurate, type Position, type Site } from '../../domain/position';
+import { DEFAULT_SITE_RADIUS_M } from '../../domain/folders/folder';
+import { isPositionAccurate, type Position, type Site } from '../../domain/location/position';
 
 interface CameraFolderPickerProps {
   selectedFolderId: string | null;

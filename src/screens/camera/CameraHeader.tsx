@@ -15,7 +15,7 @@ import { IconButton } from '../../components/IconButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { ActiveFolder } from '../../domain/autoFolder';
+import type { ActiveFolder } from '../../domain/location/autoFolder';
 import { useAppNavigation } from '../../navigation/routes';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, MIN_TARGET_SIZE, RADII } from '../../theme/metrics';

@@ -8,7 +8,7 @@ import { Banner } from '../../components/Banner';
 import { FailedCapturesBanner } from '../../components/FailedCapturesBanner';
 import { LocationBanner } from '../../components/LocationBanner';
 import { useAnnouncement } from '../../components/useAnnouncement';
-import type { ActiveFolder } from '../../domain/autoFolder';
+import type { ActiveFolder } from '../../domain/location/autoFolder';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PositionState } from '../../hooks/usePosition';
 import { getErrorMessage } from '../../i18n/getErrorMessage';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '../../components/photo/PhotoImage';
 import { fitSize, type Size } from '../../domain/geometry';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 
 interface GuideOverlayProps {
   photo: Photo;

@@ -6,7 +6,7 @@ import { usePhotoLabel } from '../../components/photo/usePhotoLabel';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';

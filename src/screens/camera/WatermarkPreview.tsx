@@ -2,15 +2,15 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import type { Size } from '../../domain/geometry';
-import type { Position } from '../../domain/position';
 import {
   getWatermarkLayout,
   getWatermarkLines,
   WATERMARK_BACKGROUND_COLOR,
   WATERMARK_FONT,
   WATERMARK_TEXT_COLOR,
-} from '../../domain/watermark';
+} from '../../domain/capture/watermark';
+import type { Size } from '../../domain/geometry';
+import type { Position } from '../../domain/location/position';
 import { usePlatform } from '../../hooks/useServiceContext';
 
 const CLOCK_INTERVAL_MS = 1000;

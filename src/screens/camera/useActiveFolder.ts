@@ -1,15 +1,15 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 
+import type { FolderTree } from '../../domain/folders/folderTree';
 import {
   type ActiveFolder,
   advanceGeofencePosition,
   type FolderChoice,
   isFolderChoiceExpired,
   selectActiveFolder,
-} from '../../domain/autoFolder';
-import type { FolderTree } from '../../domain/folderTree';
-import type { Position } from '../../domain/position';
+} from '../../domain/location/autoFolder';
+import type { Position } from '../../domain/location/position';
 import { queryKeys } from '../../hooks/queryKeys';
 import { useIsInForeground } from '../../hooks/useIsInForeground';
 import type { PositionState } from '../../hooks/usePosition';

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { selectGuidePhoto } from '../../domain/pairs';
-import type { Photo, PhotoTag } from '../../domain/photo';
+import { selectGuidePhoto } from '../../domain/photos/pairs';
+import type { Photo, PhotoTag } from '../../domain/photos/photo';
 import { queryKeys } from '../../hooks/queryKeys';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { listGuidePhotos } from '../../services/library/pairPhotos';

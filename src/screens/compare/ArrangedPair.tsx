@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { PhotoImage } from '../../components/photo/PhotoImage';
 import { usePhotoLabel } from '../../components/photo/usePhotoLabel';
-import { type Arrangement, getComparisonLayout } from '../../domain/comparison';
 import { fitSize, scaleSize, type Size } from '../../domain/geometry';
-import { PAIR_SIDES, type PhotoPair } from '../../domain/pairs';
+import { type Arrangement, getComparisonLayout } from '../../domain/photos/comparison';
+import { PAIR_SIDES, type PhotoPair } from '../../domain/photos/pairs';
 import { PairLabel } from './PairLabel';
 
 interface ArrangedPairProps {

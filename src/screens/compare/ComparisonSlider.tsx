@@ -14,7 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from '../../components/Icon';
 import { PhotoImage } from '../../components/photo/PhotoImage';
 import { fitSize, type Size } from '../../domain/geometry';
-import type { PhotoPair } from '../../domain/pairs';
+import type { PhotoPair } from '../../domain/photos/pairs';
 import { createStyles } from '../../theme/createStyles';
 import { MIN_TARGET_SIZE, RADII, TRANSITION } from '../../theme/metrics';
 import { PairLabel } from './PairLabel';

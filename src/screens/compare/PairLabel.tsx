@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import type { PairSide, PhotoPair } from '../../domain/pairs';
+import type { PairSide, PhotoPair } from '../../domain/photos/pairs';
 import { useFormatters } from '../../hooks/useFormatters';
 
 interface PairLabelProps {

@@ -10,7 +10,7 @@ import { Icon } from '../../components/Icon';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import type { ExportContent, ExportPhoto } from '../../domain/export/exportContent';
-import { getFolderPath, getSubtree } from '../../domain/folderTree';
+import { getFolderPath, getSubtree } from '../../domain/folders/folderTree';
 
 const MAX_ROW_COUNT = 12;
 const INDENT_WIDTH = 18;

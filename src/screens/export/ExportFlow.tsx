@@ -10,7 +10,7 @@ import {
   type ExportSource,
   selectExportContent,
 } from '../../domain/export/exportContent';
-import { type FolderTree, getChildren } from '../../domain/folderTree';
+import { type FolderTree, getChildren } from '../../domain/folders/folderTree';
 import { useSettings } from '../../hooks/useSettings';
 import { useAppNavigation } from '../../navigation/routes';
 import { ExportForm } from './ExportForm';

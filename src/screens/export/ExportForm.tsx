@@ -12,7 +12,7 @@ import { getErrorCode } from '../../domain/AppError';
 import type { ExportContent, ExportPhoto } from '../../domain/export/exportContent';
 import type { ExportOptions } from '../../domain/export/exportOptions';
 import { planReport } from '../../domain/export/reportPlan';
-import type { Folder } from '../../domain/folder';
+import type { Folder } from '../../domain/folders/folder';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { BusinessDetailsRow } from '../businessDetails/BusinessDetailsRow';
 import { ArchiveContents } from './ArchiveContents';

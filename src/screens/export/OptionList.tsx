@@ -10,7 +10,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import type { ExportPhoto } from '../../domain/export/exportContent';
 import type { ExportOptions } from '../../domain/export/exportOptions';
 import { findReportPairs } from '../../domain/export/reportPairs';
-import type { Folder } from '../../domain/folder';
+import type { Folder } from '../../domain/folders/folder';
 
 const MAX_SUBFOLDER_NAMES_LENGTH = 40;
 

@@ -1,7 +1,7 @@
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ExportPhoto } from '../../domain/export/exportContent';
-import { type FolderTree, getDescendants } from '../../domain/folderTree';
+import { type FolderTree, getDescendants } from '../../domain/folders/folderTree';
 import { getIds } from '../../domain/records';
 import { queryKeys } from '../../hooks/queryKeys';
 import { useServiceContext } from '../../hooks/useServiceContext';

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { Folder } from '../../domain/folder';
+import type { Folder } from '../../domain/folders/folder';
 import { useAppNavigation } from '../../navigation/routes';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';

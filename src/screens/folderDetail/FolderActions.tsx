@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar, ActionButton } from '../../components/ActionBar';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { getFolderPath } from '../../domain/folderTree';
+import { getFolderPath } from '../../domain/folders/folderTree';
 import { canEditFolder, isFolderOwner } from '../../domain/permissions';
 import { useActor } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';

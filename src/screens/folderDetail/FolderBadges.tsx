@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
-import { getSite } from '../../domain/folder';
-import { getFolderPath } from '../../domain/folderTree';
+import { getSite } from '../../domain/folders/folder';
+import { getFolderPath } from '../../domain/folders/folderTree';
+import { isInsideSite, isPositionAccurate, type Site } from '../../domain/location/position';
 import { isFolderOwner } from '../../domain/permissions';
-import { isInsideSite, isPositionAccurate, type Site } from '../../domain/position';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePosition } from '../../hooks/usePosition';
 import { useActor } from '../../hooks/useSession';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CameraButton } from '../../components/CameraButton';
 import { FloatingBar } from '../../components/FloatingBar';
-import type { TagFilter } from '../../domain/photo';
+import type { TagFilter } from '../../domain/photos/photo';
 import { useTagCounts } from '../../hooks/usePhotos';
 import { useAppNavigation } from '../../navigation/routes';
 import { GAP, GUTTER } from '../../theme/metrics';

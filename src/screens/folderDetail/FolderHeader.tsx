@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { getFolderPath } from '../../domain/folderTree';
+import { getFolderPath } from '../../domain/folders/folderTree';
 import { useAppNavigation } from '../../navigation/routes';
 import { Breadcrumb } from './Breadcrumb';
 import { FolderMenu } from './FolderMenu';

@@ -6,7 +6,7 @@ import { DeleteFolderSheet } from '../../components/deleteSheet/DeleteFolderShee
 import { IconButton } from '../../components/IconButton';
 import { NewFolderSheet } from '../../components/sheets/NewFolderSheet';
 import { TextEntrySheet } from '../../components/sheets/TextEntrySheet';
-import { MAX_FOLDER_NAME_LENGTH } from '../../domain/folderName';
+import { MAX_FOLDER_NAME_LENGTH } from '../../domain/folders/folderName';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { renameFolder } from '../../services/library/editFolders';

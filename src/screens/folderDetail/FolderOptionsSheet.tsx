@@ -8,9 +8,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet, type SheetOption } from '../../components/sheets/OptionSheet';
-import { isInArchive } from '../../domain/folderArchive';
-import { MAX_FOLDER_DEPTH } from '../../domain/folderPlacement';
-import { getDepth } from '../../domain/folderTree';
+import { isInArchive } from '../../domain/folders/folderArchive';
+import { MAX_FOLDER_DEPTH } from '../../domain/folders/folderPlacement';
+import { getDepth } from '../../domain/folders/folderTree';
 import { canEditFolder, isFolderOwner } from '../../domain/permissions';
 import { useActor } from '../../hooks/useSession';
 import type { FolderProps } from './FolderProps';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { FailedCapturesBanner } from '../../components/FailedCapturesBanner';
 import { Text } from '../../components/Text';
-import { isInArchive } from '../../domain/folderArchive';
+import { isInArchive } from '../../domain/folders/folderArchive';
 import { FolderActions } from './FolderActions';
 import { FolderBadges } from './FolderBadges';
 import type { FolderProps } from './FolderProps';

@@ -1,5 +1,5 @@
-import type { FolderSummary } from '../../domain/folderSummary';
-import type { FolderTree } from '../../domain/folderTree';
+import type { FolderSummary } from '../../domain/folders/folderSummary';
+import type { FolderTree } from '../../domain/folders/folderTree';
 
 /** The open folder, and the tree that it is in. */
 export interface FolderProps {

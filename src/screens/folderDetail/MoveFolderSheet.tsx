@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FolderPicker } from '../../components/folderPicker/FolderPicker';
 import { ListRow } from '../../components/ListRow';
-import { findMoveError } from '../../domain/folderPlacement';
-import type { FolderTree } from '../../domain/folderTree';
+import { findMoveError } from '../../domain/folders/folderPlacement';
+import type { FolderTree } from '../../domain/folders/folderTree';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useShowToast';

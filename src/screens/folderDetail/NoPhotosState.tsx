@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import type { FolderSummary } from '../../domain/folderSummary';
-import type { TagFilter } from '../../domain/photo';
+import type { FolderSummary } from '../../domain/folders/folderSummary';
+import type { TagFilter } from '../../domain/photos/photo';
 
 interface NoPhotosStateProps {
   folder: FolderSummary;

@@ -8,7 +8,7 @@ import { ListHeading, ScreenList } from '../../components/ScreenList';
 import { Skeleton } from '../../components/Skeleton';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import type { PhotoList } from '../../database/photoListQueries';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { loadNextPage } from '../../hooks/loadNextPage';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePhotoPages } from '../../hooks/usePhotos';

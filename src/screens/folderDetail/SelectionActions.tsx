@@ -11,7 +11,7 @@ import { ActionBar, ActionButton } from '../../components/ActionBar';
 import { DeletePhotosSheet } from '../../components/deleteSheet/DeletePhotosSheet';
 import { MovePhotosSheet } from '../../components/folderPicker/MovePhotosSheet';
 import { SendSheet } from '../../components/photo/SendSheet';
-import type { Folder } from '../../domain/folder';
+import type { Folder } from '../../domain/folders/folder';
 import { isFolderOwner } from '../../domain/permissions';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { PHOTO_TAGS, type TagFilter } from '../../domain/photo';
+import { PHOTO_TAGS, type TagFilter } from '../../domain/photos/photo';
 
 const TAG_FILTERS: TagFilter[] = ['all', ...PHOTO_TAGS];
 

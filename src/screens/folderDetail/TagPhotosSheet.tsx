@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TagSheet } from '../../components/sheets/TagSheet';
-import type { PhotoTag } from '../../domain/photo';
+import type { PhotoTag } from '../../domain/photos/photo';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { tagPhotos } from '../../services/library/editPhotos';

@@ -1,7 +1,7 @@
 import { chunk, groupBy } from 'es-toolkit';
 
-import { type CaptureTime, getCaptureDay } from '../../domain/captureTime';
-import type { Photo } from '../../domain/photo';
+import { type CaptureTime, getCaptureDay } from '../../domain/capture/captureTime';
+import type { Photo } from '../../domain/photos/photo';
 
 export type GridItem =
   | { type: 'day'; key: string; captureTime: CaptureTime }

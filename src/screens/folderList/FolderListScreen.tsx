@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { NewFolderSheet } from '../../components/sheets/NewFolderSheet';
 import { Skeleton } from '../../components/Skeleton';
-import { getUnarchivedChildren } from '../../domain/folderArchive';
+import { getUnarchivedChildren } from '../../domain/folders/folderArchive';
 import { useFolderTree } from '../../hooks/useFolderTree';
 import { useAppNavigation } from '../../navigation/routes';
 import { GUTTER } from '../../theme/metrics';

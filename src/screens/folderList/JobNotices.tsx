@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FailedCapturesBanner } from '../../components/FailedCapturesBanner';
-import type { FolderTree } from '../../domain/folderTree';
+import type { FolderTree } from '../../domain/folders/folderTree';
 import { useSession } from '../../hooks/useSession';
 import { GAP, GUTTER } from '../../theme/metrics';
 import { OnSiteCard } from './OnSiteCard';

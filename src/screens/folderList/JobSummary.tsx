@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { FolderCover } from '../../components/FolderCover';
 import { Text } from '../../components/Text';
-import type { FolderSummary } from '../../domain/folderSummary';
+import type { FolderSummary } from '../../domain/folders/folderSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { PendingDot } from './PendingDot';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ExpandButton } from '../../components/ExpandButton';
 import { Touchable } from '../../components/Touchable';
-import type { FolderRow } from '../../domain/folderRows';
-import type { FolderSummary } from '../../domain/folderSummary';
+import type { FolderRow } from '../../domain/folders/folderRows';
+import type { FolderSummary } from '../../domain/folders/folderSummary';
 import { useAppNavigation } from '../../navigation/routes';
 import { GAP } from '../../theme/metrics';
 import { JobSummary } from './JobSummary';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { FolderSummary } from '../../domain/folderSummary';
+import type { FolderSummary } from '../../domain/folders/folderSummary';
 import { useHasAccount } from '../../hooks/useSession';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';

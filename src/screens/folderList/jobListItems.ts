@@ -1,7 +1,7 @@
-import { getUnarchivedChildren, listArchivedFolders } from '../../domain/folderArchive';
-import { type FolderRow, listFolderRows } from '../../domain/folderRows';
-import type { FolderSummary } from '../../domain/folderSummary';
-import type { FolderTree } from '../../domain/folderTree';
+import { getUnarchivedChildren, listArchivedFolders } from '../../domain/folders/folderArchive';
+import { type FolderRow, listFolderRows } from '../../domain/folders/folderRows';
+import type { FolderSummary } from '../../domain/folders/folderSummary';
+import type { FolderTree } from '../../domain/folders/folderTree';
 
 export const ARCHIVE_KEY = 'archive';
 

@@ -1,5 +1,5 @@
-import type { FolderSummary } from '../../domain/folderSummary';
-import type { Photo } from '../../domain/photo';
+import type { FolderSummary } from '../../domain/folders/folderSummary';
+import type { Photo } from '../../domain/photos/photo';
 
 interface CardPosition {
   isFirst: boolean;

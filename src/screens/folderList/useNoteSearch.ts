@@ -4,7 +4,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { queryKeys } from '../../hooks/queryKeys';
 import { PHOTO_PAGING } from '../../hooks/usePhotos';
 import { useServiceContext } from '../../hooks/useServiceContext';

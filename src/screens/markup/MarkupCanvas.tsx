@@ -15,10 +15,10 @@ import {
   MARKUP_COLORS,
   type MarkupColor,
   type MarkupShape,
-} from '../../domain/markup';
-import { buildMarkupPath, type MarkupTool } from '../../domain/markupPaths';
-import { convertStrokeToPath } from '../../domain/markupStroke';
-import type { Photo } from '../../domain/photo';
+} from '../../domain/photos/markup';
+import { buildMarkupPath, type MarkupTool } from '../../domain/photos/markupPaths';
+import { convertStrokeToPath } from '../../domain/photos/markupStroke';
+import type { Photo } from '../../domain/photos/photo';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

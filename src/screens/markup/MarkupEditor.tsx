@@ -11,9 +11,13 @@ import { SizedArea } from '../../components/photo/SizedArea';
 import { UnsavedChangesGuard } from '../../components/sheets/UnsavedChangesGuard';
 import { useBottomInsets } from '../../components/useBottomInsets';
 import { fitSize } from '../../domain/geometry';
-import { type MarkupColor, type MarkupShape, MAX_MARKUP_SHAPE_COUNT } from '../../domain/markup';
-import type { MarkupTool } from '../../domain/markupPaths';
-import type { Photo } from '../../domain/photo';
+import {
+  type MarkupColor,
+  type MarkupShape,
+  MAX_MARKUP_SHAPE_COUNT,
+} from '../../domain/photos/markup';
+import type { MarkupTool } from '../../domain/photos/markupPaths';
+import type { Photo } from '../../domain/photos/photo';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';

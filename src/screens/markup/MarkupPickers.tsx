@@ -9,8 +9,8 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Touchable } from '../../components/Touchable';
-import { MARKUP_COLORS, type MarkupColor } from '../../domain/markup';
-import { MARKUP_TOOLS, type MarkupTool } from '../../domain/markupPaths';
+import { MARKUP_COLORS, type MarkupColor } from '../../domain/photos/markup';
+import { MARKUP_TOOLS, type MarkupTool } from '../../domain/photos/markupPaths';
 import { createStyles } from '../../theme/createStyles';
 import { MIN_TARGET_SIZE, RADII } from '../../theme/metrics';
 

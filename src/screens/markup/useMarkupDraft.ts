@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
-import type { MarkupShape } from '../../domain/markup';
+import type { MarkupShape } from '../../domain/photos/markup';
 
 interface MarkupDraft {
   shapes: MarkupShape[];

@@ -11,7 +11,7 @@ import { Icon } from '../../components/Icon';
 import { TagControl } from '../../components/TagControl';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { Photo, PhotoTag } from '../../domain/photo';
+import type { Photo, PhotoTag } from '../../domain/photos/photo';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { tagPhotos } from '../../services/library/editPhotos';
 import { createStyles } from '../../theme/createStyles';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/sheets/Sheet';
-import { PAIR_SIDES } from '../../domain/pairs';
-import type { Photo } from '../../domain/photo';
+import { PAIR_SIDES } from '../../domain/photos/pairs';
+import type { Photo } from '../../domain/photos/photo';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { pairPhotos } from '../../services/library/pairPhotos';

@@ -10,9 +10,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { formatUtcOffset } from '../../domain/captureTime';
-import type { Photo } from '../../domain/photo';
-import { formatCoordinates } from '../../domain/position';
+import { formatUtcOffset } from '../../domain/capture/captureTime';
+import { formatCoordinates } from '../../domain/location/position';
+import type { Photo } from '../../domain/photos/photo';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePlatform } from '../../hooks/useServiceContext';
 import { useHasAccount } from '../../hooks/useSession';

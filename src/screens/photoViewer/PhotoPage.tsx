@@ -9,7 +9,7 @@ import Animated, {
 import { PhotoImage } from '../../components/photo/PhotoImage';
 import { usePhotoLabel } from '../../components/photo/usePhotoLabel';
 import { fitSize, type Size } from '../../domain/geometry';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { getInsetScale } from './gestureGeometry';
 import type { ZoomValues } from './useZoom';
 

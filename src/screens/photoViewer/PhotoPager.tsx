@@ -5,7 +5,7 @@ import { useDerivedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { fitSize, type Size } from '../../domain/geometry';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { GUTTER, TRANSITION } from '../../theme/metrics';
 import { PagerButtons } from './PagerButtons';
 import { PhotoPage } from './PhotoPage';

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { useBackUp } from '../../hooks/useBackUp';
 import { useHasAccount } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar, ActionButton } from '../../components/ActionBar';
 import { Divider } from '../../components/Divider';
 import { canRemovePhoto } from '../../domain/permissions';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { useFolderTree } from '../../hooks/useFolderTree';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';

@@ -5,7 +5,7 @@ import { DeletePhotosSheet } from '../../components/deleteSheet/DeletePhotosShee
 import { MovePhotosSheet } from '../../components/folderPicker/MovePhotosSheet';
 import { SendSheet } from '../../components/photo/SendSheet';
 import { TextEntrySheet } from '../../components/sheets/TextEntrySheet';
-import { MAX_NOTE_LENGTH, type Photo } from '../../domain/photo';
+import { MAX_NOTE_LENGTH, type Photo } from '../../domain/photos/photo';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { setPhotoNote } from '../../services/library/editPhotos';
 import { preparePhotos } from '../../services/send/preparePhotos';

@@ -5,7 +5,7 @@ import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { DownloadNotice } from '../../components/photo/DownloadNotice';
 import { SizedArea } from '../../components/photo/SizedArea';
 import { useBottomInsets } from '../../components/useBottomInsets';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { GAP, GUTTER, MIN_TARGET_SIZE } from '../../theme/metrics';
 import { DetailsPanel } from './DetailsPanel';
 import { PhotoPager } from './PhotoPager';

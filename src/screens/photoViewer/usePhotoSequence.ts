@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
-import type { Photo } from '../../domain/photo';
-import { filterEntries, findEntryIndex } from '../../domain/photoSequence';
+import type { Photo } from '../../domain/photos/photo';
+import { filterEntries, findEntryIndex } from '../../domain/photos/photoSequence';
 import { getIds } from '../../domain/records';
 import { queryKeys } from '../../hooks/queryKeys';
 import { usePhotoEntries } from '../../hooks/usePhotos';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { TagSheet } from '../../components/sheets/TagSheet';
-import type { PhotoTag } from '../../domain/photo';
+import type { PhotoTag } from '../../domain/photos/photo';
 
 interface DefaultTagRowProps {
   tag: PhotoTag;

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconList } from '../../components/IconList';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
-import type { Account } from '../../domain/account';
-import { formatServerUrl } from '../../domain/serverUrl';
+import type { Account } from '../../domain/account/account';
+import { formatServerUrl } from '../../domain/account/serverUrl';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useStorageTotals } from '../../hooks/useStorageTotals';
 import { confirmAccountSwitch } from '../../services/account/signIn';

@@ -11,7 +11,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import type { SignInRequest } from '../../domain/account';
+import type { SignInRequest } from '../../domain/account/account';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useSession } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useShowToast';

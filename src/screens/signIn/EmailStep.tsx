@@ -13,7 +13,7 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { IconList } from '../../components/IconList';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import type { SignInRequest } from '../../domain/account';
+import type { SignInRequest } from '../../domain/account/account';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { requestSignIn } from '../../services/account/signIn';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatServerUrl } from '../../domain/serverUrl';
+import { formatServerUrl } from '../../domain/account/serverUrl';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useSession } from '../../hooks/useSession';
 import { useAppNavigation } from '../../navigation/routes';

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import type { SignInRequest } from '../../domain/account';
+import type { SignInRequest } from '../../domain/account/account';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useSession } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useShowToast';

@@ -1,4 +1,4 @@
-import type { SignInRequest } from '../../domain/account';
+import type { SignInRequest } from '../../domain/account/account';
 import { type ErrorCode, getErrorCode } from '../../domain/AppError';
 
 const FIELDS_BY_ERROR_CODE: Partial<Record<ErrorCode, keyof SignInRequest>> = {

@@ -1,4 +1,4 @@
-import type { User } from '../../domain/account';
+import type { User } from '../../domain/account/account';
 import type { SignInState } from '../../stores/signInStore';
 
 type SignInStep = 'email' | 'code' | 'verifying' | 'name' | 'done';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { MAX_SITE_RADIUS_M, MIN_SITE_RADIUS_M } from '../../domain/folder';
+import { MAX_SITE_RADIUS_M, MIN_SITE_RADIUS_M } from '../../domain/folders/folder';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';

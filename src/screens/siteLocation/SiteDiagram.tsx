@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { Icon } from '../../components/Icon';
-import { type FolderTree, getDescendants } from '../../domain/folderTree';
+import { type FolderTree, getDescendants } from '../../domain/folders/folderTree';
 import type { Size } from '../../domain/geometry';
-import { getDistanceM, type Position, type Site } from '../../domain/position';
+import { getDistanceM, type Position, type Site } from '../../domain/location/position';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../theme/useTheme';
 import { DiagramGrid } from './DiagramGrid';

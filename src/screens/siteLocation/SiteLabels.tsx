@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDistanceM, type Position } from '../../domain/position';
+import { getDistanceM, type Position } from '../../domain/location/position';
 import { useFormatters } from '../../hooks/useFormatters';
 import { DiagramLabel } from './DiagramLabel';
 import {

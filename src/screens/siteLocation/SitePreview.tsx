@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ListCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import type { Size } from '../../domain/geometry';
-import type { Coordinates, Site } from '../../domain/position';
+import type { Coordinates, Site } from '../../domain/location/position';
 import { usePlatform } from '../../hooks/useServiceContext';
 import { RADII } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';

@@ -1,9 +1,9 @@
 import { sortBy } from 'es-toolkit';
 import { getGreatCircleBearing } from 'geolib';
 
-import { type Folder, getSite } from '../../domain/folder';
+import { type Folder, getSite } from '../../domain/folders/folder';
 import type { Size } from '../../domain/geometry';
-import { type Coordinates, getDistanceM, type Site } from '../../domain/position';
+import { type Coordinates, getDistanceM, type Site } from '../../domain/location/position';
 
 export const PIN_RADIUS = 17;
 const SCALE_BAR_LENGTHS_M = [50, 100, 200];

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { type Folder, getSite } from '../../domain/folder';
-import { type CoordinatesError, parseCoordinates } from '../../domain/parseCoordinates';
+import { type Folder, getSite } from '../../domain/folders/folder';
+import { type CoordinatesError, parseCoordinates } from '../../domain/location/parseCoordinates';
 import {
   type Coordinates,
   formatCoordinates,
   isPositionAccurate,
   type Position,
   type Site,
-} from '../../domain/position';
+} from '../../domain/location/position';
 
 export interface SiteDraft {
   text: string;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { SyncActivityFilter } from '../../database/syncActivityQueries';
-import type { SyncJobState } from '../../domain/syncJob';
+import type { SyncJobState } from '../../domain/sync/syncJob';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStyles } from '../../theme/createStyles';

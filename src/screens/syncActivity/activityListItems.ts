@@ -1,5 +1,5 @@
 import type { SyncActivityItem } from '../../database/syncActivityQueries';
-import type { SyncJobState } from '../../domain/syncJob';
+import type { SyncJobState } from '../../domain/sync/syncJob';
 
 const SECTIONS = ['failed', 'inProgress', 'done'] as const;
 

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { SyncActivityItem } from '../../database/syncActivityQueries';
 import type { ErrorCode } from '../../domain/AppError';
-import { MAX_FOLDER_DEPTH } from '../../domain/folderPlacement';
+import { MAX_FOLDER_DEPTH } from '../../domain/folders/folderPlacement';
 import type { Formatters } from '../../i18n/formatters';
 import { canRetryJob } from './activityListItems';
 

@@ -8,7 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import type { Folder } from '../../domain/folder';
+import type { Folder } from '../../domain/folders/folder';
 import { isFolderOwner } from '../../domain/permissions';
 import { getMemberName, type Member } from '../../domain/sharing';
 import { useFolderTree } from '../../hooks/useFolderTree';

@@ -11,7 +11,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { getErrorCode } from '../../domain/AppError';
-import type { Folder } from '../../domain/folder';
+import type { Folder } from '../../domain/folders/folder';
 import { isFolderOwner } from '../../domain/permissions';
 import { queryKeys } from '../../hooks/queryKeys';
 import { useServerQuery } from '../../hooks/useServerQuery';

@@ -1,7 +1,7 @@
 import { deleteUser, fetchUsage, fetchUser, patchUser } from '../../api/accountApi';
 import { assignLibraryToUser } from '../../database/accountQueries';
 import { writeAppState } from '../../database/appStateQueries';
-import { type AccountUsage, parseDisplayName, type User } from '../../domain/account';
+import { type AccountUsage, parseDisplayName, type User } from '../../domain/account/account';
 import { deleteObsoleteFiles } from '../library/photoRemoval';
 import type { ServiceContext } from '../ServiceContext';
 import { detachLibrary } from './detachLibrary';

@@ -2,7 +2,7 @@ import { deleteServerSession } from '../../api/accountApi';
 import type { ApiClient } from '../../api/ApiClient';
 import { ApiError } from '../../api/ApiError';
 import { readAppState, writeAppState } from '../../database/appStateQueries';
-import type { Session, SessionStatus } from '../../domain/account';
+import type { Session, SessionStatus } from '../../domain/account/account';
 import type { ServiceContext } from '../ServiceContext';
 
 // The token in the keystore counts only while the database says that the session is active. That

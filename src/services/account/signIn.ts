@@ -6,10 +6,10 @@ import {
   isSamePerson,
   type Session,
   type SignInRequest,
-} from '../../domain/account';
+} from '../../domain/account/account';
+import { parseEmailAddress } from '../../domain/account/emailAddress';
+import { parseServerUrl } from '../../domain/account/serverUrl';
 import { AppError } from '../../domain/AppError';
-import { parseEmailAddress } from '../../domain/emailAddress';
-import { parseServerUrl } from '../../domain/serverUrl';
 import { IDLE_SIGN_IN_STATE } from '../../stores/signInStore';
 import { deleteObsoleteFiles } from '../library/photoRemoval';
 import type { ServiceContext } from '../ServiceContext';

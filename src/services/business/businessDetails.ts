@@ -3,12 +3,16 @@ import { isEqual, mapValues } from 'es-toolkit';
 import { readAppState, writeAppState } from '../../database/appStateQueries';
 import { insertObsoletePaths } from '../../database/obsoleteFileQueries';
 import type { Executor } from '../../database/openDatabase';
-import { type BusinessDetails, type BusinessText, parseBusinessField } from '../../domain/business';
+import {
+  type BusinessDetails,
+  type BusinessText,
+  parseBusinessField,
+} from '../../domain/account/business';
 import {
   applyBusinessEdit,
   type BusinessRecord,
   EMPTY_BUSINESS_RECORD,
-} from '../../domain/businessRecord';
+} from '../../domain/account/businessRecord';
 import { deleteObsoleteFiles } from '../library/photoRemoval';
 import type { ServiceContext } from '../ServiceContext';
 import { importLogo } from './importLogo';

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
+import type { Logo } from '../../domain/account/business';
 import { AppError } from '../../domain/AppError';
-import type { Logo } from '../../domain/business';
 import { limitLongEdge } from '../../domain/geometry';
 import type { Platform } from '../../platform/Platform';
 import { resolvePath } from '../library/photoPaths';

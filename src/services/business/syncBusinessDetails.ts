@@ -9,12 +9,12 @@ import {
   patchBusinessField,
   uploadLogo,
 } from '../../api/businessApi';
-import type { Logo } from '../../domain/business';
+import type { Logo } from '../../domain/account/business';
 import {
   assignBusinessOwner,
   type BusinessField,
   type BusinessRecord,
-} from '../../domain/businessRecord';
+} from '../../domain/account/businessRecord';
 import { getApiClient, getSession } from '../account/session';
 import { resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';

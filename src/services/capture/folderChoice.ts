@@ -1,8 +1,8 @@
 import { readAppState, writeAppState } from '../../database/appStateQueries';
 import { selectFolderTree } from '../../database/folderQueries';
-import { buildFolderChoice, type FolderChoice } from '../../domain/autoFolder';
-import { getFolder } from '../../domain/folderTree';
-import type { Position } from '../../domain/position';
+import { getFolder } from '../../domain/folders/folderTree';
+import { buildFolderChoice, type FolderChoice } from '../../domain/location/autoFolder';
+import type { Position } from '../../domain/location/position';
 import type { ServiceContext } from '../ServiceContext';
 
 export function getFolderChoice({ database }: ServiceContext): Promise<FolderChoice | null> {

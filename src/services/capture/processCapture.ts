@@ -1,8 +1,8 @@
 import { deleteCaptureRows, findCapture, upsertCapture } from '../../database/captureQueries';
 import { AppError } from '../../domain/AppError';
-import type { Capture } from '../../domain/capture';
-import { addExif } from '../../domain/exif';
-import { getWatermarkLines, WATERMARK_FONT } from '../../domain/watermark';
+import type { Capture } from '../../domain/capture/capture';
+import { addExif } from '../../domain/capture/exif';
+import { getWatermarkLines, WATERMARK_FONT } from '../../domain/capture/watermark';
 import { getOriginalPath, getThumbnailPath, resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
 import { type RawFile, resolveRawPath } from './rawFiles';

@@ -1,4 +1,4 @@
-import type { Capture } from '../../domain/capture';
+import type { Capture } from '../../domain/capture/capture';
 import type { FileSystem } from '../../platform/FileSystem';
 import { CAPTURES_DIRECTORY, resolvePath } from '../library/photoPaths';
 

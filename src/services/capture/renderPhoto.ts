@@ -4,7 +4,7 @@ import {
   getWatermarkLayout,
   WATERMARK_BACKGROUND_COLOR,
   WATERMARK_TEXT_COLOR,
-} from '../../domain/watermark';
+} from '../../domain/capture/watermark';
 import type { SkiaApi } from '../../platform/ImageProcessor';
 import {
   createFont,

@@ -1,4 +1,4 @@
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 
 export interface LocalPhoto extends Photo {
   localPath: string;

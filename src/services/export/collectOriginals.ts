@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { AppError, getErrorCode } from '../../domain/AppError';
-import { isStoredOnServer, type Photo } from '../../domain/photo';
+import { isStoredOnServer, type Photo } from '../../domain/photos/photo';
 import { findOriginal, resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
 import { downloadOriginal } from '../sync/downloads/downloadOriginal';

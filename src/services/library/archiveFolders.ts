@@ -1,5 +1,5 @@
 import { selectFolderTree, updateFolders } from '../../database/folderQueries';
-import { getFolderPath } from '../../domain/folderTree';
+import { getFolderPath } from '../../domain/folders/folderTree';
 import { getIds } from '../../domain/records';
 import type { ServiceContext } from '../ServiceContext';
 

@@ -5,8 +5,8 @@ import {
   selectPhotosPairedWith,
 } from '../../database/photoQueries';
 import { selectPhotoIdsInState } from '../../database/photoStorageQueries';
-import { buildUploaderFields } from '../../domain/account';
-import type { Photo } from '../../domain/photo';
+import { buildUploaderFields } from '../../domain/account/account';
+import type { Photo } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import type { ServiceContext } from '../ServiceContext';
 import { assignNewPhotoId, createNewIds } from './newIds';

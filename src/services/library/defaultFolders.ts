@@ -1,8 +1,8 @@
 import { selectFolderTree, updateFolders } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
-import type { Folder } from '../../domain/folder';
-import { findFolderByName } from '../../domain/folderName';
-import { getChildren } from '../../domain/folderTree';
+import type { Folder } from '../../domain/folders/folder';
+import { findFolderByName } from '../../domain/folders/folderName';
+import { getChildren } from '../../domain/folders/folderTree';
 import { LANGUAGES } from '../../domain/language';
 import { isFolderOwner } from '../../domain/permissions';
 import { getActor, type ServiceContext } from '../ServiceContext';

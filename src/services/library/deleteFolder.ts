@@ -4,8 +4,8 @@ import { insertFolder, selectFolderTree, updateFolders } from '../../database/fo
 import type { Executor } from '../../database/openDatabase';
 import { selectPhotosInFolders, updatePhotos } from '../../database/photoQueries';
 import { type DeleteScope, planDelete } from '../../domain/deleteScopes';
-import type { Folder } from '../../domain/folder';
-import { type FolderTree, getChildren, getSubtree } from '../../domain/folderTree';
+import type { Folder } from '../../domain/folders/folder';
+import { type FolderTree, getChildren, getSubtree } from '../../domain/folders/folderTree';
 import { getIds } from '../../domain/records';
 import { getActor, type ServiceContext } from '../ServiceContext';
 import { recordPhotoDeletion } from './deletePhotos';

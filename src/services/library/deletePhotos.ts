@@ -5,7 +5,7 @@ import type { Executor } from '../../database/openDatabase';
 import { selectPhotosByIds, updatePhotos } from '../../database/photoQueries';
 import { AppError } from '../../domain/AppError';
 import { type DeleteScope, planDelete } from '../../domain/deleteScopes';
-import { isStoredOnServer, type Photo } from '../../domain/photo';
+import { isStoredOnServer, type Photo } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import { getActor, type ServiceContext } from '../ServiceContext';
 import { queueCloudDeletion } from './photoChanges';

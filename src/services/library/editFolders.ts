@@ -4,12 +4,12 @@ import { writeAppState } from '../../database/appStateQueries';
 import { insertFolder, selectFolderTree } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
 import { AppError } from '../../domain/AppError';
-import { buildSiteFields, type Folder } from '../../domain/folder';
-import { parseFolderName } from '../../domain/folderName';
-import { findMoveError, validatePlacement } from '../../domain/folderPlacement';
-import { type FolderTree, getFolder } from '../../domain/folderTree';
+import { buildSiteFields, type Folder } from '../../domain/folders/folder';
+import { parseFolderName } from '../../domain/folders/folderName';
+import { findMoveError, validatePlacement } from '../../domain/folders/folderPlacement';
+import { type FolderTree, getFolder } from '../../domain/folders/folderTree';
+import type { Site } from '../../domain/location/position';
 import { canEditFolder } from '../../domain/permissions';
-import type { Site } from '../../domain/position';
 import { getActor, type ServiceContext } from '../ServiceContext';
 import { queueFolderCreation, recordFolderEdit } from './folderChanges';
 

@@ -1,11 +1,11 @@
 import { selectFolderTree } from '../../database/folderQueries';
 import { selectPhotosByIds } from '../../database/photoQueries';
 import { AppError } from '../../domain/AppError';
-import type { Folder } from '../../domain/folder';
-import { getFolder } from '../../domain/folderTree';
-import type { MarkupShape } from '../../domain/markup';
+import type { Folder } from '../../domain/folders/folder';
+import { getFolder } from '../../domain/folders/folderTree';
 import { canMovePhoto } from '../../domain/permissions';
-import { type EditablePhotoFields, parseNote, type PhotoTag } from '../../domain/photo';
+import type { MarkupShape } from '../../domain/photos/markup';
+import { type EditablePhotoFields, parseNote, type PhotoTag } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import { getActor, type ServiceContext } from '../ServiceContext';
 import { recordPhotoEdit } from './photoChanges';

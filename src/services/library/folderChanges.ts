@@ -1,7 +1,7 @@
 import { applyFolderEdit, findFolder, updateFolders } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
 import { insertSyncJobs, type NewSyncJob } from '../../database/syncJobQueries';
-import type { EditableFolderFields, Folder } from '../../domain/folder';
+import type { EditableFolderFields, Folder } from '../../domain/folders/folder';
 
 type FolderField = keyof EditableFolderFields;
 

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 
 /** New ids by previous id. A null reference has no entry. */
 export type NewIds = Map<string | null, string>;

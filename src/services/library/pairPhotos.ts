@@ -7,8 +7,13 @@ import {
   selectPhotosByTag,
   selectPhotosPairedWith,
 } from '../../database/photoQueries';
-import { excludePairedPhotos, findPairs, type PairSide, type PhotoPair } from '../../domain/pairs';
-import type { Photo } from '../../domain/photo';
+import {
+  excludePairedPhotos,
+  findPairs,
+  type PairSide,
+  type PhotoPair,
+} from '../../domain/photos/pairs';
+import type { Photo } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import type { ServiceContext } from '../ServiceContext';
 import { recordPhotoEdit } from './photoChanges';

@@ -9,7 +9,7 @@ import {
   updateJobs,
 } from '../../database/syncJobQueries';
 import { selectPendingPhotoJobs } from '../../database/syncQueueQueries';
-import { type EditablePhotoFields, isPendingUpload, type Photo } from '../../domain/photo';
+import { type EditablePhotoFields, isPendingUpload, type Photo } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import { queueFolderCreation } from './folderChanges';
 

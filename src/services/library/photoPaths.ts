@@ -1,4 +1,4 @@
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import type { FileSystem } from '../../platform/FileSystem';
 
 export const CAPTURES_DIRECTORY = 'captures';

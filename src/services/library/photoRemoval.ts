@@ -8,7 +8,7 @@ import {
 import type { Executor } from '../../database/openDatabase';
 import { deletePhotoRows, updatePhotos } from '../../database/photoQueries';
 import { deletePhotoJobs } from '../../database/syncJobQueries';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import type { ServiceContext } from '../ServiceContext';
 import { resolvePath } from './photoPaths';

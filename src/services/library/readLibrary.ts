@@ -15,10 +15,10 @@ import {
   selectPhotosInFolders,
 } from '../../database/photoQueries';
 import type { ExportPhoto } from '../../domain/export/exportContent';
-import { type FolderSummary, summarizeFolders } from '../../domain/folderSummary';
-import { getSubtree } from '../../domain/folderTree';
-import type { Photo, TagFilter } from '../../domain/photo';
-import type { PhotoEntry } from '../../domain/photoSequence';
+import { type FolderSummary, summarizeFolders } from '../../domain/folders/folderSummary';
+import { getSubtree } from '../../domain/folders/folderTree';
+import type { Photo, TagFilter } from '../../domain/photos/photo';
+import type { PhotoEntry } from '../../domain/photos/photoSequence';
 import { getIds } from '../../domain/records';
 import type { ServiceContext } from '../ServiceContext';
 

@@ -1,4 +1,4 @@
-import { MAX_POSITION_AGE_MS, type Position } from '../../domain/position';
+import { MAX_POSITION_AGE_MS, type Position } from '../../domain/location/position';
 import type { LocationAccess } from '../../platform/LocationProvider';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import type { ServiceContext } from '../ServiceContext';

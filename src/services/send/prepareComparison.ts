@@ -1,7 +1,7 @@
-import { type Arrangement, getComparisonLayout } from '../../domain/comparison';
 import { sanitizeName } from '../../domain/export/entryNames';
-import { PAIR_SIDES, type PairSide, type PhotoPair } from '../../domain/pairs';
-import type { Photo } from '../../domain/photo';
+import { type Arrangement, getComparisonLayout } from '../../domain/photos/comparison';
+import { PAIR_SIDES, type PairSide, type PhotoPair } from '../../domain/photos/pairs';
+import type { Photo } from '../../domain/photos/photo';
 import { getFormatters } from '../../i18n/formatters';
 import { LIGHT_COLORS, TONE_COLORS } from '../../theme/colors';
 import { type ExportControls, runStage } from '../export/ExportRun';

@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit';
 
 import { AppError } from '../../domain/AppError';
-import { addExif } from '../../domain/exif';
+import { addExif } from '../../domain/capture/exif';
 import { createNameAllocator } from '../../domain/export/entryNames';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { type ExportControls, runStage } from '../export/ExportRun';
 import { getPhotos } from '../library/readLibrary';
 import type { ServiceContext } from '../ServiceContext';

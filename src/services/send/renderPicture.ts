@@ -12,7 +12,7 @@ import {
   MARKUP_COLORS,
   MARKUP_STROKE_WIDTH,
   type MarkupShape,
-} from '../../domain/markup';
+} from '../../domain/photos/markup';
 import type { SkiaApi } from '../../platform/ImageProcessor';
 import {
   addResource,

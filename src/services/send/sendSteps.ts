@@ -1,4 +1,4 @@
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import { assertFreeSpace, publishExport, runInWorkingDirectory } from '../export/exportFiles';
 import { resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';

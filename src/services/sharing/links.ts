@@ -1,8 +1,8 @@
 import { deleteLink, fetchLinks, postLink } from '../../api/sharingApi';
 import { selectFolderTree } from '../../database/folderQueries';
 import { measurePhotosInStates } from '../../database/photoStorageQueries';
-import { getSubtree } from '../../domain/folderTree';
-import { PENDING_UPLOAD_STATES } from '../../domain/photo';
+import { getSubtree } from '../../domain/folders/folderTree';
+import { PENDING_UPLOAD_STATES } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import type { LinkLifetimeInDays, ShareLink } from '../../domain/sharing';
 import { getApiClient } from '../account/session';

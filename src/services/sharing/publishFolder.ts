@@ -3,7 +3,7 @@ import { findFolder } from '../../database/folderQueries';
 import { selectLastUndoSequence } from '../../database/syncNoticeQueries';
 import { selectPendingFolderJobs } from '../../database/syncQueueQueries';
 import { AppError } from '../../domain/AppError';
-import { isCreation } from '../../domain/syncJob';
+import { isCreation } from '../../domain/sync/syncJob';
 import { queueFolderCreation } from '../library/folderChanges';
 import type { ServiceContext } from '../ServiceContext';
 import { drainRecordQueue } from '../sync/records/pushRecords';

@@ -7,9 +7,9 @@ import {
   postInvite,
   postInviteAcceptance,
 } from '../../api/sharingApi';
-import type { User } from '../../domain/account';
+import type { User } from '../../domain/account/account';
+import { parseEmailAddressList } from '../../domain/account/emailAddress';
 import type { AppError } from '../../domain/AppError';
-import { parseEmailAddressList } from '../../domain/emailAddress';
 import type { Invite, Member } from '../../domain/sharing';
 import { getApiClient, getSession } from '../account/session';
 import type { ServiceContext } from '../ServiceContext';

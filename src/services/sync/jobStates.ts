@@ -1,8 +1,8 @@
 import type { Executor } from '../../database/openDatabase';
 import { updateJobs } from '../../database/syncJobQueries';
 import type { ErrorCode } from '../../domain/AppError';
-import { buildJobFailure } from '../../domain/retryPolicy';
-import type { SyncJob } from '../../domain/syncJob';
+import { buildJobFailure } from '../../domain/sync/retryPolicy';
+import type { SyncJob } from '../../domain/sync/syncJob';
 import type { ServiceContext } from '../ServiceContext';
 
 export function finishJobs(

@@ -1,5 +1,5 @@
 import { openEventSocket } from '../../api/eventSocket';
-import type { Session } from '../../domain/account';
+import type { Session } from '../../domain/account/account';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 import { findSession } from '../account/session';
 import type { ServiceContext } from '../ServiceContext';

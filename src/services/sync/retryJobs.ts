@@ -4,7 +4,7 @@ import type { Executor } from '../../database/openDatabase';
 import { selectPhotosByIds } from '../../database/photoQueries';
 import { updateJobs } from '../../database/syncJobQueries';
 import { selectRetryableJobs } from '../../database/syncQueueQueries';
-import { getUploadPhotoIds, type SyncJob } from '../../domain/syncJob';
+import { getUploadPhotoIds, type SyncJob } from '../../domain/sync/syncJob';
 import { queuePhotoCreation } from '../library/photoChanges';
 import type { ServiceContext } from '../ServiceContext';
 

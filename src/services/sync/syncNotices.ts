@@ -1,6 +1,6 @@
 import { deleteSyncNotices, selectSyncNoticeTotals } from '../../database/syncNoticeQueries';
-import { MAX_FOLDER_DEPTH } from '../../domain/folderPlacement';
-import type { SyncNotice } from '../../domain/syncNotice';
+import { MAX_FOLDER_DEPTH } from '../../domain/folders/folderPlacement';
+import type { SyncNotice } from '../../domain/sync/syncNotice';
 import type { ToastStore } from '../../stores/toastStore';
 import type { ServiceContext } from '../ServiceContext';
 

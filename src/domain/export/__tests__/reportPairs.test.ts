@@ -1,5 +1,5 @@
 import { buildPhoto } from '../../../../dev/testing/builders';
-import type { Photo } from '../../photo';
+import type { Photo } from '../../photos/photo';
 import { findReportPairs } from '../reportPairs';
 
 const buildBefore = (overrides: Partial<Photo> = {}) =>

@@ -2,8 +2,8 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { buildFolder, buildPhoto } from '../../../../dev/testing/builders';
-import { buildFolderTree } from '../../folderTree';
-import { type Photo, PHOTO_TAGS } from '../../photo';
+import { buildFolderTree } from '../../folders/folderTree';
+import { type Photo, PHOTO_TAGS } from '../../photos/photo';
 import { getIds } from '../../records';
 import { selectExportContent } from '../exportContent';
 import type { PhotosPerPage } from '../exportOptions';

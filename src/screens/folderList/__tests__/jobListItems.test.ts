@@ -1,5 +1,5 @@
 import { buildFolder } from '../../../../dev/testing/builders';
-import { buildFolderTree } from '../../../domain/folderTree';
+import { buildFolderTree } from '../../../domain/folders/folderTree';
 import { ARCHIVE_KEY, listJobItems } from '../jobListItems';
 
 const tree = buildFolderTree([

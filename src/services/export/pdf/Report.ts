@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import type { BusinessDetails } from '../../../domain/business';
+import type { BusinessDetails } from '../../../domain/account/business';
 import type { PhotosPerPage } from '../../../domain/export/exportOptions';
 import type { ReportPlan } from '../../../domain/export/reportPlan';
-import type { Photo } from '../../../domain/photo';
-import type { Coordinates } from '../../../domain/position';
+import type { Coordinates } from '../../../domain/location/position';
+import type { Photo } from '../../../domain/photos/photo';
 import type { Formatters } from '../../../i18n/formatters';
 import type { FileSystem } from '../../../platform/FileSystem';
 import type { Typesetter } from './typesetter';

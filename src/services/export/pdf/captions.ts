@@ -2,8 +2,8 @@ import { compact } from 'es-toolkit';
 
 import type { ReportEntry } from '../../../domain/export/reportPlan';
 import type { Size } from '../../../domain/geometry';
-import type { Photo } from '../../../domain/photo';
-import { formatCoordinates, isPositionAccurate } from '../../../domain/position';
+import { formatCoordinates, isPositionAccurate } from '../../../domain/location/position';
+import type { Photo } from '../../../domain/photos/photo';
 import { TONE_COLORS } from '../../../theme/colors';
 import {
   addBackground,

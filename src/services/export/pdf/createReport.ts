@@ -7,7 +7,7 @@ import {
   getImageLimits,
 } from '../../../domain/export/imageLimits';
 import { planReport, selectCoverPhoto } from '../../../domain/export/reportPlan';
-import { getSite } from '../../../domain/folder';
+import { getSite } from '../../../domain/folders/folder';
 import { getBusinessDetails } from '../../business/businessDetails';
 import type { ServiceContext } from '../../ServiceContext';
 import { assertFreeSpace } from '../exportFiles';

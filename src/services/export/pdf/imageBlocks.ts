@@ -1,6 +1,6 @@
 import { fitSize, type Size } from '../../../domain/geometry';
-import { getMarkupScale, MARKUP_COLORS, MARKUP_STROKE_WIDTH } from '../../../domain/markup';
-import type { Photo } from '../../../domain/photo';
+import { getMarkupScale, MARKUP_COLORS, MARKUP_STROKE_WIDTH } from '../../../domain/photos/markup';
+import type { Photo } from '../../../domain/photos/photo';
 import type { Block } from './blocks';
 
 export const PHOTO_RADIUS = 5;

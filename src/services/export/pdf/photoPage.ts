@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit';
 import { getColumnWidths, getStackWidth } from '../../../domain/export/pageGeometry';
 import type { PhotoPagePlan, ReportEntry } from '../../../domain/export/reportPlan';
 import type { Size } from '../../../domain/geometry';
-import type { Photo } from '../../../domain/photo';
+import type { Photo } from '../../../domain/photos/photo';
 import { addBackground, type Block, centerBlock, joinBlocks, stackBlocks } from './blocks';
 import { layOutCompactCaption, layOutSideCaption, layOutWideCaption } from './captions';
 import { createPhotoBlock, PHOTO_RADIUS } from './imageBlocks';

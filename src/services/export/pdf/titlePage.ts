@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 
 import { fitSize, type Size } from '../../../domain/geometry';
-import { formatCoordinates } from '../../../domain/position';
+import { formatCoordinates } from '../../../domain/location/position';
 import { resolvePath } from '../../library/photoPaths';
 import { type Block, createRule, EMPTY_BLOCK, joinBlocks, stackBlocks } from './blocks';
 import { layOutFieldColumns } from './fields';

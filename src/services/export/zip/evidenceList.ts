@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
-import { formatUtcOffset, formatWallClockTime } from '../../../domain/captureTime';
+import { formatUtcOffset, formatWallClockTime } from '../../../domain/capture/captureTime';
 import type { ArchiveEntry } from '../../../domain/export/archivePlan';
 import { type CsvValue, type DecimalSeparator, formatCsv } from '../../../domain/export/csv';
 

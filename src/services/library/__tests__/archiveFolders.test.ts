@@ -1,4 +1,4 @@
-import { isArchived } from '../../../domain/folderArchive';
+import { isArchived } from '../../../domain/folders/folderArchive';
 import { getIds } from '../../../domain/records';
 import { archiveFolder, restoreFolder } from '../archiveFolders';
 import { createTestLibrary } from './testLibrary';

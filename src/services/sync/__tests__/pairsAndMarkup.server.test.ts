@@ -10,8 +10,8 @@ import {
   shareFolder,
   syncPhones,
 } from '../../../../dev/testing/testPhone';
-import { MARKUP_TOOLS } from '../../../domain/markupPaths';
-import { convertStrokeToPath } from '../../../domain/markupStroke';
+import { MARKUP_TOOLS } from '../../../domain/photos/markupPaths';
+import { convertStrokeToPath } from '../../../domain/photos/markupStroke';
 import { movePhotos, setPhotoMarkup } from '../../library/editPhotos';
 import { findPhotoPair, pairPhotos, unpairPhotos } from '../../library/pairPhotos';
 import { createLink } from '../../sharing/links';

@@ -1,7 +1,7 @@
 import { insertObsoletePaths } from '../../../database/obsoleteFileQueries';
 import { findPhoto, updatePhotos } from '../../../database/photoQueries';
 import { AppError } from '../../../domain/AppError';
-import { isStoredOnServer, type Photo } from '../../../domain/photo';
+import { isStoredOnServer, type Photo } from '../../../domain/photos/photo';
 import { getMissingBytes } from '../../library/freeSpace';
 import { findOriginal } from '../../library/photoPaths';
 import { deleteObsoleteFiles } from '../../library/photoRemoval';

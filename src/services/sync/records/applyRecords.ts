@@ -7,7 +7,7 @@ import {
   selectPendingFolderJobs,
   selectPendingPhotoJobs,
 } from '../../../database/syncQueueQueries';
-import type { Photo } from '../../../domain/photo';
+import type { Photo } from '../../../domain/photos/photo';
 import { getIds } from '../../../domain/records';
 import {
   isNewlyStored,
@@ -16,8 +16,8 @@ import {
   type ServerFolder,
   type ServerPhoto,
   type ServerRecords,
-} from '../../../domain/serverRecords';
-import type { SyncJob } from '../../../domain/syncJob';
+} from '../../../domain/sync/serverRecords';
+import type { SyncJob } from '../../../domain/sync/syncJob';
 import type { ServiceContext } from '../../ServiceContext';
 import { finishJobs } from '../jobStates';
 

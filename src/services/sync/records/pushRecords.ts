@@ -3,7 +3,7 @@ import { deleteServerPhoto, putFolder, putPhoto } from '../../../api/recordApi';
 import { selectPhotoRows } from '../../../database/photoQueries';
 import { deleteJob } from '../../../database/syncJobQueries';
 import { findDueRecordJob, findRecordQueueHead } from '../../../database/syncQueueQueries';
-import type { RecordChange, SyncJob } from '../../../domain/syncJob';
+import type { RecordChange, SyncJob } from '../../../domain/sync/syncJob';
 import { getApiClient } from '../../account/session';
 import { deleteObsoleteFiles, removePhotos } from '../../library/photoRemoval';
 import type { ServiceContext } from '../../ServiceContext';

@@ -7,8 +7,8 @@ import {
 } from '../../../database/folderQueries';
 import type { Executor } from '../../../database/openDatabase';
 import { selectPhotosInFolders } from '../../../database/photoQueries';
-import { buildFolderTree, getDescendants } from '../../../domain/folderTree';
-import { isStoredOnServer } from '../../../domain/photo';
+import { buildFolderTree, getDescendants } from '../../../domain/folders/folderTree';
+import { isStoredOnServer } from '../../../domain/photos/photo';
 import { getIds } from '../../../domain/records';
 import type { ServiceContext } from '../../ServiceContext';
 import { recoverPhotos } from '../recovery';

@@ -6,10 +6,10 @@ import {
   selectPendingFolderJobs,
   selectPendingPhotoJobs,
 } from '../../../database/syncQueueQueries';
-import { buildFolderTree, getDescendants } from '../../../domain/folderTree';
-import { isPendingUpload, isStoredOnServer } from '../../../domain/photo';
+import { buildFolderTree, getDescendants } from '../../../domain/folders/folderTree';
+import { isPendingUpload, isStoredOnServer } from '../../../domain/photos/photo';
 import { getIds } from '../../../domain/records';
-import { isMoveInto } from '../../../domain/syncJob';
+import { isMoveInto } from '../../../domain/sync/syncJob';
 import type { ServiceContext } from '../../ServiceContext';
 import { recoverPhotos } from '../recovery';
 

@@ -1,7 +1,7 @@
 import { MAX_VERIFIED_PHOTO_COUNT } from '../../../api/recordApi';
 import { selectPhotosByIds } from '../../../database/photoQueries';
 import { selectPhotosAwaitingRelease } from '../../../database/photoStorageQueries';
-import type { Photo } from '../../../domain/photo';
+import type { Photo } from '../../../domain/photos/photo';
 import { deleteObsoleteFiles, removeOriginals } from '../../library/photoRemoval';
 import type { ServiceContext } from '../../ServiceContext';
 import { verifyPhotos } from './verifyPhotos';

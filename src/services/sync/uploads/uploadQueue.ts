@@ -3,7 +3,7 @@ import type { Mutex } from 'async-mutex';
 import type { Executor } from '../../../database/openDatabase';
 import { updateJobs } from '../../../database/syncJobQueries';
 import { findDueUploadJob, selectRunningJobs } from '../../../database/syncQueueQueries';
-import type { SyncJob } from '../../../domain/syncJob';
+import type { SyncJob } from '../../../domain/sync/syncJob';
 import type { ServiceContext } from '../../ServiceContext';
 import { canRunJobs } from '../syncConditions';
 import { isJobRunning, uploadPhoto } from './uploadPhoto';

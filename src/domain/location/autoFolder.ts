@@ -1,0 +1,131 @@
+import { maxBy, sortBy } from 'es-toolkit';
+
+import { DEFAULT_SITE_RADIUS_M, type Folder, getSite } from '../folders/folder';
+import { getUnarchivedChildren } from '../folders/folderArchive';
+import { type FolderTree, getFolderPath } from '../folders/folderTree';
+import {
+  getDistanceM,
+  isInsideSite,
+  isPositionAccurate,
+  type Position,
+  type Site,
+} from './position';
+
+const MIN_MOVEMENT_M = 50;
+
+/** A folder picked by hand. It overrides the geofence until the user leaves `area`. */
+export interface FolderChoice {
+  folderId: string;
+  area: Site;
+}
+
+export interface ActiveFolder {
+  /** Null when there is no folder to capture into. */
+  folder: Folder | null;
+  /** True when the geofence selects `folder`, even if the user also chose it. */
+  isAuto: boolean;
+  /** Set when `folder` is only the last one used, and the user is outside its site. */
+  siteDistanceM: number | null;
+}
+
+function listUnarchivedFolders<Node extends Folder>(
+  tree: FolderTree<Node>,
+  parentId: string | null,
+): Node[] {
+  return getUnarchivedChildren(tree, parentId).flatMap((folder) => [
+    folder,
+    ...listUnarchivedFolders(tree, folder.id),
+  ]);
+}
+
+/** Among the sites that contain `position`: smallest radius, then nearest, then last used. */
+export function selectAutoFolder<Node extends Folder>(
+  tree: FolderTree<Node>,
+  position: Position | null,
+): Node | null {
+  if (position === null || !isPositionAccurate(position)) {
+    return null;
+  }
+  const matches = listUnarchivedFolders(tree, null).flatMap((folder) => {
+    const site = getSite(folder);
+    return site !== null && isInsideSite(site, position) ? { folder, site } : [];
+  });
+  const [bestMatch] = sortBy(matches, [
+    ({ site }) => site.radiusM,
+    ({ site }) => getDistanceM(site, position),
+    ({ folder }) => -(folder.lastUsedAt ?? 0),
+  ]);
+  return bestMatch?.folder ?? null;
+}
+
+/** The position that auto-folder works from. It follows accurate readings in steps of over 50 m. */
+export function advanceGeofencePosition(
+  current: Position | null,
+  reading: Position | null,
+): Position | null {
+  if (reading === null || !isPositionAccurate(reading)) {
+    return current;
+  }
+  return current === null || getDistanceM(current, reading) > MIN_MOVEMENT_M ? reading : current;
+}
+
+export function buildFolderChoice(
+  tree: FolderTree,
+  folder: Folder,
+  position: Position,
+): FolderChoice {
+  const autoFolder = selectAutoFolder(tree, position);
+  const enclosingSite = [getSite(folder), autoFolder && getSite(autoFolder)].find(
+    (site) => site !== null && isInsideSite(site, position),
+  );
+  const { lat, lng } = position;
+  return {
+    folderId: folder.id,
+    area: enclosingSite ?? { lat, lng, radiusM: DEFAULT_SITE_RADIUS_M },
+  };
+}
+
+export function isFolderChoiceExpired({ area }: FolderChoice, position: Position | null): boolean {
+  return position !== null && !isInsideSite(area, position);
+}
+
+/** Before the first capture, the newest job counts as the last one used. */
+function selectLastUsedFolder(tree: FolderTree): Folder | null {
+  const folders = listUnarchivedFolders(tree, null);
+  const usedFolders = folders.filter(({ lastUsedAt }) => lastUsedAt !== null);
+  const rootFolders = folders.filter(({ parentId }) => parentId === null);
+  return (
+    maxBy(usedFolders, ({ lastUsedAt }) => lastUsedAt ?? 0) ??
+    maxBy(rootFolders, ({ createdAt }) => createdAt) ??
+    null
+  );
+}
+
+/** A subfolder without a site is at the site of its nearest ancestor that has one. */
+function getDistanceOutsideSiteM(
+  tree: FolderTree,
+  folder: Folder,
+  position: Position,
+): number | null {
+  const site = getFolderPath(tree, folder.id)
+    .flatMap((ancestor) => getSite(ancestor) ?? [])
+    .pop();
+  return site === undefined || isInsideSite(site, position) ? null : getDistanceM(site, position);
+}
+
+/** `position` comes from `advanceGeofencePosition`, and is null while auto-folder is off. */
+export function selectActiveFolder(
+  tree: FolderTree,
+  position: Position | null,
+  chosenFolderId: string | null,
+): ActiveFolder {
+  const autoFolder = selectAutoFolder(tree, position);
+  const chosenFolder = chosenFolderId === null ? null : tree.foldersById.get(chosenFolderId);
+  const selectedFolder = chosenFolder ?? autoFolder;
+  if (selectedFolder !== null) {
+    return { folder: selectedFolder, isAuto: selectedFolder === autoFolder, siteDistanceM: null };
+  }
+  const folder = selectLastUsedFolder(tree);
+  const siteDistanceM = folder && position && getDistanceOutsideSiteM(tree, folder, position);
+  return { folder, isAuto: false, siteDistanceM };
+}
