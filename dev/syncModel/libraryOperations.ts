@@ -1,3 +1,5 @@
+import { without } from 'es-toolkit';
+
 import { DELETE_SCOPES, type DeleteScope, planDelete } from '../../src/domain/deleteScopes';
 import { buildFolderTree, getSubtree } from '../../src/domain/folders/folderTree';
 import { isPendingUpload, type Photo, PHOTO_TAGS } from '../../src/domain/photos/photo';
@@ -34,7 +36,7 @@ export async function addModelFolder(
 export async function addModelPhoto(
   { context, device, model, phone }: Pick<OperationInput, 'context' | 'device' | 'model' | 'phone'>,
   folderId: string | null,
-): Promise<void> {
+): Promise<string> {
   const shot: Shot = {
     photographerEmail: phone.email,
     isAcknowledged: false,
@@ -45,9 +47,10 @@ export async function addModelPhoto(
   };
   device.state.setState({ utcOffsetMinutes: model.shots.length });
   model.shots.push(shot);
-  await pressShutter(device, context, { folderId, watermarked: false });
+  const photoId = await pressShutter(device, context, { folderId, watermarked: false });
   shot.isAcknowledged = true;
   await waitForCaptureQueue(context);
+  return photoId;
 }
 
 function confirmDelete(
@@ -77,7 +80,7 @@ async function movePhoto(input: OperationInput, photo: Photo): Promise<void> {
 
 export const LIBRARY_OPERATIONS: Record<string, Operation> = {
   takePhoto: {
-    weight: 16,
+    weight: 13,
     run: (input) => addModelPhoto(input, input.chooseOne([...input.folders, null])?.id ?? null),
   },
   tagPhoto: {
@@ -91,9 +94,16 @@ export const LIBRARY_OPERATIONS: Record<string, Operation> = {
       setPhotoNote(context, chooseOne(photos).id, chooseOne(NAMES)),
   },
   movePhoto: { weight: 4, run: (input) => movePhoto(input, input.chooseOne(input.photos)) },
-  moveQueuedPhoto: {
-    weight: 5,
-    run: (input) => movePhoto(input, input.chooseOne(input.photos.filter(isPendingUpload))),
+  takePhotoInWrongJob: {
+    weight: 6,
+    run: async (input) => {
+      const jobs = input.folders.filter(({ parentId }) => parentId === null);
+      const wrongJob = input.chooseOne(jobs.filter(({ isShared }) => isShared));
+      const photoId = await addModelPhoto(input, wrongJob.id);
+      for (const photo of await getPhotos(input.context, [photoId])) {
+        await movePhoto({ ...input, folders: without(jobs, wrongJob) }, photo);
+      }
+    },
   },
   deletePhoto: {
     weight: 8,

@@ -34,7 +34,7 @@ async function connectPhone(phone: ModelPhone): Promise<TestPhone> {
   return app;
 }
 
-/** An owner with two phones, a crew member with one, a shared job and a private one. */
+/** An owner with two phones, a crew member with one, a shared job and a private job each. */
 async function createPhones(model: LibraryModel): Promise<ModelPhone[]> {
   const ownerPhone = new ModelPhone('owner 1', createTestEmail());
   const secondPhone = new ModelPhone('owner 2', ownerPhone.email);
@@ -50,6 +50,7 @@ async function createPhones(model: LibraryModel): Promise<ModelPhone[]> {
   model.getFolderHistory(sharedId).viewerEmails.add(crewPhone.email);
   await shareFolder(owner, crew, sharedId);
   await addModelPhoto(crew, sharedId);
+  await addModelFolder(crew, 'Own job', null);
   await syncPhones(crew, owner, await connectPhone(secondPhone), crew);
 
   const phones = [ownerPhone, secondPhone, crewPhone];
