@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SignedOutState } from '../../components/SignedOutState';
-import { useSession } from '../../hooks/useSession';
+import { useHasAccount } from '../../hooks/useSession';
 import { useStorageTotals } from '../../hooks/useStorageTotals';
 import { useAppNavigation } from '../../navigation/routes';
 
 export function SignedOutActivity(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { account } = useSession();
+  const hasAccount = useHasAccount();
   const { data: totals } = useStorageTotals();
   // Queued uploads are not shown before the first sign-in.
   const count =
-    account !== null && totals ? totals.pendingUpload.photoCount + totals.local.photoCount : 0;
+    hasAccount && totals ? totals.pendingUpload.photoCount + totals.local.photoCount : 0;
 
   return (
     <ScreenScrollView hasTabBar>
