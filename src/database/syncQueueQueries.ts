@@ -94,6 +94,17 @@ export async function selectPendingPhotoJobs(
     .where(and(isOneOf(syncJobs.photoId, photoIds), ne(syncJobs.state, 'done')));
 }
 
+export async function selectMetadataJobsAfter(
+  executor: Executor,
+  sequence: number,
+): Promise<SyncJob[]> {
+  return executor
+    .select()
+    .from(syncJobs)
+    .where(and(gt(syncJobs.sequence, sequence), eq(syncJobs.kind, 'metadata')))
+    .orderBy(asc(syncJobs.sequence));
+}
+
 export async function selectRunningJobs(executor: Executor): Promise<SyncJob[]> {
   return executor.select().from(syncJobs).where(eq(syncJobs.state, 'running'));
 }

@@ -1,7 +1,9 @@
 import { applyFolderEdit, findFolder, updateFolders } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
 import { insertSyncJobs, type NewSyncJob } from '../../database/syncJobQueries';
+import { selectPendingFolderJobs } from '../../database/syncQueueQueries';
 import type { EditableFolderFields, Folder } from '../../domain/folders/folder';
+import { deleteSupersededMoves } from './supersededMoves';
 
 type FolderField = keyof EditableFolderFields;
 
@@ -47,5 +49,9 @@ export async function recordFolderEdit(
   const jobs = editedFolders
     .filter((folder) => !folder.isLocalOnly)
     .map((folder) => buildMetadataJob(folder, changedFields));
+  if (changes.parentId !== undefined && jobs.length > 0) {
+    const pendingJobs = await selectPendingFolderJobs(transaction, [folderId]);
+    await deleteSupersededMoves(transaction, 'folder', pendingJobs);
+  }
   await insertSyncJobs(transaction, jobs);
 }

@@ -11,7 +11,9 @@ import {
 import { selectPendingPhotoJobs } from '../../database/syncQueueQueries';
 import { type EditablePhotoFields, isPendingUpload, type Photo } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
+import type { SyncJob } from '../../domain/sync/syncJob';
 import { queueFolderCreation } from './folderChanges';
+import { deleteSupersededMoves } from './supersededMoves';
 
 type PhotoField = keyof EditablePhotoFields;
 
@@ -44,8 +46,7 @@ export async function queuePhotoUpload(transaction: Executor, photos: Photo[]): 
 }
 
 /** A running upload would publish the photo in the folder that it has just left. */
-async function restartRunningUploads(transaction: Executor, photoIds: string[]): Promise<void> {
-  const jobs = await selectPendingPhotoJobs(transaction, photoIds);
+async function restartRunningUploads(transaction: Executor, jobs: SyncJob[]): Promise<void> {
   const runningJobs = jobs.filter(({ state }) => state === 'running');
   await updateJobs(transaction, runningJobs, { state: 'queued' });
 }
@@ -72,8 +73,10 @@ export async function recordPhotoEdit(
     .filter((photo) => photo.syncState !== 'local')
     .map((photo) => buildMetadataJob(photo, changedFields));
   if (changes.folderId !== undefined && jobs.length > 0) {
+    const pendingJobs = await selectPendingPhotoJobs(transaction, photoIds);
+    await deleteSupersededMoves(transaction, 'photo', pendingJobs);
+    await restartRunningUploads(transaction, pendingJobs);
     await queueFolderCreation(transaction, changes.folderId);
-    await restartRunningUploads(transaction, photoIds);
   }
   await insertSyncJobs(transaction, jobs);
 }
