@@ -2,6 +2,9 @@
 const { cleanupAsync, configure } = require('@testing-library/react-native/pure');
 const { NativeModules, ReactNativeVersion } = require('react-native');
 
+// Without these measurements, a list renders all its items.
+require('@shopify/flash-list/jestSetup');
+
 // The default of one second is shorter than the first render on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
 
