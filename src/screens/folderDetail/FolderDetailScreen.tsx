@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
@@ -17,7 +16,6 @@ export function FolderDetailScreen({
   navigation,
   route,
 }: ScreenProps<'FolderDetail'>): ReactElement {
-  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const { data: tree, error, isError, isStale, refetch } = useFolderTree();
   const folder = tree?.foldersById.get(route.params.folderId);
