@@ -57,16 +57,19 @@ body {
 
   .actions {
     display: flex;
-    flex-wrap: wrap;
     gap: 6px;
     white-space: nowrap;
+
+    &:not(form) {
+      flex-wrap: wrap;
+    }
 
     > * {
       flex: auto;
     }
 
     input {
-      width: 0;
+      min-width: 0;
     }
   }
 
