@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { FolderSummary } from '../../domain/folders/folderSummary';
+import { isFolderOwner } from '../../domain/permissions';
 import type { TagFilter } from '../../domain/photos/photo';
+import { useActor } from '../../hooks/useSession';
 
 interface NoPhotosStateProps {
   folder: FolderSummary;
@@ -16,10 +18,10 @@ interface NoPhotosStateProps {
 
 export function NoPhotosState({ folder, tagFilter, onShowAll }: NoPhotosStateProps): ReactElement {
   const { t } = useTranslation();
+  const actor = useActor();
   if (tagFilter === 'all') {
-    const message = t(
-      folder.photoCount === 0 ? 'folderDetail.empty.export' : 'folderDetail.empty.inSubfolders',
-    );
+    const exportHint = isFolderOwner(actor, folder) ? t('folderDetail.empty.export') : undefined;
+    const message = folder.photoCount === 0 ? exportHint : t('folderDetail.empty.inSubfolders');
     return <EmptyState icon={Camera} title={t('folderDetail.empty.all')} message={message} />;
   }
   return (
