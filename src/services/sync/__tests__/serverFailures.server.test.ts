@@ -74,7 +74,9 @@ it("stores a photo on the retry after the server's write failed", async () => {
   await setServerFaults(server.url, { shouldFail: true, delayMs: 0 });
   await syncPhones(phone);
   await setServerFaults(server.url, { shouldFail: false, delayMs: 0 });
-  expect(await listSyncItems(phone)).toMatchObject([{ attempts: 1, lastError: 'server_error' }]);
+  expect(await listSyncItems(phone)).toMatchObject([
+    { attempts: 1, lastError: 'server_storage_full' },
+  ]);
 
   await retryAllJobs(phone.context);
   await syncPhones(phone);
