@@ -64,7 +64,8 @@ export class ModelPhone {
         this.uploadedPaths.add(request.path);
         return uploadFile(request);
       };
-      this.appStart = startApp(platform);
+      // Deferred, because a kill at the first statement must clear this assignment, not precede it.
+      this.appStart = Promise.resolve(platform).then(startApp);
     }
     const phone = { device: this.device, context: await this.appStart };
     await waitForCaptureQueue(phone.context);
