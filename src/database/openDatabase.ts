@@ -66,6 +66,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await connection.execute('PRAGMA journal_mode = WAL', []);
   // Under WAL, the default of NORMAL can lose the last commits when the battery dies.
   await connection.execute('PRAGMA synchronous = FULL', []);
+  // 16 MB. A pull writes all over the photo indexes, which outgrow the default of 2 MB.
+  await connection.execute('PRAGMA cache_size = -16000', []);
   await applyMigrations(database);
   return database;
 }

@@ -61,11 +61,11 @@ export function mergePhoto(
   pendingFields: (keyof EditablePhotoFields)[],
 ): Photo {
   const merged: Photo = {
-    ...server,
     localPath: local?.localPath ?? null,
     thumbnailPath: local?.thumbnailPath ?? null,
     syncState: isNewlyStored(server, local) ? 'synced' : (local?.syncState ?? 'cloudOnly'),
     deletedAt: null,
+    ...server,
   };
   return keepPendingEdits(merged, local, pendingFields);
 }
