@@ -1,4 +1,4 @@
-import { type Column, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { type Column, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk } from 'es-toolkit';
@@ -46,17 +46,18 @@ export async function upsertRows<Table extends SQLiteTable>(
   }
 }
 
-/** Selects whole rows. For thousands of them, drizzle's own mapping takes longer than the query. */
-export async function selectRows<Table extends SQLiteTable>(
+/**
+ * Runs a `query` that selects `selection`. For thousands of rows, drizzle's own mapping takes longer
+ * than the query.
+ */
+export async function selectRows<Row>(
   executor: Executor,
-  table: Table,
-  condition: SQL,
-): Promise<Table['$inferSelect'][]> {
-  const columns: [string, Column][] = Object.entries(getTableColumns(table));
+  selection: Record<keyof Row, Column>,
+  query: SQLWrapper & PromiseLike<Row[]>,
+): Promise<Row[]> {
+  const columns = Object.entries<Column>(selection);
   const nullRow = Object.fromEntries(columns.map(([key]) => [key, null]));
-  const rows = await executor.values<unknown[]>(
-    executor.select().from(table).where(condition).getSQL(),
-  );
+  const rows = await executor.values<unknown[]>(query.getSQL());
   return rows.map((values) => {
     const row: Record<string, unknown> = { ...nullRow };
     columns.forEach(([key, column], index) => {
@@ -64,6 +65,6 @@ export async function selectRows<Table extends SQLiteTable>(
         row[key] = column.mapFromDriverValue(values[index]);
       }
     });
-    return row;
+    return row as Row;
   });
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, isNull } from 'drizzle-orm';
 
 import type { EditableFolderFields, Folder } from '../domain/folders/folder';
 import { buildFolderTree, type FolderTree } from '../domain/folders/folderTree';
@@ -8,7 +8,8 @@ import type { Executor } from './openDatabase';
 import { folders } from './schema';
 
 export async function selectFolders(executor: Executor): Promise<Folder[]> {
-  return selectRows(executor, folders, isNull(folders.deletedAt));
+  const query = executor.select().from(folders).where(isNull(folders.deletedAt));
+  return selectRows(executor, getTableColumns(folders), query);
 }
 
 export async function selectFolderTree(executor: Executor): Promise<FolderTree> {

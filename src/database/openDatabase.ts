@@ -68,6 +68,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await connection.execute('PRAGMA synchronous = FULL', []);
   // 16 MB. A pull writes all over the photo indexes, which outgrow the default of 2 MB.
   await connection.execute('PRAGMA cache_size = -16000', []);
+  // 16 MB. With the default of 2 MB, one page of a pull evicts the index pages that it writes.
+  await connection.execute('PRAGMA cache_size = -16000', []);
   await applyMigrations(database);
   return database;
 }

@@ -4,7 +4,7 @@ import { chunk, omit } from 'es-toolkit';
 import type { ExportPhoto } from '../domain/export/exportContent';
 import type { EditablePhotoFields, Photo, PhotoTag } from '../domain/photos/photo';
 import { getSearchKey } from '../domain/searchText';
-import { isOneOf, MAX_ROWS_PER_INSERT, upsertRows } from './bulk';
+import { isOneOf, MAX_ROWS_PER_INSERT, selectRows, upsertRows } from './bulk';
 import { getEditTime } from './editTime';
 import type { Executor } from './openDatabase';
 import { photos } from './schema';
@@ -17,11 +17,12 @@ export const IS_PHOTO_VISIBLE = isNull(photos.deletedAt);
 
 /** Oldest first. */
 async function selectVisiblePhotos(executor: Executor, ...conditions: SQL[]): Promise<Photo[]> {
-  return executor
+  const query = executor
     .select(PHOTO_COLUMNS)
     .from(photos)
     .where(and(...conditions, IS_PHOTO_VISIBLE))
     .orderBy(...OLDEST_FIRST);
+  return selectRows(executor, PHOTO_COLUMNS, query);
 }
 
 export function selectPhotosByIds(executor: Executor, photoIds: string[]): Promise<Photo[]> {
