@@ -1,9 +1,11 @@
-import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import type { PhotoTotals } from '../domain/folders/folderSummary';
 import { type Photo, type TagFilter } from '../domain/photos/photo';
 import type { PhotoEntry } from '../domain/photos/photoSequence';
 import { getSearchTerms } from '../domain/searchText';
+import { selectRows } from './bulk';
 import type { Executor } from './openDatabase';
 import { IS_PHOTO_VISIBLE, PHOTO_COLUMNS } from './photoQueries';
 import { photoCounts, photos } from './schema';
@@ -116,15 +118,19 @@ export async function selectPhotoTotalsByFolder(
     .where(and(eq(photos.folderId, photoCounts.folderId), IS_PHOTO_VISIBLE))
     .orderBy(...NEWEST_FIRST)
     .limit(1);
-  const { id, thumbnailPath, takenAt, utcOffsetMinutes } = photos;
-  const rows = await executor
-    .select({
-      folderId: photoCounts.folderId,
-      photoCount: photoCounts.photoCount,
-      pendingUploadCount: photoCounts.pendingUploadCount,
-      cover: { id, thumbnailPath, takenAt, utcOffsetMinutes },
-    })
+  const columns = {
+    ...getTableColumns(photoCounts),
+    ...pick(PHOTO_COLUMNS, ['id', 'thumbnailPath', 'takenAt', 'utcOffsetMinutes']),
+  };
+  const query = executor
+    .select(columns)
     .from(photoCounts)
     .innerJoin(photos, sql`${photos}.rowid = ${coverRowId}`);
-  return new Map(rows.map((row) => [row.folderId, row]));
+  const totalsByFolderId = new Map<string, PhotoTotals>();
+  for (const row of await selectRows(executor, columns, query)) {
+    const { photoCount, pendingUploadCount, id, thumbnailPath, takenAt, utcOffsetMinutes } = row;
+    const cover = { id, thumbnailPath, takenAt, utcOffsetMinutes };
+    totalsByFolderId.set(row.folderId, { photoCount, pendingUploadCount, cover });
+  }
+  return totalsByFolderId;
 }

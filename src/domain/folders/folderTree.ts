@@ -42,7 +42,15 @@ export function getDescendants<Node extends Folder>(
   tree: FolderTree<Node>,
   parentId: string | null,
 ): Node[] {
-  return getChildren(tree, parentId).flatMap((child) => [child, ...getDescendants(tree, child.id)]);
+  const descendants: Node[] = [];
+
+  function addSubtree(folder: Node): void {
+    descendants.push(folder);
+    getChildren(tree, folder.id).forEach(addSubtree);
+  }
+
+  getChildren(tree, parentId).forEach(addSubtree);
+  return descendants;
 }
 
 /** The folder, then its descendants. */
