@@ -82,6 +82,8 @@ test('export limits', async ({ phone }) => {
     await openExport(phone.page);
     await openBusinessDetails(phone.page);
     await executeSql(phone, [statement]);
+    // Only a commit of the app's own makes the Export screen read the changed rows.
+    await phone.page.getByRole('textbox', { name: 'Business name' }).fill(name);
     await getButton(phone.page, 'Save').click();
     await phone.page.getByRole('button', { name: 'Back to folder' }).waitFor();
     await saveScreenshots(phone, name);
