@@ -3,10 +3,11 @@
 A record that the caller cannot see is 404. One that they can see but not change is 403.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, any_, bindparam, exists, func, or_, select
+from sqlalchemy import ColumnElement, Uuid, and_, any_, bindparam, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,24 +20,40 @@ from jobroll.photos.schemas import PhotoField
 from jobroll.sync.locks import check_trees_locked, get_owner_ids, lock_trees
 from jobroll.teams.models import IS_MEMBERSHIP_ACTIVE, Membership
 
+
+def build_crew_folder_ids(user_id: ColumnElement[UUID]) -> ColumnElement[Sequence[UUID]]:
+    return func.array(
+        select(Membership.folder_id)
+        .where(Membership.user_id == user_id, IS_MEMBERSHIP_ACTIVE)
+        .scalar_subquery(),
+        type_=ARRAY(Uuid),
+    )
+
+
+def build_owner_or_crew_condition(user_id: ColumnElement[UUID]) -> ColumnElement[bool]:
+    return or_(Folder.owner_id == user_id, Folder.path.overlap(build_crew_folder_ids(user_id)))
+
+
+def build_visible_folder_condition(user_id: ColumnElement[UUID]) -> ColumnElement[bool]:
+    return and_(Folder.deleted_at.is_(None), build_owner_or_crew_condition(user_id))
+
+
+def build_covered_folder_condition(link_root_id: ColumnElement[UUID]) -> ColumnElement[bool]:
+    """The recipient of a link sees its folder's subtree."""
+    return and_(Folder.deleted_at.is_(None), link_root_id == any_(Folder.path))
+
+
 # A statement that uses these conditions is executed with {"caller_id": …}.
 CALLER_ID = bindparam("caller_id", type_=Uuid)
-CREW_FOLDER_IDS = func.array(
-    select(Membership.folder_id)
-    .where(Membership.user_id == CALLER_ID, IS_MEMBERSHIP_ACTIVE)
-    .scalar_subquery(),
-    type_=ARRAY(Uuid),
-)
+CREW_FOLDER_IDS = build_crew_folder_ids(CALLER_ID)
 ANCESTOR_IDS = func.trim_array(Folder.path, 1, type_=ARRAY(Uuid))
-IS_OWNER_OR_CREW = or_(Folder.owner_id == CALLER_ID, Folder.path.overlap(CREW_FOLDER_IDS))
-CAN_SEE_FOLDER = and_(Folder.deleted_at.is_(None), IS_OWNER_OR_CREW)
+IS_OWNER_OR_CREW = build_owner_or_crew_condition(CALLER_ID)
+CAN_SEE_FOLDER = build_visible_folder_condition(CALLER_ID)
 CAN_SEE_PHOTO = and_(CAN_SEE_FOLDER, or_(IS_UPLOADED, Photo.uploader_id == CALLER_ID))
 IS_SHARED_ROOT = and_(Folder.owner_id != CALLER_ID, ~ANCESTOR_IDS.overlap(CREW_FOLDER_IDS))
 
-# The recipient of a link sees its folder's subtree. Executed with {"link_root_id": …}.
-LINK_COVERS_FOLDER = and_(
-    Folder.deleted_at.is_(None), bindparam("link_root_id", type_=Uuid) == any_(Folder.path)
-)
+# A statement that uses these conditions is executed with {"link_root_id": …}.
+LINK_COVERS_FOLDER = build_covered_folder_condition(bindparam("link_root_id", type_=Uuid))
 LINK_COVERS_PHOTO = and_(LINK_COVERS_FOLDER, IS_UPLOADED)
 
 SELECT_FOLDER_ACCESS = select(Folder, IS_SHARED_ROOT).where(

@@ -43,6 +43,7 @@ def create_app(settings: Settings, media_store: MediaStore | None = None) -> Fas
 
     app = create_api(manage_resources)
     app.state.settings = settings
+    app.state.engine = engine
     app.state.session_factory = session_factory
     app.state.media_store = media_store
     app.state.change_listener = change_listener

@@ -1,12 +1,13 @@
 """The declarative base, the engine and the session factory."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from datetime import datetime
 from functools import partial
+from typing import TypeVarTuple
 
 import asyncpg
-from sqlalchemy import DateTime, MetaData, Text, event
+from sqlalchemy import DateTime, MetaData, Row, Select, Text, event
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -29,6 +30,7 @@ NAMING_CONVENTION = {
     "ck": "ck_%(table_name)s_%(constraint_name)s",
 }
 
+Columns = TypeVarTuple("Columns")
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
@@ -75,6 +77,15 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def find_row(
+    engine: AsyncEngine, statement: Select[*Columns], parameters: Mapping[str, object]
+) -> Row[*Columns] | None:
+    """The cheapest lookup, for file downloads: it has no ORM session and no transaction."""
+    async with engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        return (await connection.execute(statement, parameters)).one_or_none()
 
 
 @asynccontextmanager

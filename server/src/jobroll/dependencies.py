@@ -8,7 +8,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from jobroll.config import Settings
 from jobroll.database import SessionFactory
@@ -19,12 +19,18 @@ async def get_settings(connection: HTTPConnection) -> Settings:
     return settings
 
 
+async def get_engine(connection: HTTPConnection) -> AsyncEngine:
+    engine: AsyncEngine = connection.app.state.engine
+    return engine
+
+
 async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
     session_factory: SessionFactory = connection.app.state.session_factory
     return session_factory
 
 
 SettingsDep = Annotated[Settings, Depends(get_settings)]
+EngineDep = Annotated[AsyncEngine, Depends(get_engine)]
 SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]
 
 

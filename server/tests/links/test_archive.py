@@ -91,9 +91,10 @@ async def test_missing_file_does_not_break_the_archive(client, link, photo, medi
 
 
 async def test_revocation_aborts_a_running_download(
-    owner_client, photo, link, session_factory, media_store
+    app, owner_client, photo, link, session_factory, media_store
 ):
-    response = await build_archive_response(session_factory, media_store, link["id"], None)
+    engine = app.state.engine
+    response = await build_archive_response(session_factory, engine, media_store, link["id"], None)
 
     await owner_client.delete(f"/links/{link['id']}")
 

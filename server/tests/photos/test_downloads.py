@@ -4,6 +4,8 @@ from uuid import uuid4
 import pytest
 from PIL import Image
 
+from jobroll.accounts.sessions import SESSION_LIFETIME
+from tests.expiry import advance_time
 from tests.interleaving import run_after_call
 from tests.library import (
     JPEG,
@@ -20,6 +22,18 @@ from tests.library import (
 async def verify_photos(client, *photos):
     body = {"photoIds": [photo["id"] for photo in photos]}
     return get_json(await client.post("/photos/verify", json=body))["storedPhotos"]
+
+
+async def test_download_after_sign_out_returns_401(owner_client, photo):
+    await owner_client.delete("/auth/session")
+
+    assert get_error(await download_file(owner_client, photo)) == (401, "unauthorized")
+
+
+async def test_download_with_an_expired_session_returns_401(owner_client, photo, session_factory):
+    await advance_time(session_factory, SESSION_LIFETIME)
+
+    assert get_error(await download_file(owner_client, photo)) == (401, "unauthorized")
 
 
 async def test_range_request_returns_that_part(owner_client, photo):

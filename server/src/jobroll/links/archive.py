@@ -10,16 +10,16 @@ import structlog
 from fastapi.concurrency import iterate_in_threadpool
 from fastapi.responses import StreamingResponse
 from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from zipstream import ZipStream  # type: ignore[import-untyped]
 
-from jobroll.database import SessionFactory, open_autocommit_session, open_snapshot_session
+from jobroll.database import SessionFactory, open_snapshot_session
 from jobroll.folders.models import Folder
 from jobroll.folders.tree import get_subtree, is_in_subtree
 from jobroll.links.scope import (
     OutOfScopeError,
     find_covered_folder,
-    get_covered_photo,
+    get_covered_file,
     get_link_scope,
 )
 from jobroll.links.zip_names import SiblingNames, sanitize_entry_name
@@ -89,19 +89,22 @@ def build_archive(
 
 
 async def stream_archive(
-    session_factory: SessionFactory, link_id: str, archive: ZipStream, photo_ids: Iterable[UUID]
+    engine: AsyncEngine, link_id: str, archive: ZipStream, photo_ids: Iterable[UUID]
 ) -> AsyncIterator[bytes]:
     for photo_id in photo_ids:
         # A download can take hours. A revocation or a move raises here and aborts it.
-        async with open_autocommit_session(session_factory) as session:
-            await get_covered_photo(session, link_id, photo_id)
+        await get_covered_file(engine, link_id, photo_id)
         async for chunk in iterate_in_threadpool(archive.file()):
             yield chunk
     yield await asyncio.to_thread(b"".join, archive.finalize())
 
 
 async def build_archive_response(
-    session_factory: SessionFactory, media_store: MediaStore, link_id: str, folder_id: UUID | None
+    session_factory: SessionFactory,
+    engine: AsyncEngine,
+    media_store: MediaStore,
+    link_id: str,
+    folder_id: UUID | None,
 ) -> StreamingResponse:
     async with open_snapshot_session(session_factory) as session:
         scope = await get_link_scope(session, link_id)
@@ -117,5 +120,5 @@ async def build_archive_response(
         "Content-Length": str(len(archive)),
         "Content-Disposition": build_attachment_header(f"{sanitize_entry_name(folder.name)}.zip"),
     }
-    chunks = stream_archive(session_factory, link_id, archive, [photo.id for photo in photos])
+    chunks = stream_archive(engine, link_id, archive, [photo.id for photo in photos])
     return StreamingResponse(chunks, headers=PAGE_HEADERS | headers, media_type="application/zip")

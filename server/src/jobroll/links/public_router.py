@@ -6,22 +6,16 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from jobroll.accounts.logos import get_logo
-from jobroll.database import open_autocommit_session, open_snapshot_session
-from jobroll.dependencies import SessionDep, SessionFactoryDep
+from jobroll.database import open_snapshot_session
+from jobroll.dependencies import EngineDep, SessionDep, SessionFactoryDep
 from jobroll.i18n.translator import TranslatorDep
 from jobroll.links.archive import build_archive_response
 from jobroll.links.location import PageLocation, TagFilter
-from jobroll.links.scope import get_covered_photo, get_link_scope
+from jobroll.links.scope import get_covered_file, get_link_scope
 from jobroll.links.share_page import render_share_page
-from jobroll.media.cloud_paths import build_cloud_path
 from jobroll.media.dependencies import MediaStoreDep
 from jobroll.media.renditions import RenditionSize
-from jobroll.media.responses import (
-    JPEG_CONTENT,
-    StoredFile,
-    build_attachment_header,
-    build_file_response,
-)
+from jobroll.media.responses import JPEG_CONTENT, build_attachment_header, build_file_response
 from jobroll.pages.rendering import PAGE_HEADERS
 
 MAX_PAGE_NUMBER = 1_000_000
@@ -60,17 +54,15 @@ async def download_shared_photo(
     link_id: str,
     photo_id: UUID,
     request: Request,
-    session_factory: SessionFactoryDep,
+    engine: EngineDep,
     media_store: MediaStoreDep,
     size: RenditionSize | None = None,
 ) -> Response:
-    async with open_autocommit_session(session_factory) as session:
-        photo = await get_covered_photo(session, link_id, photo_id)
-    file = StoredFile(build_cloud_path(photo.id, photo.sha256), photo.sha256)
+    file = await get_covered_file(engine, link_id, photo_id)
     response = await build_file_response(request, media_store, file, size)
     response.headers.update(PAGE_HEADERS)
     if size is None:
-        response.headers["Content-Disposition"] = build_attachment_header(photo.file_name)
+        response.headers["Content-Disposition"] = build_attachment_header(file.file_name)
     return response
 
 
@@ -78,11 +70,12 @@ async def download_shared_photo(
 async def download_shared_folder(
     link_id: str,
     session_factory: SessionFactoryDep,
+    engine: EngineDep,
     media_store: MediaStoreDep,
     folder_id: FolderParameter = None,
 ) -> Response:
     """Streams the originals of the folder and its subfolders as a ZIP."""
-    return await build_archive_response(session_factory, media_store, link_id, folder_id)
+    return await build_archive_response(session_factory, engine, media_store, link_id, folder_id)
 
 
 @router.get("/logo", responses={200: {"content": {"image/png": {}, "image/jpeg": {}}}})

@@ -1,6 +1,5 @@
 """HTTP responses for stored files, with ETag and Range."""
 
-import asyncio
 from typing import NamedTuple
 from urllib.parse import quote
 
@@ -20,6 +19,7 @@ JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}
 class StoredFile(NamedTuple):
     cloud_path: str
     sha256: str
+    file_name: str
 
 
 class JpegFileResponse(FileResponse):
@@ -49,9 +49,9 @@ async def build_file_response(
         return Response(status_code=304, headers=headers)
     path = await media_store.get_file(file.cloud_path, size)
     if size is RenditionSize.THUMBNAIL:
-        # Streaming takes several round trips to a thread, which cost more than this small read.
+        # Reading some 20 KB blocks the event loop for less time than a handoff to a thread does.
         try:
-            content = await asyncio.to_thread(path.read_bytes)
+            content = path.read_bytes()
         except FileNotFoundError as error:
             raise StoredFileNotFoundError from error
         return Response(content, headers=headers, media_type="image/jpeg")

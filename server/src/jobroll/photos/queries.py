@@ -6,32 +6,43 @@ from uuid import UUID
 
 from sqlalchemy import Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
-from jobroll.access import CAN_SEE_PHOTO, PhotoNotFoundError
+from jobroll.access import CAN_SEE_PHOTO, PhotoNotFoundError, build_visible_folder_condition
+from jobroll.accounts.sessions import SELECT_SESSION_USER_ID, InvalidSessionError
+from jobroll.accounts.tokens import hash_secret
+from jobroll.database import find_row
 from jobroll.folders.models import Folder
 from jobroll.media.responses import StoredFile
 from jobroll.media.store import MediaStore
 from jobroll.photos.models import IS_UPLOADED, Photo
 from jobroll.photos.schemas import StoredPhoto
 
-SELECT_VISIBLE_FILES = (
+SELECT_FILES_BY_IDS = (
     select(Photo.id, Photo.cloud_path, Photo.sha256, Photo.bytes)
     .join(Folder)
-    .where(CAN_SEE_PHOTO, IS_UPLOADED)
+    .where(Photo.id == any_(bindparam("photo_ids", type_=ARRAY(Uuid))))
+    .where(IS_UPLOADED, CAN_SEE_PHOTO)
 )
-SELECT_FILE_BY_ID = SELECT_VISIBLE_FILES.where(Photo.id == bindparam("photo_id"))
-SELECT_FILES_BY_IDS = SELECT_VISIBLE_FILES.where(
-    Photo.id == any_(bindparam("photo_ids", type_=ARRAY(Uuid)))
+SELECT_STORED_FILE = (
+    select(Photo.cloud_path, Photo.sha256, Photo.file_name)
+    .join(Folder)
+    .where(Photo.id == bindparam("photo_id"), IS_UPLOADED)
+)
+SELECT_VISIBLE_FILE = SELECT_STORED_FILE.where(
+    build_visible_folder_condition(SELECT_SESSION_USER_ID.scalar_subquery())
 )
 
 
-async def get_visible_file(session: AsyncSession, user_id: UUID, photo_id: UUID) -> StoredFile:
-    parameters = {"caller_id": user_id, "photo_id": photo_id}
-    row = (await session.execute(SELECT_FILE_BY_ID, parameters)).one_or_none()
-    if row is None:
-        raise PhotoNotFoundError(photo_id)
-    return StoredFile(row.cloud_path, row.sha256)
+async def get_visible_file(engine: AsyncEngine, session_token: str, photo_id: UUID) -> StoredFile:
+    """Check the session and access in one query, because a phone downloads every thumbnail."""
+    parameters = {"token_hash": hash_secret(session_token), "photo_id": photo_id}
+    row = await find_row(engine, SELECT_VISIBLE_FILE, parameters)
+    if row is not None:
+        return StoredFile._make(row)
+    if await find_row(engine, SELECT_SESSION_USER_ID, parameters) is None:
+        raise InvalidSessionError
+    raise PhotoNotFoundError(photo_id)
 
 
 async def get_stored_photos(

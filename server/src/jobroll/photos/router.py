@@ -4,9 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, BackgroundTasks, Header, Request, Response
 
 from jobroll.access import get_photo_access
-from jobroll.accounts.dependencies import CurrentUser
-from jobroll.database import open_autocommit_session
-from jobroll.dependencies import SessionDep, SessionFactoryDep, SettingsDep
+from jobroll.accounts.dependencies import CurrentUser, SessionToken
+from jobroll.dependencies import EngineDep, SessionDep, SessionFactoryDep, SettingsDep
 from jobroll.media.dependencies import MediaStoreDep
 from jobroll.media.renditions import RenditionSize
 from jobroll.media.responses import JPEG_CONTENT, build_file_response
@@ -73,14 +72,13 @@ async def upload_photo_file(
 async def download_photo_file(
     photo_id: UUID,
     request: Request,
-    user: CurrentUser,
-    session_factory: SessionFactoryDep,
+    session_token: SessionToken,
+    engine: EngineDep,
     media_store: MediaStoreDep,
     size: RenditionSize | None = None,
 ) -> Response:
     """Returns the original, or an upright rendition of 400 or 1600 pixels on the long edge."""
-    async with open_autocommit_session(session_factory) as session:
-        file = await queries.get_visible_file(session, user.id, photo_id)
+    file = await queries.get_visible_file(engine, session_token, photo_id)
     return await build_file_response(request, media_store, file, size)
 
 
