@@ -2,19 +2,26 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { type Tone, TONE_COLORS } from '../theme/colors';
-import { GAP, RADII } from '../theme/metrics';
+import { GAP, GUTTER, RADII } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+interface BannerAction {
+  label: string;
+  onPress: () => void;
+}
 
 interface BannerProps {
   icon: LucideIcon;
   title?: string;
   message: string;
   tone?: Tone;
-  action?: { label: string; onPress: () => void };
+  action?: BannerAction;
+  destructiveAction?: BannerAction;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,10 +31,12 @@ export function Banner({
   message,
   tone = 'primary',
   action,
+  destructiveAction,
   style,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const hasActionRow = useHasLargeText() || destructiveAction !== undefined;
   return (
     <View role="status" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon} color={foreground} />
@@ -40,8 +49,14 @@ export function Banner({
             <Text variant="caption">{message}</Text>
           </>
         )}
+        {action && hasActionRow && (
+          <View style={styles.actionRow}>
+            <Button variant="link" {...action} />
+            {destructiveAction && <Button variant="dangerLink" {...destructiveAction} />}
+          </View>
+        )}
       </View>
-      {action && <Button variant="link" style={styles.action} {...action} />}
+      {action && !hasActionRow && <Button variant="link" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -56,4 +71,12 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, paddingVertical: 12 },
   action: { maxWidth: '35%' },
+  // The negative margins align the labels, not their larger targets, with the text.
+  actionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: GUTTER,
+    marginLeft: -4,
+    marginBottom: -10,
+  },
 });

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { partition } from 'es-toolkit';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -8,9 +7,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServiceContext } from '../hooks/useServiceContext';
-import { deleteUndecodableCaptures, retryFailedCaptures } from '../services/capture/captureQueue';
+import { retryFailedCaptures } from '../services/capture/captureQueue';
 import { Banner } from './Banner';
-import { ConfirmSheet } from './sheets/ConfirmSheet';
+import { type CaptureDeletion, DeleteCapturesSheet } from './deleteSheet/DeleteCapturesSheet';
 
 interface FailedCapturesBannerProps {
   style?: StyleProp<ViewStyle>;
@@ -21,53 +20,47 @@ export function FailedCapturesBanner({ style }: FailedCapturesBannerProps): Reac
   const { t } = useTranslation();
   const context = useServiceContext();
   const { captures } = useStore(context.captureStore);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({
-    mutationFn: () => deleteUndecodableCaptures(context),
-    onSuccess: () => setIsConfirming(false),
-  });
-  const [undecodableCodes, retryableCodes] = partition(
-    captures.flatMap(({ error }) => error?.code ?? []),
-    (code) => code === 'capture_undecodable',
+  const [deletion, setDeletion] = useState<CaptureDeletion | null>(null);
+  const [damagedCaptures, retryableCaptures] = partition(
+    captures.filter(({ error }) => error !== null),
+    ({ error }) => error?.code === 'capture_undecodable',
   );
-  const retryableCause = retryableCodes.includes('storage_full') ? 'storageFull' : 'interrupted';
+  const isStorageFull = retryableCaptures.some(({ error }) => error?.code === 'storage_full');
+  const discardAction = {
+    label: t('common.delete'),
+    onPress: () => setDeletion({ kind: 'unsaved', captures: retryableCaptures }),
+  };
 
   return (
     <>
-      {retryableCodes.length > 0 && (
+      {retryableCaptures.length > 0 && (
         <Banner
           icon={TriangleAlert}
           tone="warning"
-          title={t('failedCaptures.waiting', { count: retryableCodes.length })}
-          message={t(`failedCaptures.${retryableCause}`)}
+          title={t('failedCaptures.waiting', { count: retryableCaptures.length })}
+          message={t(`failedCaptures.${isStorageFull ? 'storageFull' : 'interrupted'}`)}
           action={{
             label: t('common.retry'),
             onPress: () => void retryFailedCaptures(context, 'manual'),
           }}
+          destructiveAction={isStorageFull ? undefined : discardAction}
           style={style}
         />
       )}
-      {undecodableCodes.length > 0 && (
+      {damagedCaptures.length > 0 && (
         <Banner
           icon={ImageOff}
           tone="danger"
-          title={t('failedCaptures.damaged', { count: undecodableCodes.length })}
-          message={t('failedCaptures.damagedMessage', { count: undecodableCodes.length })}
-          action={{ label: t('common.delete'), onPress: () => setIsConfirming(true) }}
+          title={t('failedCaptures.damaged', { count: damagedCaptures.length })}
+          message={t('failedCaptures.damagedMessage', { count: damagedCaptures.length })}
+          action={{
+            label: t('common.delete'),
+            onPress: () => setDeletion({ kind: 'damaged', captures: damagedCaptures }),
+          }}
           style={style}
         />
       )}
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('failedCaptures.deleteTitle', { count: undecodableCodes.length })}
-          message={t('failedCaptures.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          isDestructive
-          isLoading={deletion.isPending}
-          onConfirm={deletion.mutate}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {deletion !== null && <DeleteCapturesSheet {...deletion} onClose={() => setDeletion(null)} />}
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { AppError } from '../domain/AppError';
 import type { Capture } from '../domain/capture/capture';
 
 /** A raw file that has yet to become a photo. */
-interface QueuedCapture extends Pick<Capture, 'id' | 'takenAt'> {
+export interface QueuedCapture extends Pick<Capture, 'id' | 'takenAt'> {
   /** Why the last attempt failed. Null while the capture waits or is being processed. */
   error: AppError | null;
 }

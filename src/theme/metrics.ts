@@ -20,3 +20,4 @@ export const RADII = {
 };
 
 export const TRANSITION = { duration: 180 };
+export const DOUBLE_TAP_INTERVAL_MS = 500;

@@ -4,7 +4,7 @@ import { deleteCaptureRows, selectCaptures } from '../../database/captureQueries
 import { getIds } from '../../domain/records';
 import type { ServiceContext } from '../ServiceContext';
 import { diagnoseCaptureError } from './captureErrors';
-import { type AttemptTrigger, deleteCapture, processCapture } from './processCapture';
+import { type AttemptTrigger, discardCapture, processCapture } from './processCapture';
 import { listRawFiles, type RawFile } from './rawFiles';
 
 /** Resolves after the attempt. Never rejects: a failed capture stays in the store with its error. */
@@ -35,13 +35,13 @@ export async function retryFailedCaptures(
   await Promise.all(failedCaptures.map((capture) => enqueueCapture(context, capture, trigger)));
 }
 
-/** Deletes the raw files that hold no readable image. The user has confirmed it. */
-export function deleteUndecodableCaptures(context: ServiceContext): Promise<void> {
+/** The user has confirmed `captureIds`. One that is queued again or saved by now is kept. */
+export function deleteFailedCaptures(context: ServiceContext, captureIds: string[]): Promise<void> {
   const { captureStore } = context;
   return captureStore.mutex.runExclusive(async () => {
     for (const capture of captureStore.getState().captures) {
-      if (capture.error?.code === 'capture_undecodable') {
-        await deleteCapture(context, capture);
+      if (capture.error !== null && captureIds.includes(capture.id)) {
+        await discardCapture(context, capture);
         captureStore.removeCapture(capture.id);
       }
     }

@@ -3,6 +3,7 @@ import { AppError } from '../../domain/AppError';
 import type { Capture } from '../../domain/capture/capture';
 import { addExif } from '../../domain/capture/exif';
 import { getWatermarkLines, WATERMARK_FONT } from '../../domain/capture/watermark';
+import type { FileSystem } from '../../platform/FileSystem';
 import { getOriginalPath, getThumbnailPath, resolvePath } from '../library/photoPaths';
 import type { ServiceContext } from '../ServiceContext';
 import { type RawFile, resolveRawPath } from './rawFiles';
@@ -27,6 +28,11 @@ function buildRecoveredCapture({ platform }: ServiceContext, rawFile: RawFile): 
     interruptedAttemptCount: 0,
     isProcessed: false,
   };
+}
+
+async function deletePhotoFiles(files: FileSystem, captureId: string): Promise<void> {
+  await files.deletePath(resolvePath(files, getOriginalPath(captureId)));
+  await files.deletePath(resolvePath(files, getThumbnailPath(captureId)));
 }
 
 async function writePhotoFiles(
@@ -57,8 +63,7 @@ async function writePhotoFiles(
     await files.writeFile(resolvePath(files, localPath), jpegBytes);
     await files.writeFile(resolvePath(files, thumbnailPath), rendered.thumbnailBytes);
   } catch (error) {
-    await files.deletePath(resolvePath(files, localPath));
-    await files.deletePath(resolvePath(files, thumbnailPath));
+    await deletePhotoFiles(files, capture.id);
     throw error;
   }
   return {
@@ -88,12 +93,21 @@ async function runCountedAttempt(context: ServiceContext, capture: Capture): Pro
 }
 
 /** The file goes first: a raw file without its row would be recovered as another photo. */
-export async function deleteCapture(
+async function deleteCapture(
   { database, platform }: ServiceContext,
   rawFile: RawFile,
 ): Promise<void> {
   await platform.files.deletePath(resolveRawPath(platform.files, rawFile));
   await database.runTransaction((transaction) => deleteCaptureRows(transaction, [rawFile.id]));
+}
+
+/** Deletes a capture that failed, with any photo files that an interrupted attempt left. */
+export async function discardCapture(context: ServiceContext, rawFile: RawFile): Promise<void> {
+  const capture = await findCapture(context.database.reader, rawFile.id);
+  if (capture?.isProcessed === false) {
+    await deletePhotoFiles(context.platform.files, capture.id);
+  }
+  await deleteCapture(context, rawFile);
 }
 
 /** Turns a raw file into a photo. It can be repeated after a kill or a failure at any step. */

@@ -90,16 +90,35 @@ it('says that a shot was not saved on a full disk', async () => {
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
 });
 
-it('offers to retry a shot that could not be processed', async () => {
-  const { imageProcessor } = phone.device.platform;
-  jest.spyOn(imageProcessor, 'runSkiaTask').mockRejectedValueOnce(new Error('Out of memory'));
-  await openCamera();
-  await pressButton('Take photo');
-  await screen.findByText("1 photo isn't in its folder yet");
+describe('a shot that could not be processed', () => {
+  beforeEach(async () => {
+    const { imageProcessor } = phone.device.platform;
+    jest.spyOn(imageProcessor, 'runSkiaTask').mockRejectedValueOnce(new Error('Out of memory'));
+    await openCamera();
+    await pressButton('Take photo');
+    await screen.findByText("1 photo isn't in its folder yet");
+  });
 
-  await pressButton('Try again');
+  it('is saved by a retry', async () => {
+    await pressButton('Try again');
 
-  expect(await screen.findByRole('button', { name: 'Open the last photo' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Open the last photo' })).toBeOnTheScreen();
+  });
+
+  it('is kept while Delete says what would be lost', async () => {
+    await pressButton('Delete');
+
+    expect(await screen.findByText(/^This is the only copy of the photo/)).toBeOnTheScreen();
+    expect(phone.device.listFiles()).toHaveLength(1);
+  });
+
+  it('is deleted after the confirmation', async () => {
+    await pressButton('Delete');
+
+    await pressButton('Delete for good');
+
+    await waitFor(() => expect(phone.device.listFiles()).toEqual([]));
+  });
 });
 
 it('asks for the camera and then for location on first use', async () => {

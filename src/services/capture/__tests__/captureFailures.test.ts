@@ -11,8 +11,9 @@ import { photos, syncJobs } from '../../../database/schema';
 import { selectSyncNoticeTotals } from '../../../database/syncNoticeQueries';
 import { deleteFolder } from '../../library/deleteFolder';
 import { createFolder } from '../../library/editFolders';
+import { getOriginalPath, resolvePath } from '../../library/photoPaths';
 import { createServiceContext } from '../../ServiceContext';
-import { deleteUndecodableCaptures, retryFailedCaptures, startCaptureQueue } from '../captureQueue';
+import { deleteFailedCaptures, retryFailedCaptures, startCaptureQueue } from '../captureQueue';
 
 let device;
 let context;
@@ -40,6 +41,7 @@ async function captureAround(interrupt) {
 }
 
 const selectRows = (table) => context.database.reader.select().from(table);
+const listCaptureIds = () => context.captureStore.getState().captures.map(({ id }) => id);
 const listErrorCodes = () =>
   context.captureStore.getState().captures.map(({ error }) => error?.code);
 const listDirectories = () => device.listFiles().map((path) => path.split('/').at(-2));
@@ -145,6 +147,26 @@ describe('a file that crashes the decoder', () => {
 
     expect(await selectRows(photos)).toMatchObject([{ folderId }]);
   });
+
+  it('is deleted on request, with the file that an attempt had written', async () => {
+    const { files } = context.platform;
+    const [id] = listCaptureIds();
+    await files.writeFile(resolvePath(files, getOriginalPath(id)), Uint8Array.of(0xff));
+
+    await deleteFailedCaptures(context, [id]);
+
+    expect(await selectCaptures(context.database.reader)).toEqual([]);
+    expect(device.listFiles()).toEqual([]);
+  });
+
+  it('is not deleted once a retry has saved it', async () => {
+    const captureIds = listCaptureIds();
+    void retryFailedCaptures(context, 'manual');
+
+    await deleteFailedCaptures(context, captureIds);
+
+    expect(listDirectories()).toEqual(['photos', 'thumbnails']);
+  });
 });
 
 describe('a full disk', () => {
@@ -180,10 +202,10 @@ describe('a full disk', () => {
     expect(listErrorCodes()).toEqual([]);
   });
 
-  it('never deletes that capture together with the undecodable ones', async () => {
+  it('keeps that capture when another one is deleted', async () => {
     await captureAround(() => device.state.setState({ isDiskFull: true }));
 
-    await deleteUndecodableCaptures(context);
+    await deleteFailedCaptures(context, ['another-capture']);
 
     expect(listDirectories()).toEqual(['captures']);
   });
@@ -218,7 +240,7 @@ describe('an undecodable JPEG', () => {
   });
 
   it('is deleted on request', async () => {
-    await deleteUndecodableCaptures(context);
+    await deleteFailedCaptures(context, listCaptureIds());
 
     expect(listErrorCodes()).toEqual([]);
     expect(device.listFiles()).toEqual([]);
