@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
+import { DOUBLE_TAP_INTERVAL_MS } from '../theme/metrics';
 
 /**
  * Covers its parent briefly after it mounts, so that the second half of a double tap cannot press

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { useGuardedMutation } from '../hooks/useGuardedMutation';
 import type { PositionState } from '../hooks/usePosition';
 import { usePlatform } from '../hooks/useServiceContext';
 import { Banner } from './Banner';
@@ -23,7 +23,7 @@ export function LocationBanner({
 }: LocationBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { links } = usePlatform();
-  const { mutate: openSettings } = useMutation({
+  const { mutate: openSettings } = useGuardedMutation({
     mutationFn: () =>
       access === 'servicesDisabled' ? links.openLocationSettings() : links.openSystemSettings(),
   });

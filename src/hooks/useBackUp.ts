@@ -1,7 +1,8 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { backUpPhotos } from '../services/library/backUpPhotos';
+import { useGuardedMutation } from './useGuardedMutation';
 import { useServiceContext } from './useServiceContext';
 import { useActor } from './useSession';
 import { useShowToast } from './useShowToast';
@@ -12,7 +13,7 @@ export function useBackUp(): UseMutationResult<number, Error, string[]> {
   const context = useServiceContext();
   const { isSignedIn } = useActor();
   const showToast = useShowToast();
-  return useMutation({
+  return useGuardedMutation({
     mutationFn: (photoIds: string[]) => backUpPhotos(context, photoIds),
     onSuccess: (count) =>
       showToast(t(isSignedIn ? 'viewer.backUp.queued' : 'viewer.backUp.signedOut', { count })),

@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-
+import { useGuardedMutation } from './useGuardedMutation';
 import { usePlatform } from './useServiceContext';
 
 export function useOpenSystemSettings(): () => void {
   const { links } = usePlatform();
-  return useMutation({ mutationFn: () => links.openSystemSettings() }).mutate;
+  return useGuardedMutation({ mutationFn: () => links.openSystemSettings() }).mutate;
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { type DeleteScope, isFolderKept, planFolderDeletes } from '../../domain/
 import type { Folder } from '../../domain/folders/folder';
 import type { FolderTree } from '../../domain/folders/folderTree';
 import { getIds } from '../../domain/records';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useSubtreePhotos } from '../../hooks/usePhotos';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';
@@ -38,7 +38,7 @@ export function DeleteFolderSheet({
   const photosQuery = useSubtreePhotos(folder.id);
   const { data: photos = [], error, refetch } = photosQuery;
   const plans = planFolderDeletes(folder, photos, tree, actor);
-  const deletion = useMutation({
+  const deletion = useGuardedMutation({
     mutationFn: (request: FolderDeletion & { successMessage: string }) =>
       deleteFolder(context, request),
     onSuccess: (_result, { successMessage }) => showToast(successMessage),

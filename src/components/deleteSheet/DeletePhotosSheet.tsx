@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { type DeleteScope, planPhotoDeletes } from '../../domain/deleteScopes';
 import type { Photo } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import { useFolderTree } from '../../hooks/useFolderTree';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { usePhotos } from '../../hooks/usePhotos';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';
@@ -34,7 +34,7 @@ export function DeletePhotosSheet({
   const showToast = useShowToast();
   const { data: tree } = useFolderTree();
   const photosQuery = usePhotos(photoIds);
-  const deletion = useMutation({
+  const deletion = useGuardedMutation({
     mutationFn: ({ photos, scope }: { photos: Photo[]; scope: DeleteScope }) =>
       deletePhotos(context, getIds(photos), scope),
     onSuccess: (count, { scope }) => {

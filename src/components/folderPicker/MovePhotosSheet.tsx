@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Folder } from '../../domain/folders/folder';
 import type { FolderTree } from '../../domain/folders/folderTree';
 import { canMovePhoto } from '../../domain/permissions';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { usePhotos } from '../../hooks/usePhotos';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';
@@ -30,7 +30,7 @@ export function MovePhotosSheet({
   const actor = useActor();
   const showToast = useShowToast();
   const { data: photos = [], isPending } = usePhotos(photoIds);
-  const move = useMutation({
+  const move = useGuardedMutation({
     mutationFn: (folderId: string) => movePhotos(context, photoIds, folderId),
     onSuccess: ({ name }) => {
       showToast(t('folders.movePhotos.done', { count: photoIds.length, name }));

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { ActivityIndicator } from 'react-native';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { getDownloadErrorMessage } from '../../i18n/getDownloadErrorMessage';
 import type { ExportControls } from '../../services/export/ExportRun';
-import { logUnexpectedError, showErrorToast } from '../../services/reportError';
+import { logUnexpectedError } from '../../services/reportError';
 import { useTheme } from '../../theme/useTheme';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -19,11 +20,14 @@ const PROGRESS_DELAY_MS = 300;
 interface SendSheetProps {
   /** Resolves to the paths of JPEG files in the cache directory. */
   prepareFiles: (controls: ExportControls) => Promise<string[]>;
-  /** Also called when the system's share sheet opens. */
+  /** Also called when the system's share sheet has closed. */
   onClose: () => void;
 }
 
-/** Prepares the files while it is mounted, then shares them. Shows only if that is slow or fails. */
+/**
+ * Prepares the files while it is mounted, then shares them. Shows only if that is slow or fails.
+ * It stays mounted under the system's share sheet, so that a double tap cannot start another send.
+ */
 export function SendSheet({ prepareFiles, onClose }: SendSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -34,16 +38,15 @@ export function SendSheet({ prepareFiles, onClose }: SendSheetProps): ReactEleme
     totalCount: 1,
   });
   const [error, setError] = useState<unknown>(null);
+  const sharing = useMutation({
+    mutationFn: (paths: string[]) => context.platform.shareSheet.shareFiles(paths, 'image/jpeg'),
+  });
 
   const sendFiles = useEffectEvent((signal: AbortSignal) => {
     prepareFiles({ signal, onProgress: setProgress })
       .then((paths) => {
         signal.throwIfAborted();
-        onClose();
-        context.platform.shareSheet.shareFiles(paths, 'image/jpeg').catch((cause: unknown) => {
-          logUnexpectedError(context, cause);
-          showErrorToast(context, cause);
-        });
+        sharing.mutate(paths, { onSettled: onClose });
       })
       .catch((cause: unknown) => {
         if (!signal.aborted) {
@@ -79,7 +82,7 @@ export function SendSheet({ prepareFiles, onClose }: SendSheetProps): ReactEleme
       </Sheet>
     );
   }
-  if (!isSlow) {
+  if (!isSlow || !sharing.isIdle) {
     return null;
   }
   return (

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
 import { countCodePoints, normalizeText } from '../../domain/text';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { TextField } from '../TextField';
 import { SheetButtons } from './SheetButtons';
@@ -41,7 +41,7 @@ export function TextEntryForm({
 }: TextEntryFormProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
-  const submission = useMutation({
+  const submission = useGuardedMutation({
     mutationFn: () => onSubmit(text),
     onSuccess: () => onSaved(),
     meta: { isErrorInline: true },
@@ -58,7 +58,8 @@ export function TextEntryForm({
   }
 
   function submitText(): void {
-    if (submission.isIdle || submission.isError) {
+    // The keyboard's Done key still works while the sheet slides out.
+    if (!submission.isSuccess) {
       submission.mutate();
     }
   }

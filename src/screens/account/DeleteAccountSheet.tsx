@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,6 +13,7 @@ import { Skeleton } from '../../components/Skeleton';
 import type { AccountUsage } from '../../domain/account/account';
 import { queryKeys } from '../../hooks/queryKeys';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -28,7 +28,7 @@ export function DeleteAccountSheet({ onClose }: DeleteAccountSheetProps): ReactE
   const context = useServiceContext();
   const showToast = useShowToast();
   const usage = useServerQuery(queryKeys.accountUsage, getAccountUsage);
-  const deletion = useMutation({
+  const deletion = useGuardedMutation({
     mutationFn: () => deleteAccount(context),
     onSuccess: () => showToast(t('account.delete.done')),
   });

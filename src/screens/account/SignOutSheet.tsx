@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useStorageTotals } from '../../hooks/useStorageTotals';
 import { signOut } from '../../services/account/session';
@@ -17,7 +17,7 @@ export function SignOutSheet({ onClose }: SignOutSheetProps): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
   const pendingCount = useStorageTotals().data?.pendingUpload.photoCount ?? 0;
-  const { isPending, mutate } = useMutation({ mutationFn: () => signOut(context) });
+  const { isPending, mutate } = useGuardedMutation({ mutationFn: () => signOut(context) });
 
   return (
     <ConfirmSheet

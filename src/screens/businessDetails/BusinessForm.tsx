@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { attempt } from 'es-toolkit';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Mail from 'lucide-react-native/icons/mail';
@@ -20,6 +19,7 @@ import {
   parseBusinessField,
 } from '../../domain/account/business';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -48,7 +48,7 @@ export function BusinessForm({ details }: BusinessFormProps): ReactElement {
   const inputs = useRef<Partial<Record<BusinessTextField, TextInput | null>>>({});
   const values = { ...details, ...edits };
 
-  const saving = useMutation({
+  const saving = useGuardedMutation({
     mutationFn: () => saveBusinessText(context, edits),
     onSuccess: () => showToast(t('businessDetails.saved')),
   });

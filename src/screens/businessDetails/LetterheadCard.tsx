@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
@@ -13,6 +12,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { BusinessDetails } from '../../domain/account/business';
 import { fitSize } from '../../domain/geometry';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { chooseLogo, removeLogo } from '../../services/business/businessDetails';
 import { resolvePath } from '../../services/library/photoPaths';
@@ -31,11 +31,14 @@ export function LetterheadCard({ details }: LetterheadCardProps): ReactElement {
   const context = useServiceContext();
   const { ImageView, files } = context.platform;
   const { name, phone, email, logo } = details;
-  const choice = useMutation({
+  const choice = useGuardedMutation({
     mutationFn: () => chooseLogo(context),
     meta: { isErrorInline: true },
   });
-  const removal = useMutation({ mutationFn: () => removeLogo(context), onSuccess: choice.reset });
+  const removal = useGuardedMutation({
+    mutationFn: () => removeLogo(context),
+    onSuccess: choice.reset,
+  });
 
   return (
     <Card>

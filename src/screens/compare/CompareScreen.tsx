@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { countDaysApart } from '../../domain/photos/comparison';
 import type { PhotoPair } from '../../domain/photos/pairs';
 import { queryKeys } from '../../hooks/queryKeys';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import type { ScreenProps } from '../../navigation/routes';
@@ -28,7 +29,7 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
     queryFn: () => findPhotoPair(context, photoId),
     gcTime: 0,
   });
-  const unpairing = useMutation({
+  const unpairing = useGuardedMutation({
     mutationFn: ({ before }: PhotoPair) => unpairPhotos(context, before.id),
     onSuccess: () => {
       showToast(t('compare.unpaired'));

@@ -36,7 +36,7 @@ export function ExportFlow({ source, tree, photos }: ExportFlowProps): ReactElem
   );
   const [title, setTitle] = useState(content.root.name);
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
-  const { isRunning, progress, result, error, startExport, resetExport } = useExport();
+  const { isRunning, progress, result, error, startExport, shareResult, resetExport } = useExport();
   usePreventRemove(isRunning, () => setIsConfirmingStop(true));
 
   const photoCountText = t('common.photoCount', { count: content.photos.length });
@@ -76,7 +76,14 @@ export function ExportFlow({ source, tree, photos }: ExportFlowProps): ReactElem
           onCancel={resetExport}
         />
       )}
-      {result && <ExportResultView result={result} photos={content.photos} onReset={resetExport} />}
+      {result && (
+        <ExportResultView
+          result={result}
+          photos={content.photos}
+          onShare={() => shareResult(result)}
+          onReset={resetExport}
+        />
+      )}
       {isRunning && isConfirmingStop && (
         <ConfirmSheet
           title={t('export.stop.title')}

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Eye from 'lucide-react-native/icons/eye';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileCheck from 'lucide-react-native/icons/file-check';
@@ -14,24 +13,30 @@ import { ListRow } from '../../components/ListRow';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import type { ExportPhoto } from '../../domain/export/exportContent';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import type { ExportResult } from '../../services/export/createExport';
-import { shareExport, viewReport } from '../../services/export/shareExport';
+import { viewReport } from '../../services/export/shareExport';
 import { PhotoStack } from './PhotoStack';
 import { SkippedPhotoList } from './SkippedPhotoList';
 
 interface ExportResultViewProps {
   result: ExportResult;
   photos: ExportPhoto[];
+  onShare: () => void;
   onReset: () => void;
 }
 
-export function ExportResultView({ result, photos, onReset }: ExportResultViewProps): ReactElement {
+export function ExportResultView({
+  result,
+  photos,
+  onShare,
+  onReset,
+}: ExportResultViewProps): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
   const { formatBytes } = useFormatters();
-  const sharing = useMutation({ mutationFn: () => shareExport(context, result) });
-  const viewing = useMutation({ mutationFn: () => viewReport(context, result) });
+  const viewing = useGuardedMutation({ mutationFn: () => viewReport(context, result) });
   const { format, fileName, photoCount, bytes, skippedPhotos } = result;
   const isComplete = skippedPhotos.length === 0;
 
@@ -52,7 +57,7 @@ export function ExportResultView({ result, photos, onReset }: ExportResultViewPr
             icon={Share}
             label={t('export.result.shareAgain')}
             style={styles.button}
-            onPress={sharing.mutate}
+            onPress={onShare}
           />
         </View>
       }

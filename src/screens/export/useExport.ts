@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import {
   createExport,
@@ -17,6 +18,7 @@ interface ExportState {
   result: ExportResult | null;
   error: Error | null;
   startExport: (request: ExportRequest) => void;
+  shareResult: (result: ExportResult) => void;
   /** Cancels a running export, or clears the result or error of the last one. */
   resetExport: () => void;
 }
@@ -51,7 +53,7 @@ export function useExport(): ExportState {
     scope: { id: 'export' },
     meta: { isErrorInline: true },
   });
-  const sharing = useMutation({
+  const sharing = useGuardedMutation({
     mutationFn: (result: ExportResult) => shareExport(context, result),
   });
 
@@ -73,6 +75,7 @@ export function useExport(): ExportState {
       const { signal } = abortController.current;
       creation.mutate({ ...request, signal }, { onSuccess: presentResult });
     },
+    shareResult: sharing.mutate,
     resetExport() {
       abortController.current?.abort();
       creation.reset();

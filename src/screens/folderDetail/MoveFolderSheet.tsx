@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Folders from 'lucide-react-native/icons/folders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { FolderPicker } from '../../components/folderPicker/FolderPicker';
 import { ListRow } from '../../components/ListRow';
 import { findMoveError } from '../../domain/folders/folderPlacement';
 import type { FolderTree } from '../../domain/folders/folderTree';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -23,7 +23,7 @@ export function MoveFolderSheet({ tree, folder, onClose }: MoveFolderSheetProps)
   const context = useServiceContext();
   const actor = useActor();
   const showToast = useShowToast();
-  const move = useMutation({
+  const move = useGuardedMutation({
     mutationFn: (parentId: string | null) => moveFolder(context, folder.id, parentId),
     onSuccess: () => {
       showToast(t('folderDetail.move.done'));

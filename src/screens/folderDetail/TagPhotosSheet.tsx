@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TagSheet } from '../../components/sheets/TagSheet';
 import type { PhotoTag } from '../../domain/photos/photo';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { tagPhotos } from '../../services/library/editPhotos';
@@ -19,7 +19,7 @@ export function TagPhotosSheet({ photoIds, onTagged, onClose }: TagPhotosSheetPr
   const context = useServiceContext();
   const showToast = useShowToast();
   const count = photoIds.length;
-  const tagging = useMutation({
+  const tagging = useGuardedMutation({
     mutationFn: (tag: PhotoTag) => tagPhotos(context, photoIds, tag),
     onSuccess: () => {
       showToast(t('folderDetail.selection.tagged', { count }));

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import type { Invite } from '../../domain/sharing';
 import { queryKeys } from '../../hooks/queryKeys';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -39,12 +39,12 @@ function InviteCard({ invite, onAnswered }: InviteCardProps): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
   const showToast = useShowToast();
-  const acceptance = useMutation({
+  const acceptance = useGuardedMutation({
     mutationFn: () => acceptInvite(context, id),
     onSuccess: () => showToast(t('team.received.joined', { folderName })),
     onSettled: onAnswered,
   });
-  const refusal = useMutation({
+  const refusal = useGuardedMutation({
     mutationFn: () => endMembership(context, id),
     onSettled: onAnswered,
   });

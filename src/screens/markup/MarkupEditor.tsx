@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +18,7 @@ import {
 import type { MarkupTool } from '../../domain/photos/markupPaths';
 import type { Photo } from '../../domain/photos/photo';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useAppNavigation } from '../../navigation/routes';
@@ -41,7 +41,9 @@ export function MarkupEditor({ photo }: MarkupEditorProps): ReactElement {
   const [tool, setTool] = useState<MarkupTool>('arrow');
   const [color, setColor] = useState<MarkupColor>('red');
   const { shapes, hasChanges, canUndo, setShapes, undoChange } = useMarkupDraft(photo.markup);
-  const saving = useMutation({ mutationFn: () => setPhotoMarkup(context, photo.id, shapes) });
+  const saving = useGuardedMutation({
+    mutationFn: () => setPhotoMarkup(context, photo.id, shapes),
+  });
 
   useGoBackWhen(saving.isSuccess);
 

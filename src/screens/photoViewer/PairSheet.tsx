@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/sheets/Sheet';
 import { PAIR_SIDES } from '../../domain/photos/pairs';
 import type { Photo } from '../../domain/photos/photo';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useAppNavigation } from '../../navigation/routes';
 import { pairPhotos } from '../../services/library/pairPhotos';
@@ -22,7 +22,7 @@ export function PairSheet({ photo, onClose }: PairSheetProps): ReactElement {
   const context = useServiceContext();
   const navigation = useAppNavigation();
   const [side, setSide] = useState(photo.tag);
-  const pairing = useMutation({
+  const pairing = useGuardedMutation({
     mutationFn: (otherId: string) =>
       side === 'before'
         ? pairPhotos(context, photo.id, otherId)

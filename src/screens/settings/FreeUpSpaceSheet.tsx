@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { queryKeys } from '../../hooks/queryKeys';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useActor } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -40,7 +41,7 @@ export function FreeUpSpaceSheet({ onClose }: FreeUpSpaceSheetProps): ReactEleme
     queryFn: () => getFreeableSpace(context, minAgeDays),
     placeholderData: keepPreviousData,
   });
-  const removal = useMutation({
+  const removal = useGuardedMutation({
     mutationFn: () => freeUpSpace(context, minAgeDays),
     onSuccess({ bytes }) {
       showToast(t('settings.freeUp.done', { size: formatBytes(bytes) }));

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -10,6 +9,7 @@ import { IconList } from '../../components/IconList';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import type { Account } from '../../domain/account/account';
 import { formatServerUrl } from '../../domain/account/serverUrl';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useStorageTotals } from '../../hooks/useStorageTotals';
 import { confirmAccountSwitch } from '../../services/account/signIn';
@@ -28,7 +28,7 @@ export function AccountSwitchSheet({
   const { t } = useTranslation();
   const context = useServiceContext();
   const count = useStorageTotals().data?.pendingUpload.photoCount ?? 0;
-  const confirmation = useMutation({ mutationFn: () => confirmAccountSwitch(context) });
+  const confirmation = useGuardedMutation({ mutationFn: () => confirmAccountSwitch(context) });
 
   function describeAccount({ user: { email }, serverUrl }: Account): string {
     return previousAccount.serverUrl === nextAccount.serverUrl

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { type ReactElement, useState } from 'react';
@@ -12,6 +11,7 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import type { SignInRequest } from '../../domain/account/account';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useSession } from '../../hooks/useSession';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -41,25 +41,25 @@ export function CodeStep({ request }: CodeStepProps): ReactElement {
     setErrorMessage(null);
   }
 
-  const verification = useMutation({
+  const verification = useGuardedMutation({
     mutationFn: () => verifySignInCode(context, code),
     onError: (error) => setErrorMessage(getErrorMessage(t, error)),
     meta: { isErrorInline: true },
   });
-  const resend = useMutation({
+  const resend = useGuardedMutation({
     mutationFn: () => requestSignIn(context, request),
     onSuccess() {
       changeCode('');
       showToast(t('signIn.code.resent'));
     },
   });
-  const cancellation = useMutation({ mutationFn: () => cancelSignIn(context) });
+  const cancellation = useGuardedMutation({ mutationFn: () => cancelSignIn(context) });
 
   function submitCode(): void {
     // The server allows few wrong codes, so an incomplete one is not sent.
     if (code.match(CODE_CHARACTERS)?.length !== CODE_LENGTH) {
       setErrorMessage(t('signIn.code.wrongLength', { length: CODE_LENGTH }));
-    } else if (!verification.isPending) {
+    } else {
       verification.mutate();
     }
   }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
@@ -14,6 +13,7 @@ import { IconList } from '../../components/IconList';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import type { SignInRequest } from '../../domain/account/account';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { requestSignIn } from '../../services/account/signIn';
@@ -35,7 +35,7 @@ export function EmailStep({ draft, isSwitchingAccount, onChange }: EmailStepProp
   const { linkError } = useStore(context.signInStore);
   const [isServerFieldRequired] = useState(isSwitchingAccount || draft.serverUrl === '');
   const [isEditingServer, setIsEditingServer] = useState(false);
-  const submission = useMutation({
+  const submission = useGuardedMutation({
     mutationFn: () => requestSignIn(context, draft),
     onError(error) {
       if (findInvalidField(error) === 'serverUrl') {
@@ -49,12 +49,6 @@ export function EmailStep({ draft, isSwitchingAccount, onChange }: EmailStepProp
   const error = submission.error ?? linkError;
   const invalidField = findInvalidField(submission.error);
 
-  function submitForm(): void {
-    if (!submission.isPending) {
-      submission.mutate();
-    }
-  }
-
   function getFieldProps(field: keyof SignInRequest): Partial<ComponentProps<typeof TextField>> {
     return {
       value: draft[field],
@@ -62,7 +56,7 @@ export function EmailStep({ draft, isSwitchingAccount, onChange }: EmailStepProp
       autoCapitalize: 'none',
       autoCorrect: false,
       enterKeyHint: 'send',
-      onSubmitEditing: submitForm,
+      onSubmitEditing: () => submission.mutate(),
       onChangeText(text) {
         onChange({ ...draft, [field]: text });
         if (submission.isError) {
@@ -116,7 +110,7 @@ export function EmailStep({ draft, isSwitchingAccount, onChange }: EmailStepProp
       <Button
         label={t('signIn.email.submit')}
         isLoading={submission.isPending}
-        onPress={submitForm}
+        onPress={submission.mutate}
       />
       <Text variant="caption" color="textMuted" align="center">
         {t('signIn.email.hint')}

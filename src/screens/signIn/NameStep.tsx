@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { TextField } from '../../components/TextField';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { setDisplayName } from '../../services/account/profile';
@@ -15,7 +15,7 @@ export function NameStep(): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
   const [name, setName] = useState('');
-  const submission = useMutation({
+  const submission = useGuardedMutation({
     mutationFn: () => setDisplayName(context, name),
     meta: { isErrorInline: true },
   });
@@ -24,12 +24,6 @@ export function NameStep(): ReactElement {
     setName(text);
     if (submission.isError) {
       submission.reset();
-    }
-  }
-
-  function submitName(): void {
-    if (!submission.isPending) {
-      submission.mutate();
     }
   }
 
@@ -50,12 +44,12 @@ export function NameStep(): ReactElement {
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={changeName}
-        onSubmitEditing={submitName}
+        onSubmitEditing={() => submission.mutate()}
       />
       <Button
         label={t('signIn.name.submit')}
         isLoading={submission.isPending}
-        onPress={submitName}
+        onPress={submission.mutate}
       />
     </>
   );

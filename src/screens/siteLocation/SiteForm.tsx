@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { type Folder, getSite } from '../../domain/folders/folder';
 import type { FolderTree } from '../../domain/folders/folderTree';
 import type { Site } from '../../domain/location/position';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { usePosition } from '../../hooks/usePosition';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -34,7 +34,7 @@ export function SiteForm({ tree, folder }: SiteFormProps): ReactElement {
   const draft = useSiteDraft(folder, positionState.position);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
 
-  const saving = useMutation({
+  const saving = useGuardedMutation({
     mutationFn: (site: Site | null) => setFolderSite(context, folder.id, site),
     onSuccess: (_result, site) =>
       showToast(t(site ? 'siteLocation.saved' : 'siteLocation.removed')),

@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useSession } from '../../hooks/useSession';
 import { backUpAllPhotos } from '../../services/library/backUpPhotos';
@@ -19,7 +19,7 @@ export function LocalPhotosBanner({ count }: LocalPhotosBannerProps): ReactEleme
   const context = useServiceContext();
   const { account } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
-  const backUp = useMutation({
+  const backUp = useGuardedMutation({
     mutationFn: () => backUpAllPhotos(context),
     onSuccess: () => setIsConfirming(false),
   });

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { UnsavedChangesGuard } from '../../components/sheets/UnsavedChangesGuard';
 import { TextField } from '../../components/TextField';
 import { queryKeys } from '../../hooks/queryKeys';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -27,7 +28,7 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
   const [input, setInput] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const submission = useMutation({
+  const submission = useGuardedMutation({
     mutationFn: () => inviteMembers(context, folderId, input),
     onSuccess(results) {
       const failures = results.filter(({ error }) => error !== null);
@@ -52,19 +53,13 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
     setErrorMessage(null);
   }
 
-  function submitInvites(): void {
-    if (!submission.isPending) {
-      submission.mutate();
-    }
-  }
-
   const button = (
     <Button
       isCompact
       label={t('team.invite.action')}
       isLoading={submission.isPending}
       style={!hasLargeText && styles.inlineButton}
-      onPress={submitInvites}
+      onPress={submission.mutate}
     />
   );
 
@@ -85,7 +80,7 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
         enterKeyHint="send"
         trailing={!hasLargeText && button}
         onChangeText={changeInput}
-        onSubmitEditing={submitInvites}
+        onSubmitEditing={() => submission.mutate()}
       />
       {hasLargeText && button}
       <UnsavedChangesGuard hasChanges={input.trim() !== ''} />

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactElement, useState } from 'react';
@@ -8,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { ListCard } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useAppNavigation } from '../../navigation/routes';
@@ -25,7 +25,7 @@ export function LeaveSection({ folderName, membershipId }: LeaveSectionProps): R
   const navigation = useAppNavigation();
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { isPending, mutate } = useMutation({
+  const { isPending, mutate } = useGuardedMutation({
     mutationFn: () => leaveFolder(context, membershipId),
     onSuccess() {
       setIsConfirming(false);

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import Share from 'lucide-react-native/icons/share';
@@ -11,6 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import type { ShareLink } from '../../domain/sharing';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { revokeLink } from '../../services/sharing/links';
@@ -28,8 +28,8 @@ export function LinkRow({ link, onRevoked }: LinkRowProps): ReactElement {
   const formatters = useFormatters();
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const sharing = useMutation({ mutationFn: () => shareSheet.shareText(link.url) });
-  const revocation = useMutation({
+  const sharing = useGuardedMutation({ mutationFn: () => shareSheet.shareText(link.url) });
+  const revocation = useGuardedMutation({
     mutationFn: () => revokeLink(context, link.id),
     async onSuccess() {
       await onRevoked();

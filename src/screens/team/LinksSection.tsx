@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Link from 'lucide-react-native/icons/link';
 import { type ReactElement, useState } from 'react';
@@ -14,6 +14,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { LINK_LIFETIMES_IN_DAYS, type LinkLifetimeInDays } from '../../domain/sharing';
 import { queryKeys } from '../../hooks/queryKeys';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServerQuery } from '../../hooks/useServerQuery';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -34,7 +35,7 @@ export function LinksSection({ folderId }: LinksSectionProps): ReactElement {
     queryKey: queryKeys.photosMissingFromLinks(folderId),
     queryFn: () => countPhotosMissingFromLinks(context, folderId),
   });
-  const creation = useMutation({
+  const creation = useGuardedMutation({
     mutationFn: () => createLink(context, folderId, lifetime),
     async onSuccess() {
       await links.refetch();

@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import Send from 'lucide-react-native/icons/send';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactElement, useState } from 'react';
@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { OptionSheet, type SheetOption } from '../../components/sheets/OptionSheet';
 import { getMemberName, type Member } from '../../domain/sharing';
 import { queryKeys } from '../../hooks/queryKeys';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { endMembership, inviteMembers } from '../../services/sharing/team';
@@ -37,7 +38,7 @@ export function MemberSheets({
   const name = getMemberName(member);
   const isPending = member.status === 'pending';
 
-  const removal = useMutation({
+  const removal = useGuardedMutation({
     mutationFn: () => endMembership(context, membershipId),
     onSuccess() {
       setIsConfirming(false);
@@ -46,7 +47,7 @@ export function MemberSheets({
     onSettled: () =>
       queryClient.invalidateQueries({ queryKey: queryKeys.members(member.folderId) }),
   });
-  const resend = useMutation({
+  const resend = useGuardedMutation({
     async mutationFn() {
       const [result] = await inviteMembers(context, member.folderId, member.email);
       if (result?.error) {
