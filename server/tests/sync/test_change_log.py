@@ -18,6 +18,7 @@ from tests.library import (
     create_folder,
     create_photo,
     create_photo_record,
+    delete_photo,
     edit_photo,
     get_error,
     get_ids,
@@ -62,7 +63,7 @@ async def test_photo_uploaded_while_a_member_joins_reaches_that_member(
     assert get_ids((await pull_changes(stranger_client))["photos"]) == {record["id"]}
 
 
-async def test_edit_of_a_photo_that_moves_to_another_tree_meanwhile_returns_503(
+async def test_deletion_of_a_photo_that_moves_to_another_tree_meanwhile_returns_503(
     owner_client, crew_client, folder, session_factory, settings
 ):
     photo = await create_photo(crew_client, folder)
@@ -72,9 +73,9 @@ async def test_edit_of_a_photo_that_moves_to_another_tree_meanwhile_returns_503(
         await photo_service.put_photo(
             session, settings, crew_client.user.id, UUID(photo["id"]), PhotoRequest(**move)
         )
-        edit = await run_until_blocked(session_factory, edit_photo(owner_client, photo, note="x"))
+        deletion = await run_until_blocked(session_factory, delete_photo(owner_client, photo))
 
-    assert get_error(await edit) == (503, "concurrent_change")
+    assert get_error(await deletion) == (503, "concurrent_change")
 
 
 async def test_concurrent_moves_between_two_trees_do_not_deadlock(

@@ -21,12 +21,13 @@ from jobroll.folders.schemas import FOLDER_FIELDS, FolderField, FolderRequest, F
 from jobroll.folders.tree import check_depth, set_parent_and_name
 from jobroll.sync.change_log import Change, commit_redelivery, record_changes
 from jobroll.sync.last_write_wins import build_field_times, cap_at_server_time
-from jobroll.sync.locks import get_owner_ids, lock_trees, lock_user
+from jobroll.sync.locks import get_owner_ids, lock_record_id, lock_trees, lock_user
 
 
 async def put_folder(
     session: AsyncSession, user_id: UUID, folder_id: UUID, request: FolderRequest
 ) -> FolderResponse:
+    await lock_record_id(session, folder_id)
     if request.parent_id is None:
         await lock_trees(session, {user_id, *await get_owner_ids(session, [folder_id])})
     else:

@@ -24,7 +24,13 @@ from jobroll.photos.models import Photo, PhotoTombstone
 from jobroll.photos.schemas import PHOTO_FIELDS, PhotoField, PhotoRequest
 from jobroll.sync.change_log import Change, commit_redelivery, record_changes
 from jobroll.sync.last_write_wins import build_field_times, cap_at_server_time
-from jobroll.sync.locks import get_owner_ids, lock_photo_tree, lock_user
+from jobroll.sync.locks import (
+    check_trees_locked,
+    get_owner_ids,
+    lock_photo_tree,
+    lock_record_id,
+    lock_user,
+)
 
 SELECT_IS_ID_USED = select(
     exists().where(Photo.id == bindparam("photo_id"))
@@ -35,6 +41,7 @@ SELECT_IS_ID_USED = select(
 async def put_photo(
     session: AsyncSession, settings: Settings, user_id: UUID, photo_id: UUID, request: PhotoRequest
 ) -> Photo:
+    await lock_record_id(session, photo_id)
     await lock_photo_tree(session, photo_id, await get_owner_ids(session, [request.folder_id]))
     access = await find_photo_access(session, user_id, photo_id)
     if access is not None:
@@ -50,7 +57,8 @@ async def create_photo(
 ) -> Photo:
     """Create the record. It enters the change log when its file is uploaded."""
     uploader = await lock_user(session, user_id)
-    await get_folder_access(session, user_id, request.folder_id)
+    access = await get_folder_access(session, user_id, request.folder_id)
+    check_trees_locked(session, [access.folder.owner_id])
     check_photo_bytes(settings, request.bytes)
     check_pixel_count(request.width, request.height, settings.max_photo_pixels)
     updated_at = cap_at_server_time(request.updated_at)

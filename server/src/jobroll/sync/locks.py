@@ -2,15 +2,16 @@
 
 To prevent deadlocks, a transaction takes its locks in this order:
 
-1. All of its trees, in one call, before it reads access or audience.
-2. The caller's row in `users`.
-3. The audience's counters (`jobroll.sync.change_log`).
+1. The id of the one record that it can create.
+2. All of its trees, in one call, before it reads access or audience.
+3. The caller's row in `users`.
+4. The audience's counters (`jobroll.sync.change_log`).
 """
 
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import BigInteger, bindparam, func, select, union
+from sqlalchemy import BigInteger, Integer, bindparam, func, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from jobroll.accounts.models import User
@@ -21,10 +22,21 @@ from jobroll.teams.models import Membership
 
 # The key in `AsyncSession.info` that lists the trees which the session has locked.
 LOCKED_OWNER_IDS_KEY = "locked_owner_ids"
+# The first half of a two-integer advisory key, which cannot collide with a tree's one-integer key.
+RECORD_ID_LOCK_NAMESPACE = 1
 
-ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(bindparam("key", type_=BigInteger)))
+ACQUIRE_RECORD_ID_LOCK = select(
+    func.pg_advisory_xact_lock(RECORD_ID_LOCK_NAMESPACE, bindparam("key", type_=Integer))
+)
+ACQUIRE_TREE_LOCK = select(func.pg_advisory_xact_lock(bindparam("key", type_=BigInteger)))
 SELECT_FOLDER_OWNER = select(Folder.owner_id).where(Folder.id == bindparam("folder_id"))
 SELECT_PHOTO_OWNER = select(Folder.owner_id).join(Photo).where(Photo.id == bindparam("photo_id"))
+
+
+async def lock_record_id(session: AsyncSession, record_id: UUID) -> None:
+    """Serialize the requests that can create `record_id`. They may have no tree in common."""
+    key = int.from_bytes(record_id.bytes[-4:], signed=True)
+    await session.execute(ACQUIRE_RECORD_ID_LOCK, {"key": key})
 
 
 async def lock_trees(session: AsyncSession, owner_ids: Iterable[UUID]) -> None:
@@ -32,7 +44,7 @@ async def lock_trees(session: AsyncSession, owner_ids: Iterable[UUID]) -> None:
     sorted_owner_ids = sorted(set(owner_ids))
     for owner_id in sorted_owner_ids:
         key = int.from_bytes(owner_id.bytes[:8], signed=True)
-        await session.execute(ACQUIRE_LOCK, {"key": key})
+        await session.execute(ACQUIRE_TREE_LOCK, {"key": key})
     session.info[LOCKED_OWNER_IDS_KEY] = sorted_owner_ids
 
 
