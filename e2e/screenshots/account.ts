@@ -77,6 +77,10 @@ test('settings and account', async ({ samplePhone: phone }) => {
   await saveScreenshots(phone, 'account-sign-out');
 
   await pressSheetButton(page, 'Cancel');
+  await page.getByRole('button', { name: /^Sign out other phones/ }).click();
+  await saveScreenshots(phone, 'account-sign-out-others');
+
+  await pressSheetButton(page, 'Cancel');
   await getButton(page, 'Delete account').click();
   await page.getByText('The server deletes').waitFor();
   await saveScreenshots(phone, 'account-delete');

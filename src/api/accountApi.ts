@@ -30,6 +30,10 @@ export function deleteServerSession(client: ApiClient): Promise<void> {
   return requestNoContent(client, { method: 'DELETE', url: '/auth/session' });
 }
 
+export function deleteOtherServerSessions(client: ApiClient): Promise<void> {
+  return requestNoContent(client, { method: 'DELETE', url: '/auth/other-sessions' });
+}
+
 export async function fetchUser(client: ApiClient): Promise<User> {
   return convertUserResponse(await requestJson(client, { method: 'GET', url: '/me' }));
 }

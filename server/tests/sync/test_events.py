@@ -9,6 +9,7 @@ from jobroll.accounts.sessions import delete_user_session
 from jobroll.errors import DatabaseUnavailableError
 from jobroll.sync import events, listener
 from tests.library import create_folder, create_photo, get_json
+from tests.sign_in import sign_in_client
 from tests.teams.requests import delete_membership, send_invite
 
 RECEIVE_TIMEOUT_SECONDS = 30
@@ -140,6 +141,25 @@ async def test_signed_out_session_is_closed_at_the_next_change(
     await create_photo(owner_client, folder)
 
     assert await websocket.receive_message() == POLICY_VIOLATION
+
+
+async def test_session_that_another_phone_ends_is_closed_at_once(
+    owner_client, client, mailbox, websocket
+):
+    await sign_in_client(client, mailbox, owner_client.user.email)
+    await websocket.authenticate_as(client)
+
+    await owner_client.delete("/auth/other-sessions")
+
+    assert await websocket.receive_message() == POLICY_VIOLATION
+
+
+async def test_session_that_ends_the_others_stays_open(owner_client, websocket):
+    await websocket.authenticate_as(owner_client)
+
+    await owner_client.delete("/auth/other-sessions")
+
+    assert await websocket.receive_message() == CHANGED
 
 
 async def test_notifications_resume_after_the_database_connection_is_lost(

@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import LogOut from 'lucide-react-native/icons/log-out';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,17 +13,20 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useGoBackWhen } from '../../hooks/useGoBackWhen';
 import { useSession } from '../../hooks/useSession';
+import { useSyncBlocker } from '../../hooks/useSyncBlocker';
 import type { ScreenProps } from '../../navigation/routes';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ProfileCard } from './ProfileCard';
+import { SignOutOtherPhonesSheet } from './SignOutOtherPhonesSheet';
 import { SignOutSheet } from './SignOutSheet';
 import { UsageCard } from './UsageCard';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation();
   const { account, sessionToken } = useSession();
-  const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'signOut' | 'signOutOthers' | 'delete' | null>(null);
   const isSignedIn = sessionToken !== null;
+  const isOffline = useSyncBlocker() === 'offline';
 
   useGoBackWhen(!isSignedIn);
 
@@ -45,6 +49,14 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
             onPress={() => navigation.navigate('SignIn', { isSwitchingAccount: true })}
           />
           <ListRow
+            icon={TabletSmartphone}
+            tone="neutral"
+            title={t('account.signOutOthers.action')}
+            subtitle={t(isOffline ? 'errors.needs_connection' : 'account.signOutOthers.hint')}
+            isDisabled={isOffline}
+            onPress={() => setOpenSheet('signOutOthers')}
+          />
+          <ListRow
             icon={LogOut}
             tone="neutral"
             title={t('account.signOut.action')}
@@ -61,6 +73,9 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
         </ListCard>
       </ScreenScrollView>
       {isSignedIn && openSheet === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+      {isSignedIn && openSheet === 'signOutOthers' && (
+        <SignOutOtherPhonesSheet onClose={closeSheet} />
+      )}
       {isSignedIn && openSheet === 'delete' && <DeleteAccountSheet onClose={closeSheet} />}
     </Screen>
   );

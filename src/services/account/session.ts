@@ -1,4 +1,4 @@
-import { deleteServerSession } from '../../api/accountApi';
+import { deleteOtherServerSessions, deleteServerSession } from '../../api/accountApi';
 import type { ApiClient } from '../../api/ApiClient';
 import { ApiError } from '../../api/ApiError';
 import { readAppState, writeAppState } from '../../database/appStateQueries';
@@ -89,6 +89,11 @@ export async function signOut(context: ServiceContext): Promise<void> {
   if (session !== null) {
     await revokeSession(context, session);
   }
+}
+
+/** Each other phone gets a 401, and keeps its files and jobs. */
+export async function signOutOtherPhones(context: ServiceContext): Promise<void> {
+  await deleteOtherServerSessions(getApiClient(context));
 }
 
 async function readStoredSession(context: ServiceContext): Promise<void> {

@@ -1,8 +1,8 @@
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import HTMLResponse
 
-from jobroll.accounts import sign_in
-from jobroll.accounts.dependencies import SessionToken
+from jobroll.accounts import other_sessions, sign_in
+from jobroll.accounts.dependencies import CurrentUser, SessionToken
 from jobroll.accounts.schemas import (
     CodeCredentials,
     SessionResponse,
@@ -52,3 +52,11 @@ async def verify_sign_in(
 @router.delete("/session", status_code=204)
 async def delete_session(session: SessionDep, session_token: SessionToken) -> None:
     await delete_user_session(session, session_token)
+
+
+@router.delete("/other-sessions", status_code=204)
+async def delete_other_sessions(
+    user: CurrentUser, session: SessionDep, session_token: SessionToken
+) -> None:
+    """Ends the caller's other sessions with their WebSockets, and unused sign-in mails."""
+    await other_sessions.delete_other_sessions(session, user, session_token)

@@ -101,6 +101,11 @@ async def record_membership_change(session: AsyncSession, folder: Folder, member
     await record_changes(session, [crew_count_change, *subtree_changes])
 
 
+async def notify_user(session: AsyncSession, user_id: UUID) -> None:
+    """Wake the user's WebSockets, in every process, when the transaction commits."""
+    await session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, str(user_id))))
+
+
 async def notify_invite_change(session: AsyncSession, folder: Folder, invited_email: str) -> None:
     """Send the owner and the invitee an event. A pending invite has no row in the change log."""
     await session.execute(

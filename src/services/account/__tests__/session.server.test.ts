@@ -14,7 +14,7 @@ import {
 import { waitUntil } from '../../../../dev/testing/waitUntil';
 import { deleteServerSession, fetchUser } from '../../../api/accountApi';
 import { setDisplayName } from '../profile';
-import { findSession, getApiClient, getSession, signOut } from '../session';
+import { findSession, getApiClient, getSession, signOut, signOutOtherPhones } from '../session';
 
 let phone;
 
@@ -64,6 +64,45 @@ it('keeps every job after a 401, and remembers that the session expired', async 
     isSessionExpired: true,
   });
   expect(await listSyncItems(phone)).toMatchObject([{ state: 'queued', attempts: 0 }]);
+});
+
+describe('signOutOtherPhones', () => {
+  let otherPhone;
+
+  beforeEach(async () => {
+    otherPhone = await createSignedInPhone(getUser(phone).email);
+  });
+
+  it('keeps later photos from the other phone', async () => {
+    await signOutOtherPhones(phone.context);
+
+    await addPhoto(phone);
+    await syncPhones(phone, otherPhone);
+
+    expect(await listPhotos(phone)).toMatchObject([{ syncState: 'synced' }]);
+    expect(await listPhotos(otherPhone)).toEqual([]);
+  });
+
+  it('signs out a phone whose app is open', async () => {
+    await launchApp(otherPhone);
+    const { connectionStore, sessionStore } = otherPhone.context;
+    await waitUntil(() => expect(connectionStore.getState().lastPulledAt).not.toBeNull());
+
+    await signOutOtherPhones(phone.context);
+
+    await waitUntil(() => expect(sessionStore.getState().isSessionExpired).toBe(true));
+  });
+
+  it("delivers the other phone's unsent photo after its next sign-in", async () => {
+    const { id, sha256 } = await addPhoto(otherPhone);
+    await signOutOtherPhones(phone.context);
+    await syncPhones(otherPhone);
+
+    await signInByMail(otherPhone.context, getTestServerUrl(), getUser(phone).email);
+    await syncPhones(otherPhone, phone);
+
+    expect(await listPhotos(phone)).toMatchObject([{ id, sha256 }]);
+  });
 });
 
 it('keeps the session when one keystore read throws', async () => {
