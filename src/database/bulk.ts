@@ -1,11 +1,22 @@
-import { type Column, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import {
+  type Column,
+  getTableColumns,
+  getTableName,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk } from 'es-toolkit';
 
+import type { SqlValue } from '../platform/SqlConnection';
 import type { Executor } from './openDatabase';
 
-// SQLite binds at most 32,766 parameters to one statement.
+// SQLite's limit for one statement.
+const MAX_PARAMETER_COUNT = 32_766;
+
+/** Keeps a drizzle insert into any table below MAX_PARAMETER_COUNT. */
 export const MAX_ROWS_PER_INSERT = 500;
 
 /** Like `inArray`, but binds one JSON parameter, so `values` can have any length. */
@@ -13,35 +24,38 @@ export function isOneOf(column: Column, values: string[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
+/** The values of `rows` as one list, row after row. */
+function getParameters(columns: [string, Column][], rows: Record<string, unknown>[]): SqlValue[] {
+  const parameters: SqlValue[] = [];
+  for (const row of rows) {
+    for (const [key, column] of columns) {
+      const value = row[key];
+      parameters.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
+    }
+  }
+  return parameters;
+}
+
 /**
- * Inserts `rows`, replacing those with the same primary key. Each batch is one JSON parameter,
- * which spares drizzle from building a placeholder for every value.
+ * Inserts `rows`, replacing those with the same primary key. For hundreds of rows, drizzle takes
+ * longer to build this statement than SQLite takes to run it.
  */
 export async function upsertRows<Table extends SQLiteTable>(
   executor: Executor,
   table: Table,
   rows: Table['$inferSelect'][],
 ): Promise<void> {
-  const keys = Object.keys(getTableColumns(table));
-  const columnNames = sql.raw(keys.map(toSnakeCase).join(', '));
-  const columnValues = sql.raw(
-    keys.map((_, index) => `json_extract(fields, '$[${index}]')`).join(', '),
-  );
+  const columns = Object.entries<Column>(getTableColumns(table));
+  const columnNames = columns.map(([key]) => toSnakeCase(key));
+  const placeholders = `(${columnNames.map(() => '?').join()})`;
   // REPLACE would delete the old row without running the table's delete trigger.
-  const assignments = sql.raw(
-    keys
-      .map(toSnakeCase)
-      .map((name) => `${name} = excluded.${name}`)
-      .join(', '),
-  );
-  for (const batch of chunk(rows, MAX_ROWS_PER_INSERT)) {
-    const json = JSON.stringify(batch.map((row) => keys.map((key) => row[key])));
-    // Without a WHERE clause, SQLite parses ON as a join condition.
-    // Reading the columns from materialized JSONB takes half the time of reading them from text.
-    await executor.run(
-      sql`WITH batch(fields) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(${json}))
-        INSERT INTO ${table} (${columnNames}) SELECT ${columnValues} FROM batch
-        WHERE true ON CONFLICT DO UPDATE SET ${assignments}`,
+  const assignments = columnNames.map((name) => `${name} = excluded.${name}`);
+  for (const batch of chunk(rows, Math.floor(MAX_PARAMETER_COUNT / columns.length))) {
+    await executor.executeStatement(
+      `INSERT INTO ${getTableName(table)} (${columnNames.join()})
+        VALUES ${batch.map(() => placeholders).join()}
+        ON CONFLICT DO UPDATE SET ${assignments.join()}`,
+      getParameters(columns, batch),
     );
   }
 }

@@ -1,14 +1,19 @@
+/** For an IN list of three values, SQLite would build a temporary index on each run of a trigger. */
+function buildPendingUploadCondition(row: 'NEW' | 'OLD'): string {
+  const state = `${row}.sync_state`;
+  return `(${state} = 'queued' OR ${state} = 'uploading' OR ${state} = 'failed')`;
+}
+
 // Trigger bodies of the first migration.
 const INCREMENT_PHOTO_COUNTS = `INSERT INTO photo_counts
-  SELECT NEW.folder_id, 1, NEW.sync_state IN ('queued', 'uploading', 'failed')
+  SELECT NEW.folder_id, 1, ${buildPendingUploadCondition('NEW')}
   WHERE NEW.deleted_at IS NULL
   ON CONFLICT (folder_id) DO UPDATE SET
     photo_count = photo_count + 1,
     pending_upload_count = pending_upload_count + excluded.pending_upload_count;`;
 const DECREMENT_PHOTO_COUNTS = `UPDATE photo_counts SET
   photo_count = photo_count - 1,
-  pending_upload_count =
-    pending_upload_count - (OLD.sync_state IN ('queued', 'uploading', 'failed'))
+  pending_upload_count = pending_upload_count - ${buildPendingUploadCondition('OLD')}
   WHERE folder_id = OLD.folder_id AND OLD.deleted_at IS NULL;`;
 
 /**

@@ -8,7 +8,10 @@ import type { Unsubscribe } from '../platform/Unsubscribe';
 import { MIGRATIONS } from './migrations';
 
 /** The reader or an open transaction. */
-export type Executor = BaseSQLiteDatabase<'async', unknown>;
+export interface Executor extends BaseSQLiteDatabase<'async', unknown> {
+  /** Bypasses drizzle's query builder. */
+  executeStatement: SqlConnection['execute'];
+}
 
 export interface Database {
   /** Waits for the open transaction, so using it inside one deadlocks. */
@@ -17,13 +20,14 @@ export interface Database {
   subscribeToCommits: (listener: () => void) => Unsubscribe;
 }
 
-function createExecutor(execute: SqlConnection['execute']): Executor {
-  return drizzle(
-    async (statement, parameters) => ({ rows: await execute(statement, parameters) }),
+function createExecutor(executeStatement: SqlConnection['execute']): Executor {
+  const queryBuilder = drizzle(
+    async (statement, parameters) => ({ rows: await executeStatement(statement, parameters) }),
     // drizzle reads `casing` from its third argument only. The second is the batch callback.
     undefined,
     { casing: 'snake_case' },
   );
+  return Object.assign(queryBuilder, { executeStatement });
 }
 
 async function applyMigrations(database: Database): Promise<void> {
@@ -53,7 +57,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       mutex.runExclusive(() => connection.execute(statement, parameters)),
     ),
     async runTransaction(work) {
-      const result = await mutex.runExclusive(() => writer.transaction(work));
+      // There is one connection, so every statement of `writer` is inside the transaction.
+      const result = await mutex.runExclusive(() => writer.transaction(() => work(writer)));
       commitListeners.forEach((listener) => listener());
       return result;
     },
@@ -68,8 +73,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await connection.execute('PRAGMA synchronous = FULL', []);
   // 16 MB. A pull writes all over the photo indexes, which outgrow the default of 2 MB.
   await connection.execute('PRAGMA cache_size = -16000', []);
-  // 16 MB. With the default of 2 MB, one page of a pull evicts the index pages that it writes.
-  await connection.execute('PRAGMA cache_size = -16000', []);
+  // Otherwise a multi-row statement copies each page that it changes to a temporary file.
+  await connection.execute('PRAGMA temp_store = MEMORY', []);
   await applyMigrations(database);
   return database;
 }
