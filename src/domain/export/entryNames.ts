@@ -28,12 +28,18 @@ interface NameAllocator {
 
 export function createNameAllocator(): NameAllocator {
   const usedKeys = new Set<string>();
+  const lastCopyNumbers = new Map<string, number>();
 
   function allocateName(stem: string, extension: string): string {
+    // No safe name has a slash, so the directory "a.b" and the file "a.b" are numbered apart.
+    const counterKey = `${stem}/${extension}`;
+    let copyNumber = lastCopyNumbers.get(counterKey) ?? 1;
     let name = `${stem}${extension}`;
-    for (let copyNumber = 2; usedKeys.has(name.toLowerCase()); copyNumber += 1) {
+    while (usedKeys.has(name.toLowerCase())) {
+      copyNumber += 1;
       name = `${stem} (${copyNumber})${extension}`;
     }
+    lastCopyNumbers.set(counterKey, copyNumber);
     usedKeys.add(name.toLowerCase());
     return name;
   }
