@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { GUTTER } from '../theme/metrics';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -16,12 +17,13 @@ interface SearchFieldProps {
 
 export function SearchField({ label, query, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <TextField
       role="searchbox"
       label={label}
       isLabelHidden
-      placeholder={label}
+      placeholder={hasLargeText ? t('common.search') : label}
       icon={Search}
       value={query}
       autoCapitalize="none"

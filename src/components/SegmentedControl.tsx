@@ -4,6 +4,7 @@ import { type LayoutRectangle, type StyleProp, View, type ViewStyle } from 'reac
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { usePlatform } from '../hooks/useServiceContext';
+import { useIsWindowNarrow } from '../hooks/useWindowSize';
 import { type ColorPair, type Tone, TONE_COLORS } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { MIN_TARGET_SIZE, RADII, TRANSITION } from '../theme/metrics';
@@ -14,6 +15,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const INDICATOR_INSET = 3;
+/** In a narrow window, a larger label would break inside a word. */
+const NARROW_FONT_SCALE = 1.1;
 
 const VARIANTS = {
   inset: {
@@ -60,6 +63,7 @@ export function SegmentedControl<Value extends string | number | null>({
   const styles = useStyles();
   const { colors } = useTheme();
   const { haptics } = usePlatform();
+  const maxFontScale = useIsWindowNarrow() ? NARROW_FONT_SCALE : COMPACT_FONT_SCALE;
   const [widths, setWidths] = useState<Record<number, number>>({});
 
   const { radius, idleColors } = VARIANTS[variant];
@@ -114,7 +118,7 @@ export function SegmentedControl<Value extends string | number | null>({
               variant="control"
               color={foreground}
               align="center"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.label}
             >
               {segment.label}

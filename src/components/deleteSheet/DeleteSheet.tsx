@@ -10,6 +10,7 @@ import {
 } from '../../domain/deleteScopes';
 import type { Photo } from '../../domain/photos/photo';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsWindowNarrow } from '../../hooks/useWindowSize';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 import { Sheet } from '../sheets/Sheet';
 import { SheetButtons } from '../sheets/SheetButtons';
@@ -39,7 +40,8 @@ export function DeleteSheet({
   onClose,
 }: DeleteSheetProps): ReactElement {
   const { t } = useTranslation();
-  const thumbnailCount = useHasLargeText() ? 1 : MAX_THUMBNAIL_COUNT;
+  const isWindowNarrow = useIsWindowNarrow();
+  const thumbnailCount = useHasLargeText() || isWindowNarrow ? 1 : MAX_THUMBNAIL_COUNT;
   // Chosen once, so that an upload that finishes meanwhile cannot change what the button does.
   const [selectedScope, setSelectedScope] = useState(() => selectDefaultScope(plans));
   const scope =

@@ -13,6 +13,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Photo, PhotoTag } from '../../domain/photos/photo';
 import { useServiceContext } from '../../hooks/useServiceContext';
+import { useIsWindowShort } from '../../hooks/useWindowSize';
 import { tagPhotos } from '../../services/library/editPhotos';
 import { createStyles } from '../../theme/createStyles';
 import { GAP, GUTTER, MIN_TARGET_SIZE, RADII } from '../../theme/metrics';
@@ -40,6 +41,7 @@ export function DetailsPanel({
   const { t } = useTranslation();
   const styles = useStyles();
   const context = useServiceContext();
+  const maxHeight = useIsWindowShort() ? '62%' : '70%';
   const tagging = useMutation({
     mutationFn: (tag: PhotoTag) => tagPhotos(context, [photo.id], tag),
   });
@@ -52,7 +54,7 @@ export function DetailsPanel({
     <Animated.View
       entering={SlideInDown}
       exiting={SlideOutDown}
-      style={styles.panel}
+      style={[styles.panel, { maxHeight }]}
       onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
     >
       <View style={[StyleSheet.absoluteFill, styles.surface]} />
@@ -87,7 +89,7 @@ export function DetailsPanel({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  panel: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '70%' },
+  panel: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   surface: {
     top: HANDLE_OVERHANG,
     borderTopLeftRadius: RADII.sheet,

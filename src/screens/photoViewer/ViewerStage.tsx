@@ -6,6 +6,7 @@ import { DownloadNotice } from '../../components/photo/DownloadNotice';
 import { SizedArea } from '../../components/photo/SizedArea';
 import { useBottomInsets } from '../../components/useBottomInsets';
 import type { Photo } from '../../domain/photos/photo';
+import { useIsWindowShort } from '../../hooks/useWindowSize';
 import { GAP, GUTTER, MIN_TARGET_SIZE } from '../../theme/metrics';
 import { DetailsPanel } from './DetailsPanel';
 import { PhotoPager } from './PhotoPager';
@@ -24,45 +25,51 @@ export function ViewerStage({ photo, adjacentPhotos, onAction }: ViewerStageProp
   const [mode, setMode] = useState<ViewerMode>('details');
   const [panelHeight, setPanelHeight] = useState(0);
   const [noticeHeight, setNoticeHeight] = useState(0);
+  // In a short window, a floating notice would cover half of the photo.
+  const isNoticeFloating = !useIsWindowShort();
   const buttonRowHeight = useBottomInsets().edgeInset + MIN_TARGET_SIZE + GAP;
   const bottomInset = { details: panelHeight, fullScreen: buttonRowHeight, zoomed: 0 }[mode];
 
   return (
-    <View style={styles.stage}>
-      <SizedArea style={StyleSheet.absoluteFill}>
-        {(size) => (
-          <PhotoPager
-            photo={photo}
-            adjacentPhotos={adjacentPhotos}
-            size={size}
-            noticeHeight={noticeHeight}
-            bottomInset={bottomInset}
-            mode={mode}
-            onModeChange={setMode}
-          />
-        )}
-      </SizedArea>
+    <View style={styles.container}>
       <View
-        style={styles.notice}
+        style={[styles.notice, isNoticeFloating && styles.floating]}
         onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
       >
         <DownloadNotice key={photo.id} photo={photo} />
       </View>
-      <LayoutAnimationConfig skipEntering skipExiting>
-        {mode === 'details' && (
-          <DetailsPanel
-            photo={photo}
-            onAction={onAction}
-            onHeightChange={setPanelHeight}
-            onHide={() => setMode('fullScreen')}
-          />
-        )}
-      </LayoutAnimationConfig>
+      <View style={styles.stage}>
+        <SizedArea style={StyleSheet.absoluteFill}>
+          {(size) => (
+            <PhotoPager
+              photo={photo}
+              adjacentPhotos={adjacentPhotos}
+              size={size}
+              noticeHeight={isNoticeFloating ? noticeHeight : 0}
+              bottomInset={bottomInset}
+              mode={mode}
+              onModeChange={setMode}
+            />
+          )}
+        </SizedArea>
+        <LayoutAnimationConfig skipEntering skipExiting>
+          {mode === 'details' && (
+            <DetailsPanel
+              photo={photo}
+              onAction={onAction}
+              onHeightChange={setPanelHeight}
+              onHide={() => setMode('fullScreen')}
+            />
+          )}
+        </LayoutAnimationConfig>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   stage: { flex: 1, overflow: 'hidden' },
   notice: { marginHorizontal: GUTTER },
+  floating: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
 });

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useSyncExternalStore } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
+import { useIsWindowShort } from '../../hooks/useWindowSize';
 import type { Unsubscribe } from '../../platform/Unsubscribe';
 
 function subscribeToKeyboard(listener: () => void): Unsubscribe {
@@ -19,7 +20,7 @@ interface StepIntroProps {
   children?: ReactNode;
 }
 
-/** Hides `illustration` and `children` while the keyboard is open, so that the form fits above it. */
+/** So that the form fits, a short window hides `illustration`, and the keyboard `children` too. */
 export function StepIntro({
   illustration,
   title,
@@ -27,9 +28,10 @@ export function StepIntro({
   children,
 }: StepIntroProps): ReactElement {
   const isKeyboardOpen = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const isWindowShort = useIsWindowShort();
   return (
     <View style={styles.intro}>
-      {!isKeyboardOpen && illustration}
+      {!isKeyboardOpen && !isWindowShort && illustration}
       <View style={styles.texts}>
         <Text role="heading" variant="title" style={styles.title}>
           {title}
