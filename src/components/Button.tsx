@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
+import { createStyles } from '../theme/createStyles';
 import { MIN_TARGET_SIZE, RADII } from '../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
@@ -44,6 +45,7 @@ export function Button({
   style,
   'aria-label': accessibilityLabel,
 }: ButtonProps): ReactElement {
+  const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = VARIANT_COLORS[variant];
 
@@ -57,6 +59,7 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         background === null ? styles.link : { backgroundColor: colors[background] },
+        (variant === 'soft' || variant === 'neutral') && styles[variant],
         isDisabled && styles.disabled,
         style,
       ]}
@@ -76,7 +79,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   button: {
     minWidth: MIN_TARGET_SIZE,
     minHeight: 52,
@@ -89,7 +92,10 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 16, borderRadius: RADII.field },
+  // These two backgrounds are close to the page's colour.
+  soft: { borderWidth: 1, borderColor: colors.primaryBorder },
+  neutral: { borderWidth: 1, borderColor: colors.border },
   link: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 4 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
-});
+}));

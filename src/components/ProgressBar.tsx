@@ -40,12 +40,12 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={[styles.track, { height, backgroundColor: colors[trackColor] }]}
     >
-      <Animated.View style={[styles.fill, fillStyle]} />
+      <Animated.View style={[styles.fill, fraction > 0 && { minWidth: height }, fillStyle]} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   track: { alignSelf: 'stretch', borderRadius: RADII.pill, overflow: 'hidden' },
-  fill: { height: '100%', backgroundColor: colors.primary },
+  fill: { height: '100%', borderRadius: RADII.pill, backgroundColor: colors.primary },
 }));

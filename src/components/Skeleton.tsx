@@ -28,11 +28,11 @@ export function Skeleton({
 }: SkeletonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const opacity = useSharedValue(0.4);
+  const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.9, { duration: 800 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
   }, [opacity]);
 
   return (

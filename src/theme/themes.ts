@@ -5,12 +5,15 @@ export interface GradientStop {
   /** 0 to 1. */
   offset: number;
   color: string;
+  opacity?: number;
 }
 
 export interface Theme {
   colorScheme: ColorScheme;
   colors: Colors;
   pageGradient: GradientStop[];
+  /** The page's colour at its bottom edge. */
+  pageEndColor: string;
   /** Values for the `boxShadow` style. */
   shadows: { card: string; smallCard: string; floating: string; primary: string; control: string };
 }
@@ -24,6 +27,7 @@ const LIGHT_THEME: Theme = {
     { offset: 0.72, color: '#EBF4FE' },
     { offset: 1, color: '#FBF7E9' },
   ],
+  pageEndColor: '#F5F6F1',
   shadows: {
     card: '0 8px 26px rgba(66, 94, 138, 0.1)',
     smallCard: '0 3px 9px rgba(66, 94, 138, 0.08)',
@@ -41,6 +45,7 @@ const DARK_THEME: Theme = {
     { offset: 0.5, color: '#0C121B' },
     { offset: 1, color: '#0B1522' },
   ],
+  pageEndColor: '#0B1522',
   shadows: {
     card: '0 0 0 1px #222C3A',
     smallCard: '0 0 0 1px #222C3A',

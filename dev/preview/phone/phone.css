@@ -43,6 +43,11 @@ body {
   pointer-events: none;
 }
 
+/* The inverse of a sheet's grey backdrop is the same grey. */
+.phone-screen:has([role='dialog']) .status-bar {
+  mix-blend-mode: normal;
+}
+
 .status-bar {
   inset: 0 0 auto;
   display: flex;

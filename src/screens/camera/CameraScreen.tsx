@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../../components/ErrorState';
-import { Header } from '../../components/Header';
+import { MediaHeader } from '../../components/photo/MediaHeader';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { queryKeys } from '../../hooks/queryKeys';
@@ -42,7 +42,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
   const failedQuery = [permission, tree, storedChoice].find((query) => query.isLoadingError);
   return (
     <Screen>
-      <Header title={t('camera.title')} onClose={navigation.goBack} />
+      <MediaHeader title={t('camera.title')} exitKind="close" onExit={navigation.goBack} />
       <ScreenScrollView>
         {failedQuery && <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />}
         {permission.data && permission.data !== 'granted' && (

@@ -1,10 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
+import { Icon } from '../../components/Icon';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -41,6 +43,7 @@ export function LastShotButton({ folderId }: LastShotButtonProps): ReactElement 
 
   return (
     <View style={styles.slot}>
+      {!photo && savingCount === 0 && <Icon icon={ImageIcon} color="outline" />}
       {photo && (
         <Touchable
           aria-label={t('camera.lastPhoto')}
@@ -81,11 +84,14 @@ const useStyles = createStyles(({ colors }) => ({
   slot: {
     width: LAST_SHOT_SIZE,
     height: LAST_SHOT_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADII.tile,
     backgroundColor: colors.mediaControl,
   },
   button: {
     flex: 1,
+    alignSelf: 'stretch',
     borderWidth: BORDER_WIDTH,
     borderColor: colors.onMedia,
     borderRadius: RADII.tile,

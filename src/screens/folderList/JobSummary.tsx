@@ -10,6 +10,8 @@ import type { FolderSummary } from '../../domain/folders/folderSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { PendingDot } from './PendingDot';
 
+export const JOB_COVER_SIZE = 68;
+
 interface JobSummaryProps {
   folder: FolderSummary;
 }
@@ -21,7 +23,7 @@ export function JobSummary({ folder }: JobSummaryProps): ReactElement {
 
   return (
     <>
-      <FolderCover folder={folder} size={68} />
+      <FolderCover folder={folder} size={JOB_COVER_SIZE} />
       <View style={styles.texts}>
         <View style={styles.line}>
           <Text variant="rowStrong" numberOfLines={2} style={styles.name}>

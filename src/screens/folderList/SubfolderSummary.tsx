@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import type { FolderSummary } from '../../domain/folders/folderSummary';
 import { useFormatters } from '../../hooks/useFormatters';
+import { JOB_COVER_SIZE } from './JobSummary';
 import { PendingDot } from './PendingDot';
 
 const LEVEL_INDENT = 14;
@@ -22,7 +23,7 @@ export function SubfolderSummary({ folder, level }: SubfolderSummaryProps): Reac
   const { formatCount } = useFormatters();
   return (
     <>
-      <View style={[styles.icon, { marginLeft: level * LEVEL_INDENT }]}>
+      <View style={[styles.icon, { marginLeft: (level - 1) * LEVEL_INDENT }]}>
         <Icon icon={FolderIcon} color="primary" />
       </View>
       <View style={styles.line}>
@@ -40,7 +41,7 @@ export function SubfolderSummary({ folder, level }: SubfolderSummaryProps): Reac
 }
 
 const styles = StyleSheet.create({
-  icon: { paddingLeft: 10 },
+  icon: { width: JOB_COVER_SIZE, alignItems: 'center' },
   line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
   count: { paddingRight: 6 },
