@@ -10,7 +10,7 @@ from jobroll.api import render_openapi
 from jobroll.config import KIBIBYTE, DatabaseSettings, Settings
 from jobroll.errors import DatabaseUnavailableError
 from jobroll.logs import configure_logging
-from jobroll.migrations.runner import migrate_database
+from jobroll.migrations.runner import UnknownRevisionError, migrate_database
 from jobroll.startup import (
     StartupError,
     check_media_directory,
@@ -72,7 +72,7 @@ def run_command(arguments: argparse.Namespace) -> None:
 def main() -> None:
     try:
         run_command(parse_arguments())
-    except StartupError as error:
+    except (StartupError, UnknownRevisionError) as error:
         sys.exit(str(error))
     except DatabaseUnavailableError as error:
         sys.exit(f"Cannot connect to DATABASE_URL: {error.__cause__!r}")

@@ -22,6 +22,8 @@ def load_settings(settings_type: type[SettingsT]) -> SettingsT:
         lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         heading = "Missing or invalid settings (environment or .env):"
         raise StartupError("\n".join([heading, *lines])) from error
+    except (OSError, UnicodeDecodeError) as error:
+        raise StartupError(f"Cannot read .env: {error}") from error
 
 
 def check_media_directory(settings: Settings) -> None:
