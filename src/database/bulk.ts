@@ -24,12 +24,19 @@ export function isOneOf(column: Column, values: string[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
+type ColumnValues = Record<string, unknown>;
+
 /** The values of `rows` as one list, row after row. */
-function getParameters(columns: [string, Column][], rows: Record<string, unknown>[]): SqlValue[] {
+function getParameters<Row>(
+  columns: [string, Column][],
+  rows: Row[],
+  deriveValues: (row: Row) => ColumnValues,
+): SqlValue[] {
   const parameters: SqlValue[] = [];
   for (const row of rows) {
+    const derivedValues = deriveValues(row);
     for (const [key, column] of columns) {
-      const value = row[key];
+      const value = (row as ColumnValues)[key] ?? derivedValues[key] ?? null;
       parameters.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
     }
   }
@@ -37,13 +44,17 @@ function getParameters(columns: [string, Column][], rows: Record<string, unknown
 }
 
 /**
- * Inserts `rows`, replacing those with the same primary key. For hundreds of rows, drizzle takes
- * longer to build this statement than SQLite takes to run it.
+ * Inserts `rows`, replacing those with the same primary key. `deriveValues` returns the columns that
+ * a row lacks. For hundreds of rows, drizzle takes longer to build this statement than it takes to run.
  */
-export async function upsertRows<Table extends SQLiteTable>(
+export async function upsertRows<
+  Table extends SQLiteTable,
+  Row extends Partial<Table['$inferSelect']>,
+>(
   executor: Executor,
   table: Table,
-  rows: Table['$inferSelect'][],
+  rows: Row[],
+  deriveValues: (row: Row) => Omit<Table['$inferSelect'], keyof Row>,
 ): Promise<void> {
   const columns = Object.entries<Column>(getTableColumns(table));
   const columnNames = columns.map(([key]) => toSnakeCase(key));
@@ -55,7 +66,7 @@ export async function upsertRows<Table extends SQLiteTable>(
       `INSERT INTO ${getTableName(table)} (${columnNames.join()})
         VALUES ${batch.map(() => placeholders).join()}
         ON CONFLICT DO UPDATE SET ${assignments.join()}`,
-      getParameters(columns, batch),
+      getParameters(columns, batch, deriveValues),
     );
   }
 }

@@ -59,7 +59,7 @@ export async function selectRemovedFolders(executor: Executor): Promise<Folder[]
 
 /** Inserts or replaces whole rows. */
 export function saveFolders(executor: Executor, rows: Folder[]): Promise<void> {
-  return upsertRows(executor, folders, rows);
+  return upsertRows(executor, folders, rows, () => ({}));
 }
 
 export async function deleteFolderRows(executor: Executor, folderIds: string[]): Promise<void> {

@@ -69,18 +69,20 @@ export async function selectPhotoRows(executor: Executor, photoIds: string[]): P
   return executor.select(PHOTO_COLUMNS).from(photos).where(isOneOf(photos.id, photoIds));
 }
 
-function buildPhotoRow(photo: Photo): typeof photos.$inferSelect {
-  return { ...photo, noteSearchKey: getSearchKey(photo.note) };
+function derivePhotoValues({ note }: Photo): { noteSearchKey: string } {
+  // Most photos have no note, and normalising text is a native call.
+  return { noteSearchKey: note === '' ? '' : getSearchKey(note) };
 }
 
 /** Inserts or replaces whole rows. */
 export function savePhotos(executor: Executor, rows: Photo[]): Promise<void> {
-  return upsertRows(executor, photos, rows.map(buildPhotoRow));
+  return upsertRows(executor, photos, rows, derivePhotoValues);
 }
 
 export async function insertPhotos(executor: Executor, newPhotos: Photo[]): Promise<void> {
   for (const batch of chunk(newPhotos, MAX_ROWS_PER_INSERT)) {
-    await executor.insert(photos).values(batch.map(buildPhotoRow));
+    const rows = batch.map((photo) => ({ ...photo, ...derivePhotoValues(photo) }));
+    await executor.insert(photos).values(rows);
   }
 }
 

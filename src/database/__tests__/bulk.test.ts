@@ -4,6 +4,7 @@ import { buildPhoto } from '../../../dev/testing/builders';
 import { createTestDevice } from '../../../dev/testing/createTestDevice';
 import { getIds } from '../../domain/records';
 import { openDatabase } from '../openDatabase';
+import { selectPhotosByNote } from '../photoListQueries';
 import { savePhotos, selectPhotoRows } from '../photoQueries';
 
 let database;
@@ -35,6 +36,13 @@ it('replaces the row that has the same id', async () => {
   const editedPhoto = { ...photo, note: 'Sealed', lat: null };
 
   expect(await saveAndSelectPhotos([editedPhoto])).toEqual([editedPhoto]);
+});
+
+it('stores the derived search key', async () => {
+  const photo = buildPhoto({ note: 'Válvula' });
+  await saveAndSelectPhotos([photo]);
+
+  expect(await selectPhotosByNote(database.reader, 'valvula', null, 10)).toEqual([photo]);
 });
 
 it('stores more values than one statement can bind', async () => {
