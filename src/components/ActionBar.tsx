@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsWindowNarrow } from '../hooks/useWindowSize';
 import type { ColorName } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { FLOATING_BAR_HEIGHT, RADII } from '../theme/metrics';
-import { COMPACT_FONT_SCALE } from '../theme/typography';
+import { COMPACT_FONT_SCALE, NARROW_FONT_SCALE } from '../theme/typography';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -50,11 +51,17 @@ export function ActionButton({
   ...accessibilityProps
 }: ActionButtonProps): ReactElement {
   const styles = useStyles();
+  const isWindowNarrow = useIsWindowNarrow();
   return (
     <Touchable
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isDisabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        !isWindowNarrow && styles.equalWidth,
+        isDisabled && styles.disabled,
+        style,
+      ]}
       {...accessibilityProps}
     >
       <Icon icon={icon} size={22} color={color} />
@@ -62,7 +69,7 @@ export function ActionButton({
         variant="badge"
         color={labelColor}
         align="center"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        maxFontSizeMultiplier={isWindowNarrow ? NARROW_FONT_SCALE : COMPACT_FONT_SCALE}
       >
         {label}
       </Text>
@@ -82,12 +89,13 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   button: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
     borderRadius: RADII.card,
   },
+  equalWidth: { flexBasis: 0 },
   disabled: { opacity: 0.4 },
 }));

@@ -36,10 +36,11 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
-  const hasActionRow = useHasLargeText() || destructiveAction !== undefined;
+  const hasLargeText = useHasLargeText();
+  const hasActionRow = hasLargeText || destructiveAction !== undefined;
   return (
     <View role="status" style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon icon={icon} color={foreground} />
+      {!hasLargeText && <Icon icon={icon} color={foreground} />}
       <View style={styles.texts}>
         {title === undefined ? (
           <Text color={foreground}>{message}</Text>

@@ -8,15 +8,13 @@ import { useIsWindowNarrow } from '../hooks/useWindowSize';
 import { type ColorPair, type Tone, TONE_COLORS } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { MIN_TARGET_SIZE, RADII, TRANSITION } from '../theme/metrics';
-import { COMPACT_FONT_SCALE } from '../theme/typography';
+import { COMPACT_FONT_SCALE, NARROW_FONT_SCALE } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const INDICATOR_INSET = 3;
-/** In a narrow window, a larger label would break inside a word. */
-const NARROW_FONT_SCALE = 1.1;
 
 const VARIANTS = {
   inset: {

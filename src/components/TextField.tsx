@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { createStyles } from '../theme/createStyles';
 import { RADII } from '../theme/metrics';
 import { TEXT_STYLES } from '../theme/typography';
@@ -29,6 +30,7 @@ export function TextField({
   isLabelHidden = false,
   error = null,
   hint,
+  placeholder,
   icon,
   trailing,
   isMonospace = false,
@@ -40,6 +42,8 @@ export function TextField({
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // Large text would cut an example off, and a visible label is enough without it.
+  const isPlaceholderHidden = useHasLargeText() && !isLabelHidden;
   useAnnouncement(error);
 
   return (
@@ -57,6 +61,7 @@ export function TextField({
           aria-label={label}
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={2}
+          placeholder={isPlaceholderHidden ? undefined : placeholder}
           placeholderTextColor={colors.textMuted}
           style={[
             styles.input,

@@ -22,6 +22,8 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** The `maxFontSizeMultiplier` of text in a header, or in a control whose size is fixed. */
 export const COMPACT_FONT_SCALE = 1.25;
+/** The same for labels that share a narrow row, where larger ones break inside a word. */
+export const NARROW_FONT_SCALE = 1.1;
 
 const MAX_FONT_SCALE = 2;
 const MAX_SCALED_FONT_SIZE = 34;

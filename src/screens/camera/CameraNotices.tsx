@@ -7,12 +7,14 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { FailedCapturesBanner } from '../../components/FailedCapturesBanner';
 import { LocationBanner } from '../../components/LocationBanner';
+import { MaxFontScaleContext } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ActiveFolder } from '../../domain/location/autoFolder';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PositionState } from '../../hooks/usePosition';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { createStyles } from '../../theme/createStyles';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import { FolderChangeLabel } from './FolderChangeLabel';
 import type { Shutter } from './useShutter';
 
@@ -46,38 +48,40 @@ export function CameraNotices({
   }
 
   return (
-    <View style={styles.notices}>
-      {errorMessage !== null && (
-        <Banner
-          icon={CircleAlert}
-          tone="danger"
-          title={t('camera.shotFailed')}
-          message={errorMessage}
-          action={{ label: t('common.dismiss'), onPress: shutter.dismissError }}
-        />
-      )}
-      <FailedCapturesBanner />
-      {shutter.pressCount <= LOCATION_BANNER_SHOT_COUNT && (
-        <LocationBanner
-          positionState={positionState}
-          message={t(
-            `camera.location.${positionState.access === 'approximate' ? 'approximate' : 'off'}`,
-          )}
-          style={styles.banner}
-        />
-      )}
-      {siteDistanceM !== null && (
-        <Banner
-          icon={Navigation}
-          tone="warning"
-          title={t('camera.farFromSite.title', { distance: formatDistance(siteDistanceM) })}
-          message={t('camera.farFromSite.message')}
-          action={{ label: t('camera.farFromSite.action'), onPress: onOpenPicker }}
-          style={styles.banner}
-        />
-      )}
-      {hasFolderChanged && folder && <FolderChangeLabel key={folder.id} name={folder.name} />}
-    </View>
+    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
+      <View style={styles.notices}>
+        {errorMessage !== null && (
+          <Banner
+            icon={CircleAlert}
+            tone="danger"
+            title={t('camera.shotFailed')}
+            message={errorMessage}
+            action={{ label: t('common.dismiss'), onPress: shutter.dismissError }}
+          />
+        )}
+        <FailedCapturesBanner />
+        {shutter.pressCount <= LOCATION_BANNER_SHOT_COUNT && (
+          <LocationBanner
+            positionState={positionState}
+            message={t(
+              `camera.location.${positionState.access === 'approximate' ? 'approximate' : 'off'}`,
+            )}
+            style={styles.banner}
+          />
+        )}
+        {siteDistanceM !== null && (
+          <Banner
+            icon={Navigation}
+            tone="warning"
+            title={t('camera.farFromSite.title', { distance: formatDistance(siteDistanceM) })}
+            message={t('camera.farFromSite.message')}
+            action={{ label: t('camera.farFromSite.action'), onPress: onOpenPicker }}
+            style={styles.banner}
+          />
+        )}
+        {hasFolderChanged && folder && <FolderChangeLabel key={folder.id} name={folder.name} />}
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -91,6 +91,7 @@ export function MarkupEditor({ photo }: MarkupEditorProps): ReactElement {
             variant="neutral"
             label={t('markup.clear')}
             isDisabled={shapes.length === 0}
+            style={styles.clear}
             onPress={() => setShapes([])}
           />
           <Button
@@ -112,6 +113,7 @@ export function MarkupEditor({ photo }: MarkupEditorProps): ReactElement {
 
 const styles = StyleSheet.create({
   controls: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },
-  buttons: { flexDirection: 'row', gap: 8, paddingTop: 4 },
-  save: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 4 },
+  clear: { flexGrow: 1 },
+  save: { flexGrow: 8 },
 });

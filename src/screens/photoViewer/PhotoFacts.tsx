@@ -14,6 +14,7 @@ import { formatUtcOffset } from '../../domain/capture/captureTime';
 import { formatCoordinates } from '../../domain/location/position';
 import type { Photo } from '../../domain/photos/photo';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { usePlatform } from '../../hooks/useServiceContext';
 import { useHasAccount } from '../../hooks/useSession';
 import { SyncStatus } from './SyncStatus';
@@ -79,13 +80,14 @@ interface FactProps {
 }
 
 function Fact({ icon, label, value }: FactProps): ReactElement {
+  const isStacked = useHasLargeText();
   return (
-    <View style={styles.fact}>
-      <Icon icon={icon} size={17} color="textMuted" />
+    <View style={isStacked ? styles.stackedFact : styles.fact}>
+      {!isStacked && <Icon icon={icon} size={17} color="textMuted" />}
       <Text color="textMuted">{label}</Text>
-      <View style={styles.value}>
+      <View style={!isStacked && styles.value}>
         {typeof value === 'string' ? (
-          <Text selectable align="right">
+          <Text selectable align={isStacked ? undefined : 'right'}>
             {value}
           </Text>
         ) : (
@@ -98,5 +100,6 @@ function Fact({ icon, label, value }: FactProps): ReactElement {
 
 const styles = StyleSheet.create({
   fact: { minHeight: 30, flexDirection: 'row', alignItems: 'center', gap: 9, paddingHorizontal: 4 },
+  stackedFact: { alignItems: 'flex-start', padding: 4 },
   value: { flex: 1, alignItems: 'flex-end' },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../components/TextField';
+import { COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { SiteDraft } from './useSiteDraft';
 
 interface CoordinatesFieldProps {
@@ -26,7 +27,8 @@ export function CoordinatesField({
       value={text}
       hint={parsedResult ?? undefined}
       error={error && t(`siteLocation.coordinates.errors.${error}`)}
-      isMonospace
+      isMonospace={text !== ''}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       autoCapitalize="none"
       autoCorrect={false}
       // The numeric keypads lack a minus sign or a comma. Android shows its full keyboard for this.

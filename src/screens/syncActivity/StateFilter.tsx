@@ -8,9 +8,10 @@ import type { SyncActivityFilter } from '../../database/syncActivityQueries';
 import type { SyncJobState } from '../../domain/sync/syncJob';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsWindowNarrow } from '../../hooks/useWindowSize';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
-import { COMPACT_FONT_SCALE } from '../../theme/typography';
+import { COMPACT_FONT_SCALE, NARROW_FONT_SCALE } from '../../theme/typography';
 
 const STATES: SyncJobState[] = ['queued', 'running', 'done', 'failed'];
 
@@ -26,6 +27,7 @@ export function StateFilter({ counts, filter, onChange }: StateFilterProps): Rea
   const styles = useStyles();
   const { formatCount } = useFormatters();
   const hasLargeText = useHasLargeText();
+  const isWindowNarrow = useIsWindowNarrow();
 
   return (
     <View style={styles.tiles}>
@@ -39,6 +41,7 @@ export function StateFilter({ counts, filter, onChange }: StateFilterProps): Rea
             aria-checked={isSelected}
             style={[
               styles.tile,
+              !isWindowNarrow && styles.equalWidth,
               hasLargeText && styles.halfWidth,
               hasFailures && styles.failed,
               isSelected && styles.selected,
@@ -55,7 +58,7 @@ export function StateFilter({ counts, filter, onChange }: StateFilterProps): Rea
             <Text
               variant="caption"
               color={hasFailures ? 'danger' : 'textMuted'}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              maxFontSizeMultiplier={hasLargeText ? COMPACT_FONT_SCALE : NARROW_FONT_SCALE}
             >
               {t(`syncActivity.states.${state}`)}
             </Text>
@@ -72,13 +75,14 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     minWidth: 56,
     alignItems: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: 1,
     paddingVertical: 6,
     borderWidth: 2,
     borderColor: colors.inset,
     borderRadius: RADII.tile,
     backgroundColor: colors.inset,
   },
+  equalWidth: { flexBasis: 0 },
   halfWidth: { flexBasis: '40%' },
   failed: { borderColor: colors.dangerSoft, backgroundColor: colors.dangerSoft },
   selected: { borderColor: colors.primary },
