@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, ne, notInArray, or } from 'drizzle-orm';
+import { and, desc, eq, lt, min, ne, notInArray, or } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 
@@ -24,6 +24,16 @@ export async function insertSyncJobs(executor: Executor, jobs: NewSyncJob[]): Pr
   for (const batch of chunk(jobs, MAX_ROWS_PER_INSERT)) {
     await executor.insert(syncJobs).values(batch.map((job) => ({ ...job, id: createUuid() })));
   }
+}
+
+/** Inserts the jobs at the head of the queue in the given order. A `sequence` can be negative. */
+export async function prependSyncJobs(executor: Executor, jobs: NewSyncJob[]): Promise<void> {
+  const [head] = await executor.select({ sequence: min(syncJobs.sequence) }).from(syncJobs);
+  const firstSequence = (head?.sequence ?? 0) - jobs.length;
+  await insertSyncJobs(
+    executor,
+    jobs.map((job, index) => ({ ...job, sequence: firstSequence + index })),
+  );
 }
 
 /** Keeps `deleteCloud` jobs: the server must still learn of a deletion. */

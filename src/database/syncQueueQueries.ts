@@ -15,7 +15,7 @@ import {
 } from 'drizzle-orm';
 
 import { MAX_RETRY_DELAY_MS, TRANSIENT_ERROR_CODES } from '../domain/sync/retryPolicy';
-import type { SyncJob } from '../domain/sync/syncJob';
+import { isMetadataJob, type MetadataJob, type SyncJob } from '../domain/sync/syncJob';
 import { isOneOf } from './bulk';
 import type { Executor } from './openDatabase';
 import { syncJobs } from './schema';
@@ -76,33 +76,39 @@ export async function findNextRetryTime(executor: Executor, now: number): Promis
   return row?.time ?? null;
 }
 
+async function selectPendingJobs(
+  executor: Executor,
+  condition: SQL | undefined,
+): Promise<SyncJob[]> {
+  return executor
+    .select()
+    .from(syncJobs)
+    .where(and(condition, ne(syncJobs.state, 'done')))
+    .orderBy(asc(syncJobs.sequence));
+}
+
+export async function selectAllFolderJobs(executor: Executor): Promise<MetadataJob[]> {
+  return (await selectPendingJobs(executor, isNull(syncJobs.photoId))).filter(isMetadataJob);
+}
+
 export async function selectPendingFolderJobs(
   executor: Executor,
   folderIds: string[],
-): Promise<SyncJob[]> {
+): Promise<MetadataJob[]> {
   const isFolderJob = and(isNull(syncJobs.photoId), isOneOf(syncJobs.folderId, folderIds));
-  return executor.select().from(syncJobs).where(isFolderJob);
+  return (await selectPendingJobs(executor, isFolderJob)).filter(isMetadataJob);
 }
 
-export async function selectPendingPhotoJobs(
-  executor: Executor,
-  photoIds: string[],
-): Promise<SyncJob[]> {
-  return executor
-    .select()
-    .from(syncJobs)
-    .where(and(isOneOf(syncJobs.photoId, photoIds), ne(syncJobs.state, 'done')));
+export function selectPendingPhotoJobs(executor: Executor, photoIds: string[]): Promise<SyncJob[]> {
+  return selectPendingJobs(executor, isOneOf(syncJobs.photoId, photoIds));
 }
 
-export async function selectMetadataJobsAfter(
+/** The jobs of the folders themselves, and those that were queued for a photo in one of them. */
+export function selectPendingJobsInFolders(
   executor: Executor,
-  sequence: number,
+  folderIds: string[],
 ): Promise<SyncJob[]> {
-  return executor
-    .select()
-    .from(syncJobs)
-    .where(and(gt(syncJobs.sequence, sequence), eq(syncJobs.kind, 'metadata')))
-    .orderBy(asc(syncJobs.sequence));
+  return selectPendingJobs(executor, isOneOf(syncJobs.folderId, folderIds));
 }
 
 export async function selectRunningJobs(executor: Executor): Promise<SyncJob[]> {

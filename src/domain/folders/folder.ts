@@ -59,3 +59,21 @@ export function buildSiteFields(site: Site | null): SiteFields {
   }
   return { siteLat: lat, siteLng: lng, siteRadiusM: Math.round(radiusM) };
 }
+
+/** Returns an unshared folder without a site. */
+export function buildNewFolder(
+  fields: Pick<Folder, 'id' | 'parentId' | 'name' | 'ownerId' | 'isLocalOnly' | 'createdAt'>,
+): Folder {
+  return {
+    ...fields,
+    ...buildSiteFields(null),
+    isShared: false,
+    crewCount: 0,
+    hiddenAncestorCount: 0,
+    isRemovedOnServer: false,
+    lastUsedAt: null,
+    archivedAt: null,
+    updatedAt: fields.createdAt,
+    deletedAt: null,
+  };
+}

@@ -41,6 +41,14 @@ export interface SyncJob {
   finishedAt: number | null;
 }
 
+export interface MetadataJob extends SyncJob {
+  change: RecordChange;
+}
+
+export function isMetadataJob(job: SyncJob): job is MetadataJob {
+  return job.change !== null;
+}
+
 export function getUploadPhotoIds(jobs: SyncJob[]): string[] {
   return jobs.flatMap(({ kind, photoId }) =>
     kind === 'upload' && photoId !== null ? photoId : [],
@@ -60,4 +68,14 @@ export function isMove(change: RecordChange): boolean {
 export function isMoveInto(change: RecordChange, folderIds: string[]): boolean {
   const targetId = change.recordType === 'folder' ? change.folder.parentId : change.photo.folderId;
   return isMove(change) && targetId !== null && folderIds.includes(targetId);
+}
+
+export function isFolderDeletion(change: RecordChange): boolean {
+  return change.recordType === 'folder' && change.changedFields.includes('deletedAt');
+}
+
+export function replaceParentId(change: RecordChange, parentId: string): RecordChange {
+  return change.recordType === 'folder'
+    ? { ...change, folder: { ...change.folder, parentId } }
+    : { ...change, photo: { ...change.photo, folderId: parentId } };
 }

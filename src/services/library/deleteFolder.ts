@@ -8,6 +8,7 @@ import type { Folder } from '../../domain/folders/folder';
 import { type FolderTree, getChildren, getSubtree } from '../../domain/folders/folderTree';
 import { getIds } from '../../domain/records';
 import { getActor, type ServiceContext } from '../ServiceContext';
+import { rewriteQueueForFolderDeletion } from './correctedMoves';
 import { recordPhotoDeletion } from './deletePhotos';
 import { getEditableFolder } from './editFolders';
 import { recordFolderEdit } from './folderChanges';
@@ -20,20 +21,30 @@ export interface FolderDeletion {
   confirmedPhotoIds: string[];
 }
 
+async function recordFolderDeletion(
+  context: ServiceContext,
+  transaction: Executor,
+  folderId: string,
+): Promise<void> {
+  const now = context.platform.clock.getTime();
+  await recordFolderEdit(transaction, folderId, { deletedAt: now }, now);
+  await rewriteQueueForFolderDeletion(context, transaction, folderId);
+}
+
 /** Deletes the subtree's empty folders, deepest first. Resolves to whether `folder` was one. */
 async function deleteEmptyFolders(
+  context: ServiceContext,
   transaction: Executor,
   tree: FolderTree,
   folder: Folder,
-  now: number,
 ): Promise<boolean> {
   let isEmpty = (await selectPhotosInFolders(transaction, [folder.id])).length === 0;
   for (const child of getChildren(tree, folder.id)) {
-    const isChildDeleted = await deleteEmptyFolders(transaction, tree, child, now);
+    const isChildDeleted = await deleteEmptyFolders(context, transaction, tree, child);
     isEmpty &&= isChildDeleted;
   }
   if (isEmpty) {
-    await recordFolderEdit(transaction, folder.id, { deletedAt: now }, now);
+    await recordFolderDeletion(context, transaction, folder.id);
   }
   return isEmpty;
 }
@@ -44,15 +55,15 @@ async function deleteEmptyFolders(
  * `folder`'s copy, or null when the folder has to stay on the server.
  */
 async function replaceWithLocalCopies(
+  context: ServiceContext,
   transaction: Executor,
   tree: FolderTree,
   folder: Folder,
-  now: number,
 ): Promise<string | null> {
   const children = getChildren(tree, folder.id);
   const childCopyIds: string[] = [];
   for (const child of children) {
-    const childCopyId = await replaceWithLocalCopies(transaction, tree, child, now);
+    const childCopyId = await replaceWithLocalCopies(context, transaction, tree, child);
     if (childCopyId !== null) {
       childCopyIds.push(childCopyId);
     }
@@ -68,7 +79,7 @@ async function replaceWithLocalCopies(
   await insertFolder(transaction, copy);
   await updateFolders(transaction, childCopyIds, { parentId: copy.id });
   await updatePhotos(transaction, getIds(photos), { folderId: copy.id });
-  await recordFolderEdit(transaction, folder.id, { deletedAt: now }, now);
+  await recordFolderDeletion(context, transaction, folder.id);
   return copy.id;
 }
 
@@ -92,11 +103,10 @@ export async function deleteFolder(
       return;
     }
     const folder = getEditableFolder(context, tree, folderId);
-    const now = context.platform.clock.getTime();
     if (scope === 'both') {
-      await deleteEmptyFolders(transaction, tree, folder, now);
+      await deleteEmptyFolders(context, transaction, tree, folder);
     } else {
-      await replaceWithLocalCopies(transaction, tree, folder, now);
+      await replaceWithLocalCopies(context, transaction, tree, folder);
     }
   });
   await deleteObsoleteFiles(context);

@@ -4,13 +4,14 @@ import { writeAppState } from '../../database/appStateQueries';
 import { insertFolder, selectFolderTree } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
 import { AppError } from '../../domain/AppError';
-import { buildSiteFields, type Folder } from '../../domain/folders/folder';
+import { buildNewFolder, buildSiteFields, type Folder } from '../../domain/folders/folder';
 import { parseFolderName } from '../../domain/folders/folderName';
 import { findMoveError, validatePlacement } from '../../domain/folders/folderPlacement';
 import { type FolderTree, getFolder } from '../../domain/folders/folderTree';
 import type { Site } from '../../domain/location/position';
 import { canEditFolder } from '../../domain/permissions';
 import { getActor, type ServiceContext } from '../ServiceContext';
+import { rewriteQueueForFolderMove } from './correctedMoves';
 import { queueFolderCreation, recordFolderEdit } from './folderChanges';
 
 export interface NewFolder {
@@ -40,23 +41,16 @@ export async function recordNewFolder(
 ): Promise<string> {
   const tree = await selectFolderTree(transaction);
   const parent = parentId === null ? null : getFolder(tree, parentId);
-  const now = context.platform.clock.getTime();
   const folder: Folder = {
-    id: createUuid(),
-    parentId,
-    name: parseFolderName(name),
+    ...buildNewFolder({
+      id: createUuid(),
+      parentId,
+      name: parseFolderName(name),
+      ownerId: parent?.ownerId ?? getActor(context).userId,
+      isLocalOnly: true,
+      createdAt: context.platform.clock.getTime(),
+    }),
     ...buildSiteFields(site),
-    ownerId: parent?.ownerId ?? getActor(context).userId,
-    isShared: false,
-    crewCount: 0,
-    hiddenAncestorCount: 0,
-    isLocalOnly: true,
-    isRemovedOnServer: false,
-    lastUsedAt: null,
-    archivedAt: null,
-    createdAt: now,
-    updatedAt: now,
-    deletedAt: null,
   };
   validatePlacement(tree, folder);
   await insertFolder(transaction, folder);
@@ -101,6 +95,7 @@ export function moveFolder(
       await queueFolderCreation(transaction, parentId);
     }
     await recordFolderEdit(transaction, folderId, { parentId }, context.platform.clock.getTime());
+    await rewriteQueueForFolderMove(context, transaction, tree, folderId);
   });
 }
 

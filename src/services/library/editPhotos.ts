@@ -8,6 +8,7 @@ import type { MarkupShape } from '../../domain/photos/markup';
 import { type EditablePhotoFields, parseNote, type PhotoTag } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import { getActor, type ServiceContext } from '../ServiceContext';
+import { rewriteQueueForPhotoMove } from './correctedMoves';
 import { recordPhotoEdit } from './photoChanges';
 
 function editPhotos(
@@ -66,6 +67,7 @@ export function movePhotos(
       { folderId },
       context.platform.clock.getTime(),
     );
+    await rewriteQueueForPhotoMove(context, transaction, tree, photos);
     return target;
   });
 }

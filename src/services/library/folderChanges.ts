@@ -1,13 +1,11 @@
 import { applyFolderEdit, findFolder, updateFolders } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
 import { insertSyncJobs, type NewSyncJob } from '../../database/syncJobQueries';
-import { selectPendingFolderJobs } from '../../database/syncQueueQueries';
 import type { EditableFolderFields, Folder } from '../../domain/folders/folder';
-import { deleteSupersededMoves } from './supersededMoves';
 
 type FolderField = keyof EditableFolderFields;
 
-function buildMetadataJob(folder: Folder, changedFields: FolderField[]): NewSyncJob {
+export function buildFolderJob(folder: Folder, changedFields: FolderField[]): NewSyncJob {
   return {
     kind: 'metadata',
     photoId: null,
@@ -25,7 +23,7 @@ export async function queueFolderCreation(
   if (folder?.isLocalOnly) {
     await updateFolders(transaction, [folder.id], { isLocalOnly: false });
     await queueFolderCreation(transaction, folder.parentId);
-    await insertSyncJobs(transaction, [buildMetadataJob(folder, [])]);
+    await insertSyncJobs(transaction, [buildFolderJob(folder, [])]);
   }
 }
 
@@ -33,7 +31,7 @@ export async function queueFolderCreation(
 export function queueFolderRecreation(transaction: Executor, folders: Folder[]): Promise<void> {
   return insertSyncJobs(
     transaction,
-    folders.map((folder) => buildMetadataJob(folder, [])),
+    folders.map((folder) => buildFolderJob(folder, [])),
   );
 }
 
@@ -48,10 +46,6 @@ export async function recordFolderEdit(
   const editedFolders = await applyFolderEdit(transaction, folderId, changes, now);
   const jobs = editedFolders
     .filter((folder) => !folder.isLocalOnly)
-    .map((folder) => buildMetadataJob(folder, changedFields));
-  if (changes.parentId !== undefined && jobs.length > 0) {
-    const pendingJobs = await selectPendingFolderJobs(transaction, [folderId]);
-    await deleteSupersededMoves(transaction, 'folder', pendingJobs);
-  }
+    .map((folder) => buildFolderJob(folder, changedFields));
   await insertSyncJobs(transaction, jobs);
 }

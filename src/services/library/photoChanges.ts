@@ -6,18 +6,17 @@ import {
   deletePhotoJobs,
   insertSyncJobs,
   type NewSyncJob,
+  prependSyncJobs,
   updateJobs,
 } from '../../database/syncJobQueries';
 import { selectPendingPhotoJobs } from '../../database/syncQueueQueries';
-import { type EditablePhotoFields, isPendingUpload, type Photo } from '../../domain/photos/photo';
+import type { EditablePhotoFields, Photo } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
-import type { SyncJob } from '../../domain/sync/syncJob';
 import { queueFolderCreation } from './folderChanges';
-import { deleteSupersededMoves } from './supersededMoves';
 
 type PhotoField = keyof EditablePhotoFields;
 
-function buildMetadataJob(photo: Photo, changedFields: PhotoField[]): NewSyncJob {
+export function buildPhotoJob(photo: Photo, changedFields: PhotoField[]): NewSyncJob {
   return {
     kind: 'metadata',
     photoId: photo.id,
@@ -33,7 +32,7 @@ function buildFileJob(photo: Photo, kind: 'upload' | 'deleteCloud'): NewSyncJob 
 export function queuePhotoCreation(transaction: Executor, photos: Photo[]): Promise<void> {
   return insertSyncJobs(
     transaction,
-    photos.map((photo) => buildMetadataJob(photo, [])),
+    photos.map((photo) => buildPhotoJob(photo, [])),
   );
 }
 
@@ -46,7 +45,8 @@ export async function queuePhotoUpload(transaction: Executor, photos: Photo[]): 
 }
 
 /** A running upload would publish the photo in the folder that it has just left. */
-async function restartRunningUploads(transaction: Executor, jobs: SyncJob[]): Promise<void> {
+async function restartRunningUploads(transaction: Executor, photoIds: string[]): Promise<void> {
+  const jobs = await selectPendingPhotoJobs(transaction, photoIds);
   const runningJobs = jobs.filter(({ state }) => state === 'running');
   await updateJobs(transaction, runningJobs, { state: 'queued' });
 }
@@ -71,22 +71,22 @@ export async function recordPhotoEdit(
   const editedPhotos = await applyPhotoEdit(transaction, photoIds, changes, now);
   const jobs = editedPhotos
     .filter((photo) => photo.syncState !== 'local')
-    .map((photo) => buildMetadataJob(photo, changedFields));
+    .map((photo) => buildPhotoJob(photo, changedFields));
   if (changes.folderId !== undefined && jobs.length > 0) {
-    const pendingJobs = await selectPendingPhotoJobs(transaction, photoIds);
-    await deleteSupersededMoves(transaction, 'photo', pendingJobs);
-    await restartRunningUploads(transaction, pendingJobs);
+    await restartRunningUploads(transaction, photoIds);
     await queueFolderCreation(transaction, changes.folderId);
   }
   await insertSyncJobs(transaction, jobs);
 }
 
-/** Cancels the uploads, and queues a server delete for each photo that is not `local`. */
+/**
+ * Cancels the uploads and edits, and queues a server delete for each photo that is not `local`. The
+ * deletes go first, so that no waiting move of a folder takes the photos into a share.
+ */
 export async function queueCloudDeletion(transaction: Executor, photos: Photo[]): Promise<void> {
   const jobs = photos
     .filter((photo) => photo.syncState !== 'local')
     .map((photo) => buildFileJob(photo, 'deleteCloud'));
-  // An uploaded photo's edits stay: a queued folder deletion can depend on its move.
-  await deletePhotoJobs(transaction, getIds(photos.filter(isPendingUpload)));
-  await insertSyncJobs(transaction, jobs);
+  await deletePhotoJobs(transaction, getIds(photos));
+  await prependSyncJobs(transaction, jobs);
 }
