@@ -19,7 +19,13 @@ export function ServicesProvider({ context, children }: ServicesProviderProps): 
     return () => {
       unsubscribe();
       // The children unsubscribe after this clean-up, and each then starts a cache timer.
-      queueMicrotask(() => queryClient.removeQueries({ type: 'inactive' }));
+      queueMicrotask(() => {
+        queryClient.removeQueries({ type: 'inactive' });
+        // The timer of a mutation restarts for as long as that mutation is pending.
+        for (const mutation of queryClient.getMutationCache().getAll()) {
+          mutation.destroy();
+        }
+      });
     };
   }, [queryClient, context]);
 
