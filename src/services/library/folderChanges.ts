@@ -1,7 +1,9 @@
 import { applyFolderEdit, findFolder, updateFolders } from '../../database/folderQueries';
 import type { Executor } from '../../database/openDatabase';
 import { insertSyncJobs, type NewSyncJob } from '../../database/syncJobQueries';
+import { selectPendingFolderJobs } from '../../database/syncQueueQueries';
 import type { EditableFolderFields, Folder } from '../../domain/folders/folder';
+import { isCreation } from '../../domain/sync/syncJob';
 
 type FolderField = keyof EditableFolderFields;
 
@@ -25,6 +27,11 @@ export async function queueFolderCreation(
     await queueFolderCreation(transaction, folder.parentId);
     await insertSyncJobs(transaction, [buildFolderJob(folder, [])]);
   }
+}
+
+export async function hasPendingCreation(executor: Executor, folderId: string): Promise<boolean> {
+  const jobs = await selectPendingFolderJobs(executor, [folderId]);
+  return jobs.some(({ change }) => isCreation(change));
 }
 
 /** `folders` lists parents first. The server ignores the creation of a folder that it has. */

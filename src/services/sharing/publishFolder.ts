@@ -1,10 +1,8 @@
 import { writeAppState } from '../../database/appStateQueries';
 import { findFolder } from '../../database/folderQueries';
 import { selectLastUndoSequence } from '../../database/syncNoticeQueries';
-import { selectPendingFolderJobs } from '../../database/syncQueueQueries';
 import { AppError } from '../../domain/AppError';
-import { isCreation } from '../../domain/sync/syncJob';
-import { queueFolderCreation } from '../library/folderChanges';
+import { hasPendingCreation, queueFolderCreation } from '../library/folderChanges';
 import type { ServiceContext } from '../ServiceContext';
 import { drainRecordQueue } from '../sync/records/pushRecords';
 
@@ -14,8 +12,7 @@ export async function isFolderOnServer(
   folderId: string,
 ): Promise<boolean> {
   const folder = await findFolder(database.reader, folderId);
-  const jobs = await selectPendingFolderJobs(database.reader, [folderId]);
-  return !folder?.isLocalOnly && !jobs.some(({ change }) => change !== null && isCreation(change));
+  return !folder?.isLocalOnly && !(await hasPendingCreation(database.reader, folderId));
 }
 
 /** Brings the server up to date before a share, so that nothing already moved out is shared. */

@@ -9,6 +9,8 @@ export interface SyncRuntime {
   recordMutex: Mutex;
   isPullRequested: boolean;
   isBusinessSyncRequested: boolean;
+  /** The recovery folder that has been created since `syncRecords` last ended. */
+  newRecoveryFolderId: string | null;
   /** One for each upload worker. */
   uploadMutexes: Mutex[];
   uploadControllersByJobId: Map<string, AbortController>;
@@ -24,6 +26,7 @@ export function createSyncRuntime(): SyncRuntime {
     recordMutex: new Mutex(),
     isPullRequested: false,
     isBusinessSyncRequested: false,
+    newRecoveryFolderId: null,
     uploadMutexes: Array.from({ length: CONCURRENT_UPLOAD_COUNT }, () => new Mutex()),
     uploadControllersByJobId: new Map(),
     thumbnailMutex: new Mutex(),

@@ -15,15 +15,24 @@ import { isPendingUpload, type Photo } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import { queueUnderNewIds } from '../library/backUpPhotos';
 import { recordNewFolder } from '../library/editFolders';
+import { hasPendingCreation } from '../library/folderChanges';
 import type { ServiceContext } from '../ServiceContext';
 import { recordFailedAttempt } from './jobStates';
 
-const RECOVERY_FOLDER_REUSE_MS = 10 * 60_000;
-
 /**
- * Photos upload into this folder without the user's choice, so it must be private. The phone does
- * not know an older folder's links and invites, so a later recovery creates a new one.
+ * Photos upload into a recovery folder without the user's choice, so it must be private. The phone
+ * does not know the links and invites that another phone has added since the server got the folder.
  */
+async function canReuseRecoveryFolder(
+  { syncRuntime }: ServiceContext,
+  transaction: Executor,
+  { id, isRemovedOnServer, isShared }: Folder,
+): Promise<boolean> {
+  const isNew =
+    id === syncRuntime.newRecoveryFolderId || (await hasPendingCreation(transaction, id));
+  return isNew && !isShared && !isRemovedOnServer;
+}
+
 async function findOrCreateRecoveryFolder(
   context: ServiceContext,
   transaction: Executor,
@@ -31,15 +40,13 @@ async function findOrCreateRecoveryFolder(
   const roots = getChildren(await selectFolderTree(transaction), null);
   const previousId = await readAppState(transaction, 'recoveryFolderId');
   const folder = roots.find(({ id }) => id === previousId);
-  if (folder !== undefined && !folder.isShared && !folder.isRemovedOnServer) {
-    const ageMs = Math.abs(context.platform.clock.getTime() - folder.createdAt);
-    if (ageMs < RECOVERY_FOLDER_REUSE_MS) {
-      return folder;
-    }
+  if (folder !== undefined && (await canReuseRecoveryFolder(context, transaction, folder))) {
+    return folder;
   }
   const name = getUnusedFolderName(roots, context.i18n.t('folders.defaultNames.recovered'));
   const id = await recordNewFolder(context, transaction, { parentId: null, name });
   await writeAppState(transaction, 'recoveryFolderId', id);
+  context.syncRuntime.newRecoveryFolderId = id;
   return { id, name };
 }
 

@@ -154,14 +154,17 @@ describe("when the server refuses a folder's move out of the share", () => {
   });
 });
 
-it('does not recover into a "Recovered photos" folder that has a link', async () => {
+it.each([
+  ['this phone', () => crew],
+  ['another phone', () => createSignedInPhone(getUser(crew).email)],
+])('does not recover into a "Recovered photos" folder with a link from %s', async (_, getPhone) => {
   const subfolderId = await addFolder(owner, 'Tiling', folderId);
   await syncPhones(owner, crew);
   await addPhoto(crew, subfolderId);
   await deleteEmptyFolder(owner, subfolderId);
   await syncPhones(crew);
   const [firstPhoto] = await listPhotos(crew);
-  await createLink(crew.context, firstPhoto.folderId, 7);
+  await createLink((await getPhone()).context, firstPhoto.folderId, 7);
 
   await addPhoto(crew, folderId);
   await endMembership(owner.context, membershipId);

@@ -29,9 +29,13 @@ async function readServerState(context: ServiceContext): Promise<void> {
 /** Pushes the record queue, then pulls if a pull is requested. A push requests one. */
 export function syncRecords(context: ServiceContext): Promise<void> {
   return context.syncRuntime.recordMutex.runExclusive(async () => {
-    await pushRecords(context);
-    if (canCallServer(context)) {
-      await readServerState(context);
+    try {
+      await pushRecords(context);
+      if (canCallServer(context)) {
+        await readServerState(context);
+      }
+    } finally {
+      context.syncRuntime.newRecoveryFolderId = null;
     }
   });
 }
