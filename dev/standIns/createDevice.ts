@@ -33,6 +33,8 @@ export interface Device {
   killApp: () => void;
   /** Kills the current process and starts another on the same storage. */
   relaunchApp: (options?: LaunchOptions) => Platform;
+  /** Kills the app for good and closes the database, which no garbage collection frees. */
+  dispose: () => Promise<void>;
   /** Opens a deep link in the running app. */
   openUrl: (url: string) => void;
   runBackgroundTasks: (signal: AbortSignal) => Promise<void>;
@@ -92,6 +94,10 @@ export function createDevice(options: DeviceOptions): Device {
       context = createContext(storageRoot, initialUrl ?? null);
       platform = createPlatform(context);
       return platform;
+    },
+    dispose: async () => {
+      killApp();
+      (await database)?.close();
     },
     openUrl: (url) => context.urlListeners.forEach((listener) => listener(url)),
     runBackgroundTasks: async (signal) => {

@@ -45,14 +45,17 @@ function createHttpAdapter(context: StandInContext): AxiosAdapter {
       }
 
       const controller = new AbortController();
-      config.signal?.addEventListener?.('abort', () => controller.abort());
-      const stopWatching = watchDisconnection(context, () => controller.abort());
+      const abortRequest = (): void => controller.abort();
+      config.signal?.addEventListener?.('abort', abortRequest);
+      const stopWatching = watchDisconnection(context, abortRequest);
       try {
         return await sendRequest({ ...config, signal: controller.signal, proxy: false });
       } catch (error) {
         const isDisconnected = controller.signal.aborted && !config.signal?.aborted;
         throw isDisconnected ? networkError : error;
       } finally {
+        // Node never collects a signal from `AbortSignal.any` that has a listener.
+        config.signal?.removeEventListener?.('abort', abortRequest);
         stopWatching();
       }
     });

@@ -25,8 +25,8 @@ export function createSqlConnection(context: StandInContext): SqlConnection {
 
   async function openConnection(): Promise<Database> {
     const database = await getDatabase();
-    // export() reopens the file, which rolls back a killed process's transaction and resets pragmas.
-    database.export();
+    // This rolls back a killed process's transaction.
+    reopenDatabase(database);
     return database;
   }
 
@@ -67,9 +67,17 @@ function executeStatement(database: Database, sql: string, parameters: SqlValue[
   }
 }
 
+/** Closes and opens the file, which resets the pragmas. Returns the file's bytes. */
+function reopenDatabase(database: Database): Uint8Array {
+  const bytes = database.export();
+  // In the normal mode, SQLite maps the WAL index into memory that sql.js never frees.
+  database.run('PRAGMA locking_mode = EXCLUSIVE');
+  return bytes;
+}
+
 function exportDatabase(database: Database): Uint8Array {
   const foreignKeys = executeStatement(database, 'PRAGMA foreign_keys', [])[0]?.[0];
-  const bytes = database.export();
+  const bytes = reopenDatabase(database);
   database.run(`PRAGMA foreign_keys = ${foreignKeys}`);
   return bytes;
 }

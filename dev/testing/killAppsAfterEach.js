@@ -7,6 +7,4 @@ beforeEach(() => {
 });
 
 // A signed-in app holds timers and a WebSocket, which would keep Jest from exiting.
-afterEach(() => {
-  runningDevices.splice(0).forEach((device) => device.killApp());
-});
+afterEach(() => Promise.all(runningDevices.splice(0).map((device) => device.dispose())));
