@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import type { DeleteScope } from '../../src/domain/deleteScopes';
 import type { Folder } from '../../src/domain/folders/folder';
 import type { Photo } from '../../src/domain/photos/photo';
+import { type Placement, PlacementLog } from './PlacementLog';
 
 /** One press of the shutter. Recovery and "Back up" give it new photo ids. */
 export interface Shot {
@@ -11,7 +12,7 @@ export interface Shot {
   isAcknowledged: boolean;
   /** Null until the photo is first seen. */
   sha256: string | null;
-  /** The folders in which it may rightly have been published. */
+  /** The folders that it has been put in. */
   folderIds: Set<string | null>;
   /** The users on whose phones it has been seen. */
   holderEmails: Set<string>;
@@ -23,6 +24,8 @@ interface FolderHistory {
   /** The owner, and whoever has accepted an invite. */
   viewerEmails: Set<string>;
   isCreatedByUser: boolean;
+  /** For a recovery folder, the number of shots when it got its first link. */
+  shotCountAtLink: number | null;
 }
 
 /**
@@ -33,6 +36,7 @@ export class LibraryModel {
   /** A shot's index is written to its UTC offset, which is in both its record and its JPEG. */
   readonly shots: Shot[] = [];
   readonly emailsByUserId = new Map<string | null, string>();
+  readonly placementLog = new PlacementLog();
   private readonly historiesByFolderId = new Map<string | null, FolderHistory>();
 
   getShot({ utcOffsetMinutes }: Pick<Photo, 'utcOffsetMinutes'>): Shot {
@@ -46,6 +50,7 @@ export class LibraryModel {
       parentIds: new Set(),
       viewerEmails: new Set(),
       isCreatedByUser: false,
+      shotCountAtLink: null,
     };
     this.historiesByFolderId.set(folderId, history);
     return history;
@@ -56,7 +61,7 @@ export class LibraryModel {
     for (const { id, ownerId, parentId } of folders) {
       const history = this.getFolderHistory(id);
       history.viewerEmails.add(this.emailsByUserId.get(ownerId) ?? '');
-      if (!history.isCreatedByUser) {
+      if (!history.isCreatedByUser || !this.getFolderHistory(parentId).isCreatedByUser) {
         history.parentIds.add(parentId);
       }
     }
@@ -68,6 +73,18 @@ export class LibraryModel {
         shot.folderIds.add(photo.folderId);
       }
     }
+  }
+
+  recordRecoveryFolderLink(folderId: string): void {
+    this.getFolderHistory(folderId).shotCountAtLink ??= this.shots.length;
+  }
+
+  /** Without a user's choice, a record goes only to a folder that the app made and nobody shared. */
+  canAppChoose({ recordKey, parentId }: Placement): boolean {
+    const { isCreatedByUser, shotCountAtLink } = this.getFolderHistory(parentId);
+    const isShotAfterLink =
+      typeof recordKey === 'number' && recordKey >= (shotCountAtLink ?? Infinity);
+    return !isCreatedByUser && !isShotAfterLink;
   }
 
   wasSharedWith(shot: Shot, email: string): boolean {

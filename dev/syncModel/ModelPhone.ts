@@ -3,14 +3,15 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { AppError } from '../../src/domain/AppError';
-import type { Photo } from '../../src/domain/photos/photo';
-import { resolvePath } from '../../src/services/library/photoPaths';
 import type { ServiceContext } from '../../src/services/ServiceContext';
 import { startApp } from '../../src/services/startApp';
 import { waitForCaptureQueue } from '../testing/captureTestPhoto';
 import { createTestDevice } from '../testing/createTestDevice';
 import type { TestPhone } from '../testing/testPhone';
 import { FaultInjector } from './FaultInjector';
+import type { PlacementLog } from './PlacementLog';
+import { PlacementObserver } from './PlacementObserver';
+import { UploadInterceptor } from './UploadInterceptor';
 
 const TINY_SCENE = new Uint8Array(readFileSync(path.join(__dirname, 'tiny-scene.jpg')));
 
@@ -18,14 +19,18 @@ const TINY_SCENE = new Uint8Array(readFileSync(path.join(__dirname, 'tiny-scene.
 export class ModelPhone {
   readonly device = createTestDevice({ cameraScene: TINY_SCENE, isInForeground: false });
   readonly faults = new FaultInjector(() => this.killApp());
-  private readonly uploadedPaths = new Set<string>();
+  readonly uploads = new UploadInterceptor();
+  readonly placements: PlacementObserver;
   private appStart: Promise<ServiceContext> | null = null;
   private onKill = noop;
 
   constructor(
     readonly name: string,
     readonly email: string,
-  ) {}
+    placementLog: PlacementLog,
+  ) {
+    this.placements = new PlacementObserver(placementLog, name);
+  }
 
   killApp(): void {
     this.device.killApp();
@@ -58,24 +63,13 @@ export class ModelPhone {
 
   async launchApp(): Promise<TestPhone> {
     if (this.appStart === null) {
-      const platform = this.faults.wrapPlatform(this.device.relaunchApp());
-      const { uploadFile } = platform.fileTransfer;
-      platform.fileTransfer.uploadFile = (request) => {
-        this.uploadedPaths.add(request.path);
-        return uploadFile(request);
-      };
+      const observedPlatform = this.placements.wrapPlatform(this.device.relaunchApp());
+      const platform = this.faults.wrapPlatform(this.uploads.wrapPlatform(observedPlatform));
       // Deferred, because a kill at the first statement must clear this assignment, not precede it.
       this.appStart = Promise.resolve(platform).then(startApp);
     }
     const phone = { device: this.device, context: await this.appStart };
     await waitForCaptureQueue(phone.context);
     return phone;
-  }
-
-  hasStartedUpload({ localPath }: Photo): boolean {
-    return (
-      localPath !== null &&
-      this.uploadedPaths.has(resolvePath(this.device.platform.files, localPath))
-    );
   }
 }

@@ -27,6 +27,10 @@ export function assertNoLeak(model: LibraryModel): void {
       assert(model.wasSharedWith(shot, email), `Leak of shot ${index}`);
     }
   }
+  for (const placement of model.placementLog.unchosenPlacements) {
+    const { recordKey, parentId } = placement;
+    assert(model.canAppChoose(placement), `Leak of recordKey=${recordKey} to parentId=${parentId}`);
+  }
 }
 
 export async function assertNoUnfinishedJob({ context }: TestPhone): Promise<void> {

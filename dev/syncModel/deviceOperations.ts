@@ -25,7 +25,7 @@ export async function ensureSignedIn(context: ServiceContext, email: string): Pr
 }
 
 /** Connects the phone for the length of `run`, which can cut off the sync that starts with it. */
-function runOnline(run: Operation['run']): Operation['run'] {
+export function runOnline(run: Operation['run']): Operation['run'] {
   return async (input) => {
     const { connectionType } = input.device.state.getState();
     input.device.state.setState({ connectionType: 'wifi' });

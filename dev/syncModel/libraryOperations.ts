@@ -2,7 +2,7 @@ import { without } from 'es-toolkit';
 
 import { DELETE_SCOPES, type DeleteScope, planDelete } from '../../src/domain/deleteScopes';
 import { buildFolderTree, getSubtree } from '../../src/domain/folders/folderTree';
-import { isPendingUpload, type Photo, PHOTO_TAGS } from '../../src/domain/photos/photo';
+import { type Photo, PHOTO_TAGS } from '../../src/domain/photos/photo';
 import { getIds } from '../../src/domain/records';
 import { backUpPhotos } from '../../src/services/library/backUpPhotos';
 import { deleteFolder } from '../../src/services/library/deleteFolder';
@@ -46,6 +46,7 @@ export async function addModelPhoto(
     deleteScopes: new Set(),
   };
   device.state.setState({ utcOffsetMinutes: model.shots.length });
+  phone.placements.addChoice(model.shots.length, folderId);
   model.shots.push(shot);
   const photoId = await pressShutter(device, context, { folderId, watermarked: false });
   shot.isAcknowledged = true;
@@ -63,19 +64,24 @@ function confirmDelete(
   return getIds(plan.photos);
 }
 
-async function movePhoto(input: OperationInput, photo: Photo): Promise<void> {
-  const { chooseOne, context, folders, model, phone } = input;
-  const folderId = chooseOne(folders).id;
-  const shot = model.getShot(photo);
-  shot.folderIds.add(folderId);
+export async function moveModelPhoto(
+  { context, model, phone }: OperationInput,
+  photo: Photo,
+  folderId: string,
+): Promise<void> {
+  model.getShot(photo).folderIds.add(folderId);
+  phone.placements.addChoice(photo.utcOffsetMinutes, folderId);
   await movePhotos(context, [photo.id], folderId);
+}
 
-  // A photo that leaves a folder before its first upload was never shared through that folder.
-  const [movedPhoto] = await getPhotos(context, [photo.id]);
-  const isFirstUpload = isPendingUpload(photo) && shot.deleteScopes.size === 0;
-  if (movedPhoto?.folderId === folderId && isFirstUpload && !phone.hasStartedUpload(photo)) {
-    shot.folderIds = new Set([folderId]);
-  }
+export function moveModelFolder(
+  { context, model, phone }: OperationInput,
+  folderId: string,
+  parentId: string | null,
+): Promise<void> {
+  model.getFolderHistory(folderId).parentIds.add(parentId);
+  phone.placements.addChoice(folderId, parentId);
+  return moveFolder(context, folderId, parentId);
 }
 
 export const LIBRARY_OPERATIONS: Record<string, Operation> = {
@@ -93,7 +99,11 @@ export const LIBRARY_OPERATIONS: Record<string, Operation> = {
     run: ({ chooseOne, context, photos }) =>
       setPhotoNote(context, chooseOne(photos).id, chooseOne(NAMES)),
   },
-  movePhoto: { weight: 4, run: (input) => movePhoto(input, input.chooseOne(input.photos)) },
+  movePhoto: {
+    weight: 4,
+    run: (input) =>
+      moveModelPhoto(input, input.chooseOne(input.photos), input.chooseOne(input.folders).id),
+  },
   takePhotoInWrongJob: {
     weight: 6,
     run: async (input) => {
@@ -101,7 +111,7 @@ export const LIBRARY_OPERATIONS: Record<string, Operation> = {
       const wrongJob = input.chooseOne(jobs.filter(({ isShared }) => isShared));
       const photoId = await addModelPhoto(input, wrongJob.id);
       for (const photo of await getPhotos(input.context, [photoId])) {
-        await movePhoto({ ...input, folders: without(jobs, wrongJob) }, photo);
+        await moveModelPhoto(input, photo, input.chooseOne(without(jobs, wrongJob)).id);
       }
     },
   },
@@ -121,10 +131,11 @@ export const LIBRARY_OPERATIONS: Record<string, Operation> = {
   },
   backUpPhoto: {
     weight: 4,
-    run: ({ chooseOne, context, photos }) =>
-      backUpPhotos(context, [
-        chooseOne(photos.filter(({ syncState }) => syncState === 'local')).id,
-      ]),
+    run: ({ chooseOne, context, phone, photos }) => {
+      const photo = chooseOne(photos.filter(({ syncState }) => syncState === 'local'));
+      phone.placements.addChoice(photo.utcOffsetMinutes, photo.folderId);
+      return backUpPhotos(context, [photo.id]);
+    },
   },
   openPhoto: {
     weight: 4,
@@ -147,12 +158,12 @@ export const LIBRARY_OPERATIONS: Record<string, Operation> = {
   },
   moveFolder: {
     weight: 6,
-    run: ({ chooseOne, context, folders, model }) => {
-      const folderId = chooseOne(folders).id;
-      const parentId = chooseOne([...folders, null])?.id ?? null;
-      model.getFolderHistory(folderId).parentIds.add(parentId);
-      return moveFolder(context, folderId, parentId);
-    },
+    run: (input) =>
+      moveModelFolder(
+        input,
+        input.chooseOne(input.folders).id,
+        input.chooseOne([...input.folders, null])?.id ?? null,
+      ),
   },
   deleteFolder: {
     weight: 6,

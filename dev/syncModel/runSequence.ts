@@ -36,9 +36,9 @@ async function connectPhone(phone: ModelPhone): Promise<TestPhone> {
 
 /** An owner with two phones, a crew member with one, a shared job and a private job each. */
 async function createPhones(model: LibraryModel): Promise<ModelPhone[]> {
-  const ownerPhone = new ModelPhone('owner 1', createTestEmail());
-  const secondPhone = new ModelPhone('owner 2', ownerPhone.email);
-  const crewPhone = new ModelPhone('crew', createTestEmail());
+  const ownerPhone = new ModelPhone('owner 1', createTestEmail(), model.placementLog);
+  const secondPhone = new ModelPhone('owner 2', ownerPhone.email, model.placementLog);
+  const crewPhone = new ModelPhone('crew', createTestEmail(), model.placementLog);
   const owner = { ...(await connectPhone(ownerPhone)), model, phone: ownerPhone };
   const crew = { ...(await connectPhone(crewPhone)), model, phone: crewPhone };
   model.emailsByUserId.set(getUser(owner).id, ownerPhone.email);
@@ -101,7 +101,7 @@ async function runSteps(steps: Step[]): Promise<void> {
   } catch (cause) {
     throw new Error(`${String(cause)}\n\n${trace.join('\n')}`, { cause });
   } finally {
-    phones.forEach((phone) => phone.killApp());
+    await Promise.all(phones.map(({ device }) => device.dispose()));
   }
 }
 

@@ -7,10 +7,11 @@ import type { LibraryModel } from './LibraryModel';
 import { LIBRARY_OPERATIONS } from './libraryOperations';
 import type { ModelPhone } from './ModelPhone';
 import type { OperationInput } from './Operation';
+import { SCENARIO_OPERATIONS } from './scenarioOperations';
 
-const OPERATIONS = { ...LIBRARY_OPERATIONS, ...DEVICE_OPERATIONS };
-const STEP_COUNT = 30;
-const MAX_CHOICE_COUNT = 3;
+const OPERATIONS = { ...LIBRARY_OPERATIONS, ...DEVICE_OPERATIONS, ...SCENARIO_OPERATIONS };
+const STEP_COUNT = 24;
+const MAX_CHOICE_COUNT = 5;
 
 export interface Step {
   operationName: string;
@@ -77,6 +78,7 @@ export async function runStep(
     outcome = await phone.runAction(async (app) => {
       const library = await inspectLibrary(model, app, phone.email);
       await OPERATIONS[operationName]?.run({ ...app, ...library, phone, model, chooseOne });
+      await phone.placements.dropCorrectedChoices(app.context);
     });
   } catch (error) {
     if (!(error instanceof NoOptionError)) {

@@ -1,6 +1,7 @@
 import { runSequence } from '../runSequence';
 
-const SEEDS = [1, 2, 3, 4, 5, 6];
+// Together they detect each change in docs/testing/sync-model.md. A new weight changes their steps.
+const SEEDS = [4, 6, 12, 14, 18, 22];
 const TIMEOUT_MS = 120_000;
 
 it.each(SEEDS)(
