@@ -1,7 +1,8 @@
 import { and, asc, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
-import { chunk, omit } from 'es-toolkit';
+import { chunk, omit, pick } from 'es-toolkit';
 
 import type { ExportPhoto } from '../domain/export/exportContent';
+import { GUIDE_PHOTO_FIELDS, type GuidePhoto } from '../domain/photos/pairs';
 import type { EditablePhotoFields, Photo, PhotoTag } from '../domain/photos/photo';
 import { getSearchKey } from '../domain/searchText';
 import { isOneOf, MAX_ROWS_PER_INSERT, selectRows, upsertRows } from './bulk';
@@ -58,6 +59,17 @@ export function selectPhotosByTag(
   tag: PhotoTag,
 ): Promise<Photo[]> {
   return selectVisiblePhotos(executor, eq(photos.folderId, folderId), eq(photos.tag, tag));
+}
+
+/** The folder's Before photos, oldest first. */
+export function selectBeforePhotos(executor: Executor, folderId: string): Promise<GuidePhoto[]> {
+  const columns = pick(PHOTO_COLUMNS, GUIDE_PHOTO_FIELDS);
+  const query = executor
+    .select(columns)
+    .from(photos)
+    .where(and(eq(photos.folderId, folderId), eq(photos.tag, 'before'), IS_PHOTO_VISIBLE))
+    .orderBy(...OLDEST_FIRST);
+  return selectRows(executor, columns, query);
 }
 
 export function selectPhotosPairedWith(executor: Executor, photoIds: string[]): Promise<Photo[]> {

@@ -15,7 +15,7 @@ import { Icon } from '../Icon';
 import { MarkupLayer } from './MarkupLayer';
 
 interface PhotoImageProps {
-  photo: Photo;
+  photo: Pick<Photo, 'id' | 'localPath' | 'thumbnailPath' | 'markup'>;
   /** Has the photo's aspect ratio. */
   size: Size;
   isFullResolution?: boolean;

@@ -5,6 +5,21 @@ export type PairSide = (typeof PAIR_SIDES)[number];
 export type PhotoPair<Item = Photo> = Record<PairSide, Item>;
 export type PairingFields = Pick<Photo, 'id' | 'tag' | 'pairedPhotoId'>;
 
+/** The fields that the camera's Before guide shows. A folder can have thousands of candidates. */
+export const GUIDE_PHOTO_FIELDS = [
+  'id',
+  'tag',
+  'pairedPhotoId',
+  'takenAt',
+  'utcOffsetMinutes',
+  'width',
+  'height',
+  'localPath',
+  'thumbnailPath',
+  'markup',
+] as const;
+export type GuidePhoto = Pick<Photo, (typeof GUIDE_PHOTO_FIELDS)[number]>;
+
 /**
  * An After photo is paired with the Before photo that its `pairedPhotoId` names, if that is among
  * `photos`. `photos` is oldest first: when two After photos name one Before, the older has it.
@@ -26,7 +41,7 @@ export function findPairs<Item extends PairingFields>(photos: Item[]): PhotoPair
 
 export function excludePairedPhotos<Item extends PairingFields>(
   photos: Item[],
-  pairs: PhotoPair<Item>[],
+  pairs: PhotoPair<PairingFields>[],
 ): Item[] {
   const pairedIds = new Set(pairs.flatMap(({ before, after }) => [before.id, after.id]));
   return photos.filter(({ id }) => !pairedIds.has(id));
@@ -34,9 +49,9 @@ export function excludePairedPhotos<Item extends PairingFields>(
 
 /** `chosenPhoto` while it is unpaired, else the next one taken, else the first. */
 export function selectGuidePhoto(
-  unpairedBefores: Photo[],
-  chosenPhoto: Photo | null,
-): Photo | null {
+  unpairedBefores: GuidePhoto[],
+  chosenPhoto: GuidePhoto | null,
+): GuidePhoto | null {
   return (
     unpairedBefores.find(({ id }) => id === chosenPhoto?.id) ??
     unpairedBefores.find(({ takenAt }) => chosenPhoto !== null && takenAt >= chosenPhoto.takenAt) ??

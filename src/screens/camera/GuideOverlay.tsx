@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { PhotoImage } from '../../components/photo/PhotoImage';
 import { fitSize, type Size } from '../../domain/geometry';
-import type { Photo } from '../../domain/photos/photo';
+import type { GuidePhoto } from '../../domain/photos/pairs';
 
 interface GuideOverlayProps {
-  photo: Photo;
+  photo: GuidePhoto;
   frameSize: Size;
 }
 

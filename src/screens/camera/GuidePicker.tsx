@@ -6,7 +6,7 @@ import { usePhotoLabel } from '../../components/photo/usePhotoLabel';
 import { PhotoThumbnail } from '../../components/PhotoThumbnail';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { Photo } from '../../domain/photos/photo';
+import type { GuidePhoto } from '../../domain/photos/pairs';
 import { createStyles } from '../../theme/createStyles';
 import { RADII } from '../../theme/metrics';
 import { COMPACT_FONT_SCALE } from '../../theme/typography';
@@ -28,7 +28,7 @@ export function GuidePicker({
   const { t } = useTranslation();
   const styles = useStyles();
   const getPhotoLabel = usePhotoLabel();
-  const listRef = useRef<FlatList<Photo>>(null);
+  const listRef = useRef<FlatList<GuidePhoto>>(null);
   const selectedIndex = candidates?.findIndex(({ id }) => id === photo?.id) ?? -1;
 
   useEffect(() => {

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { selectGuidePhoto } from '../../domain/photos/pairs';
-import type { Photo, PhotoTag } from '../../domain/photos/photo';
+import { type GuidePhoto, selectGuidePhoto } from '../../domain/photos/pairs';
+import type { PhotoTag } from '../../domain/photos/photo';
 import { queryKeys } from '../../hooks/queryKeys';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { listGuidePhotos } from '../../services/library/pairPhotos';
@@ -11,10 +11,10 @@ export interface BeforeGuide {
   /** True while the guide is switched on and the tag is After. */
   isActive: boolean;
   /** The folder's unpaired Before photos. Undefined until they have been read. */
-  candidates: Photo[] | undefined;
+  candidates: GuidePhoto[] | undefined;
   /** The photo that the next shot is paired with. */
-  photo: Photo | null;
-  choosePhoto: (photo: Photo) => void;
+  photo: GuidePhoto | null;
+  choosePhoto: (photo: GuidePhoto) => void;
   toggleGuide: () => void;
 }
 
@@ -25,7 +25,7 @@ export function useBeforeGuide(
 ): BeforeGuide {
   const context = useServiceContext();
   const [isEnabled, setIsEnabled] = useState(false);
-  const [chosenPhoto, setChosenPhoto] = useState<Photo | null>(null);
+  const [chosenPhoto, setChosenPhoto] = useState<GuidePhoto | null>(null);
   const isActive = isEnabled && tag === 'after';
   const { data: candidates } = useQuery({
     queryKey: queryKeys.guidePhotos(folderId),

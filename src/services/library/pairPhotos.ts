@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import { selectCaptures } from '../../database/captureQueries';
 import type { Executor } from '../../database/openDatabase';
 import {
+  selectBeforePhotos,
   selectPhotosByIds,
   selectPhotosByTag,
   selectPhotosPairedWith,
@@ -10,6 +11,8 @@ import {
 import {
   excludePairedPhotos,
   findPairs,
+  type GuidePhoto,
+  type PairingFields,
   type PairSide,
   type PhotoPair,
 } from '../../domain/photos/pairs';
@@ -19,7 +22,10 @@ import type { ServiceContext } from '../ServiceContext';
 import { recordPhotoEdit } from './photoChanges';
 
 /** Includes every pair that one of `photos` is in. Its other photo can be in any folder. */
-async function selectPairs(executor: Executor, photos: Photo[]): Promise<PhotoPair[]> {
+async function selectPairs<Item extends PairingFields>(
+  executor: Executor,
+  photos: Item[],
+): Promise<PhotoPair<Item | Photo>[]> {
   const namedPhotos = await selectPhotosByIds(
     executor,
     compact(photos.map(({ pairedPhotoId }) => pairedPhotoId)),
@@ -28,12 +34,10 @@ async function selectPairs(executor: Executor, photos: Photo[]): Promise<PhotoPa
   return findPairs([...befores, ...(await selectPhotosPairedWith(executor, getIds(befores)))]);
 }
 
-async function selectUnpairedPhotos(
+async function filterUnpairedPhotos<Item extends PairingFields>(
   executor: Executor,
-  folderId: string,
-  side: PairSide,
-): Promise<Photo[]> {
-  const photos = await selectPhotosByTag(executor, folderId, side);
+  photos: Item[],
+): Promise<Item[]> {
   return excludePairedPhotos(photos, await selectPairs(executor, photos));
 }
 
@@ -60,18 +64,19 @@ export async function listPairCandidates(
   folderId: string,
   side: PairSide,
 ): Promise<Photo[]> {
-  const taggedPhotos = await selectUnpairedPhotos(reader, folderId, side);
-  return [...taggedPhotos, ...(await selectPhotosByTag(reader, folderId, 'none'))];
+  const taggedPhotos = await selectPhotosByTag(reader, folderId, side);
+  const unpairedPhotos = await filterUnpairedPhotos(reader, taggedPhotos);
+  return [...unpairedPhotos, ...(await selectPhotosByTag(reader, folderId, 'none'))];
 }
 
 /** The unpaired Before photos, oldest first, without those that a queued capture will pair. */
 export async function listGuidePhotos(
   { database: { reader } }: ServiceContext,
   folderId: string,
-): Promise<Photo[]> {
+): Promise<GuidePhoto[]> {
   // In this order, a capture that becomes a photo between the two reads is seen by both.
   const captures = await selectCaptures(reader);
-  const befores = await selectUnpairedPhotos(reader, folderId, 'before');
+  const befores = await filterUnpairedPhotos(reader, await selectBeforePhotos(reader, folderId));
   const reservedIds = new Set(captures.map(({ pairedPhotoId }) => pairedPhotoId));
   return befores.filter(({ id }) => !reservedIds.has(id));
 }
