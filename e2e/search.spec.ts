@@ -41,7 +41,7 @@ test("the camera's picker finds a subfolder of another job", async ({ samplePhon
   await expect(page.getByRole('radio')).toHaveCount(1);
   await page.getByRole('radio').click();
 
-  await expect(getActiveFolderButton(page)).toHaveText('Bathroom');
+  await expect(getActiveFolderButton(page)).toHaveText(/^Bathroom.*Harbour View/);
 });
 
 test("one tap on the on-site card opens that job's camera", async ({ samplePhone: { page } }) => {

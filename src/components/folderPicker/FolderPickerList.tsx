@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import FolderSearch from 'lucide-react-native/icons/folder-search';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { getIds, toggleId } from '../../domain/records';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../SearchField';
 import { FolderPickerRow } from './FolderPickerRow';
+import { NewSubfolderRow } from './NewSubfolderRow';
 
 export interface FolderPickerOptions {
   selectedFolderId?: string | null;
@@ -25,17 +27,23 @@ export interface FolderPickerOptions {
 
 interface FolderPickerListProps extends FolderPickerOptions {
   tree: FolderTree<FolderSummary>;
+  /** The search field's text. */
+  input: string;
+  onChangeInput: (input: string) => void;
 }
 
 function listPickerRows(
   tree: FolderTree<FolderSummary>,
   query: string,
   expandedIds: ReadonlySet<string>,
+  selectedJobId: string | undefined,
 ): FolderRow<FolderSummary>[] {
   if (query === '') {
-    return getUnarchivedChildren(tree, null).flatMap((root) =>
-      listFolderRows(tree, root, expandedIds),
+    const [selectedJobs, otherJobs] = partition(
+      getUnarchivedChildren(tree, null),
+      ({ id }) => id === selectedJobId,
     );
+    return [...selectedJobs, ...otherJobs].flatMap((job) => listFolderRows(tree, job, expandedIds));
   }
   return searchFolders(tree, query).map((folder) => ({
     folder,
@@ -47,30 +55,44 @@ function listPickerRows(
 
 export function FolderPickerList({
   tree,
+  input,
+  onChangeInput,
   selectedFolderId,
   header,
   getDisabledReason,
   onSelect,
 }: FolderPickerListProps): ReactElement {
   const { t } = useTranslation();
-  const [input, setInput] = useState('');
-  const [expandedIds, setExpandedIds] = useState<ReadonlySet<string>>(() =>
-    selectedFolderId && tree.foldersById.has(selectedFolderId)
-      ? new Set(getIds(getFolderPath(tree, selectedFolderId)))
-      : new Set(),
+  const selectedFolder = selectedFolderId ? tree.foldersById.get(selectedFolderId) : undefined;
+  const selectedPathIds = useMemo(
+    () => (selectedFolder ? getIds(getFolderPath(tree, selectedFolder.id)) : []),
+    [tree, selectedFolder],
   );
+  const [expandedIds, setExpandedIds] = useState<ReadonlySet<string>>(new Set(selectedPathIds));
   const query = input.trim();
-  const rows = useMemo(() => listPickerRows(tree, query, expandedIds), [tree, query, expandedIds]);
+  const rows = useMemo(
+    () => listPickerRows(tree, query, expandedIds, selectedPathIds[0]),
+    [tree, query, expandedIds, selectedPathIds],
+  );
 
   return (
     <>
-      <SearchField label={t('folders.picker.search')} query={input} onChange={setInput} />
+      <SearchField label={t('folders.picker.search')} query={input} onChange={onChangeInput} />
       <FlatList
         data={rows}
         keyExtractor={({ folder }) => folder.id}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListHeaderComponent={query === '' ? <>{header}</> : null}
+        ListHeaderComponent={
+          query === '' ? (
+            <>
+              {header}
+              {selectedFolder && (
+                <NewSubfolderRow tree={tree} selectedFolder={selectedFolder} onCreated={onSelect} />
+              )}
+            </>
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             icon={FolderSearch}

@@ -8,6 +8,7 @@ import { TextEntrySheet } from './TextEntrySheet';
 
 interface NewFolderSheetProps extends Omit<NewFolder, 'name'> {
   subtitle?: string;
+  initialName?: string;
   onCreated?: (folderId: string) => void;
   onClose: () => void;
 }
@@ -16,6 +17,7 @@ export function NewFolderSheet({
   parentId,
   site,
   subtitle,
+  initialName,
   onCreated,
   onClose,
 }: NewFolderSheetProps): ReactElement {
@@ -33,6 +35,7 @@ export function NewFolderSheet({
       title={t(`folders.new.${kind}.title`)}
       subtitle={subtitle}
       label={t('folders.name')}
+      initialText={initialName}
       submitLabel={t('folders.new.submit')}
       maxLength={MAX_FOLDER_NAME_LENGTH}
       inputProps={{ placeholder: t(`folders.new.${kind}.placeholder`), autoCapitalize: 'words' }}

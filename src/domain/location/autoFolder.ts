@@ -19,6 +19,12 @@ export interface FolderChoice {
   area: Site;
 }
 
+/** A choice that ends with the camera visit. Its `area` is null until the first accurate reading. */
+export interface VisitChoice {
+  folderId: string;
+  area: Site | null;
+}
+
 export interface ActiveFolder {
   /** Null when there is no folder to capture into. */
   folder: Folder | null;
@@ -101,6 +107,25 @@ function selectLastUsedFolder(tree: FolderTree): Folder | null {
   );
 }
 
+/** A visit's folder gives way to another site's, never to one that is only the last used. */
+export function isVisitChoiceExpired(
+  tree: FolderTree,
+  choice: FolderChoice,
+  position: Position,
+): boolean {
+  return (
+    isFolderChoiceExpired(choice, position) &&
+    (selectAutoFolder(tree, position) !== null ||
+      selectLastUsedFolder(tree)?.id === choice.folderId)
+  );
+}
+
+/** An inaccurate reading counts only when its whole error circle is outside `site`. */
+function isOutsideSite(site: Site, position: Position): boolean {
+  const marginM = isPositionAccurate(position) ? 0 : (position.accuracyM ?? Infinity);
+  return getDistanceM(site, position) > site.radiusM + marginM;
+}
+
 /** A subfolder without a site is at the site of its nearest ancestor that has one. */
 function getDistanceOutsideSiteM(
   tree: FolderTree,
@@ -110,7 +135,22 @@ function getDistanceOutsideSiteM(
   const site = getFolderPath(tree, folder.id)
     .flatMap((ancestor) => getSite(ancestor) ?? [])
     .pop();
-  return site === undefined || isInsideSite(site, position) ? null : getDistanceM(site, position);
+  return site !== undefined && isOutsideSite(site, position) ? getDistanceM(site, position) : null;
+}
+
+/**
+ * An inaccurate `reading` selects no folder and ends no choice. It can still show that the user has
+ * left both the site of `folder` and the area of the `choice` that selected it.
+ */
+export function estimateSiteDistanceM(
+  tree: FolderTree,
+  folder: Folder,
+  choice: VisitChoice | null,
+  reading: Position,
+): number | null {
+  const hasLeftArea =
+    choice === null || (choice.area !== null && isOutsideSite(choice.area, reading));
+  return hasLeftArea ? getDistanceOutsideSiteM(tree, folder, reading) : null;
 }
 
 /** `position` comes from `advanceGeofencePosition`, and is null while auto-folder is off. */

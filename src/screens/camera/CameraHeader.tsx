@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Flashlight from 'lucide-react-native/icons/flashlight';
@@ -15,6 +16,8 @@ import { IconButton } from '../../components/IconButton';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { formatFolderPath } from '../../domain/folders/folderSearch';
+import type { FolderTree } from '../../domain/folders/folderTree';
 import type { ActiveFolder } from '../../domain/location/autoFolder';
 import { useAppNavigation } from '../../navigation/routes';
 import { createStyles } from '../../theme/createStyles';
@@ -30,12 +33,14 @@ const LIGHT_ICONS: Record<LightMode, LucideIcon> = {
 };
 
 interface CameraHeaderProps {
+  tree: FolderTree;
   activeFolder: ActiveFolder;
   controls: CameraControls;
   onOpenPicker: () => void;
 }
 
 export function CameraHeader({
+  tree,
   activeFolder: { folder, isAuto },
   controls: { lightMode, lightModes, setLightMode },
   onOpenPicker,
@@ -47,6 +52,7 @@ export function CameraHeader({
   const hasLight = lightModes.length > 1;
   const name = folder?.name ?? t('folders.defaultNames.unsorted');
   const label = isAuto ? t('camera.folder.auto', { name }) : name;
+  const parentPath = folder?.parentId ? formatFolderPath(tree, folder.parentId) : null;
 
   return (
     <View style={styles.header}>
@@ -65,7 +71,7 @@ export function CameraHeader({
         />
       ) : (
         <Touchable
-          aria-label={t('camera.folder.button', { label })}
+          aria-label={t('camera.folder.button', { label: compact([label, parentPath]).join(', ') })}
           style={styles.folderButton}
           onPress={onOpenPicker}
         >
@@ -74,15 +80,26 @@ export function CameraHeader({
             size={17}
             color={isAuto ? 'success' : 'onMedia'}
           />
-          <Text
-            variant="bodyStrong"
-            color="onMedia"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.folderName}
-          >
-            {label}
-          </Text>
+          <View style={styles.folderName}>
+            <Text
+              variant="bodyStrong"
+              color="onMedia"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {label}
+            </Text>
+            {parentPath !== null && (
+              <Text
+                variant="caption"
+                color="onMedia"
+                numberOfLines={1}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {parentPath}
+              </Text>
+            )}
+          </View>
           <Icon icon={ChevronDown} size={17} color="onMedia" />
         </Touchable>
       )}
@@ -109,7 +126,7 @@ const useStyles = createStyles(({ colors }) => ({
   lightControl: { flex: 1 },
   folderButton: {
     flex: 1,
-    height: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -59,6 +59,7 @@ export function CaptureView(folderSources: FolderSources): ReactElement {
   return (
     <>
       <CameraHeader
+        tree={folderSources.tree}
         activeFolder={activeFolder}
         controls={controls}
         onOpenPicker={() => setIsPickerOpen(true)}

@@ -5,7 +5,11 @@ import type { FolderTree } from '../../domain/folders/folderTree';
 import {
   type ActiveFolder,
   advanceGeofencePosition,
+  buildFolderChoice,
+  estimateSiteDistanceM,
   type FolderChoice,
+  isVisitChoiceExpired,
+  type VisitChoice,
   isFolderChoiceExpired,
   selectActiveFolder,
 } from '../../domain/location/autoFolder';
@@ -29,15 +33,14 @@ interface ActiveFolderState {
   chooseFolder: (folderId: string) => void;
 }
 
-function useGeofencePosition({ access, position }: PositionState): Position | null {
-  const isEnabled = useSettings().autoFolderEnabled && access === 'granted';
+function useGeofencePosition(isEnabled: boolean, reading: Position | null): Position | null {
   const isInForeground = useIsInForeground();
   const [previous, setPrevious] = useState({ position: null as Position | null, isInForeground });
 
   // The position outlasts a lost signal indoors, but the phone may travel while in the background.
   const hasResumed = isInForeground && !previous.isInForeground;
   const geofencePosition = isEnabled
-    ? advanceGeofencePosition(hasResumed ? null : previous.position, position)
+    ? advanceGeofencePosition(hasResumed ? null : previous.position, reading)
     : null;
   if (geofencePosition !== previous.position || isInForeground !== previous.isInForeground) {
     setPrevious({ position: geofencePosition, isInForeground });
@@ -45,15 +48,35 @@ function useGeofencePosition({ access, position }: PositionState): Position | nu
   return geofencePosition;
 }
 
+/** Overrides everything else until the camera closes, or stays open on the way to another job. */
+function useVisitChoice(
+  tree: FolderTree,
+  position: Position | null,
+  initialFolderId: string | null,
+): [VisitChoice | null, (choice: VisitChoice | null) => void] {
+  const [choice, setChoice] = useState<VisitChoice | null>(
+    initialFolderId === null ? null : { folderId: initialFolderId, area: null },
+  );
+  const folder = choice && tree.foldersById.get(choice.folderId);
+  if (folder && position !== null) {
+    if (choice.area === null) {
+      setChoice(buildFolderChoice(tree, folder, position));
+    } else if (isVisitChoiceExpired(tree, { folderId: folder.id, area: choice.area }, position)) {
+      setChoice(null);
+    }
+  }
+  return [choice, setChoice];
+}
+
 export function useActiveFolder(
   { tree, storedChoice, initialFolderId }: FolderSources,
-  positionState: PositionState,
+  { access, position: reading }: PositionState,
 ): ActiveFolderState {
   const context = useServiceContext();
   const queryClient = useQueryClient();
-  const position = useGeofencePosition(positionState);
-  // Overrides everything else until the camera closes.
-  const [visitFolderId, setVisitFolderId] = useState(initialFolderId);
+  const isEnabled = useSettings().autoFolderEnabled && access === 'granted';
+  const position = useGeofencePosition(isEnabled, reading);
+  const [visitChoice, setVisitChoice] = useVisitChoice(tree, position, initialFolderId);
 
   const { mutate: clearStoredChoice } = useMutation({
     mutationFn: () => clearFolderChoice(context),
@@ -71,21 +94,26 @@ export function useActiveFolder(
     }
   }, [isExpired, clearStoredChoice]);
 
-  const storedFolderId = storedChoice === null || isExpired ? null : storedChoice.folderId;
+  const choice = visitChoice ?? (isExpired ? null : storedChoice);
+  const chosenFolderId = choice?.folderId ?? null;
   const activeFolder = useMemo(
-    () => selectActiveFolder(tree, position, visitFolderId ?? storedFolderId),
-    [tree, position, visitFolderId, storedFolderId],
+    () => selectActiveFolder(tree, position, chosenFolderId),
+    [tree, position, chosenFolderId],
   );
+  const siteDistanceM =
+    isEnabled && position === null && reading !== null && activeFolder.folder !== null
+      ? estimateSiteDistanceM(tree, activeFolder.folder, choice, reading)
+      : activeFolder.siteDistanceM;
 
   function chooseFolder(folderId: string): void {
     // The choice applies at once. With a position, the stored choice takes over when it is saved.
-    setVisitFolderId(folderId);
+    setVisitChoice({ folderId, area: null });
     if (position === null) {
       clearStoredChoice();
     } else {
-      storeChoice({ folderId, position }, { onSuccess: () => setVisitFolderId(null) });
+      storeChoice({ folderId, position }, { onSuccess: () => setVisitChoice(null) });
     }
   }
 
-  return { activeFolder, chooseFolder };
+  return { activeFolder: { ...activeFolder, siteDistanceM }, chooseFolder };
 }

@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getSite } from '../../domain/folders/folder';
+import { formatFolderPath } from '../../domain/folders/folderSearch';
 import type { FolderTree } from '../../domain/folders/folderTree';
 import { selectAutoFolder } from '../../domain/location/autoFolder';
 import { usePosition } from '../../hooks/usePosition';
@@ -63,7 +64,7 @@ export function OnSiteCard({ tree }: OnSiteCardProps): ReactElement | null {
           {t('folderList.onSite.title')}
         </Text>
         <Text variant="rowStrong" color="onBrand" numberOfLines={2}>
-          {folder.name}
+          {formatFolderPath(tree, folder.id)}
         </Text>
       </View>
       <View style={styles.action}>

@@ -139,3 +139,80 @@ it('creates a job with its site from "New job here"', async () => {
 
   expect(await findHeader('Auto: Roof')).toBeOnTheScreen();
 });
+
+describe('a reading worse than 100 m', () => {
+  async function launchCameraWithAccuracy(accuracyM) {
+    await setDeviceState(phone.device, { accuracyM });
+    await launchCamera();
+    await screen.findByText(/^51.45431, -2.58792/);
+  }
+
+  it('selects no folder', async () => {
+    await launchCameraWithAccuracy(101);
+
+    expect(await findHeader('Fence')).toBeOnTheScreen();
+  });
+
+  it("warns when it rules out the folder's site", async () => {
+    await launchCameraWithAccuracy(400);
+
+    expect(screen.getByText("3.3 km from this job's site")).toBeOnTheScreen();
+  });
+
+  it("does not warn when the folder's site is within its error", async () => {
+    await launchCameraWithAccuracy(4000);
+
+    expect(screen.queryByText(/from this job's site/)).toBeNull();
+  });
+});
+
+describe("a camera that was opened for one job's folder", () => {
+  beforeEach(async () => {
+    await launchApp(phone);
+    renderApp(phone.device);
+    await pressButton(/You're on site/);
+    await findHeader('Auto: Kitchen');
+  });
+
+  it('follows the user to the next site', async () => {
+    await setDeviceState(phone.device, { coordinates: FENCE_COORDINATES });
+
+    expect(await findHeader('Auto: Fence')).toBeOnTheScreen();
+  });
+
+  it('does not change to the last-used folder away from every site', async () => {
+    await setDeviceState(phone.device, { coordinates: { lat: 50, lng: 0 } });
+
+    expect(await findHeader('Kitchen')).toBeOnTheScreen();
+  });
+});
+
+describe('the picker', () => {
+  beforeEach(async () => {
+    await launchCamera();
+    fireEvent.press(await findHeader('Auto: Kitchen'));
+  });
+
+  it('lists the active job before more recent ones', async () => {
+    const [firstRow] = await screen.findAllByRole('radio', { name: /Kitchen|Fence/ });
+
+    expect(firstRow).toHaveTextContent(/^Kitchen/);
+  });
+
+  it('creates a subfolder, which the header shows with its job', async () => {
+    await pressButton(/New subfolder/);
+    fireEvent.changeText(await screen.findByLabelText('Folder name'), 'Sink');
+    await pressButton('Create');
+    await waitForPickerToClose();
+
+    expect(await findHeader('Sink, Kitchen')).toBeOnTheScreen();
+  });
+
+  it("offers the searched text as a new job's name", async () => {
+    fireEvent.changeText(await screen.findByLabelText('Search folders'), 'Mill Lane ');
+
+    await pressButton('New job folder');
+
+    expect(await screen.findByLabelText('Folder name')).toHaveDisplayValue('Mill Lane');
+  });
+});
