@@ -13,19 +13,17 @@ const SEARCH_EQUIVALENTS: Record<string, string> = {
   ß: 'ss',
   þ: 'th',
   ς: 'σ',
-  '‘': "'",
-  '’': "'",
   '“': '"',
   '”': '"',
   '–': '-',
   '—': '-',
 };
 
-/** Folds case, accents and white space. SQLite's own LIKE folds ASCII letters only. */
+/** Folds case, accents, apostrophes and white space. SQLite's own LIKE folds ASCII letters only. */
 export function getSearchKey(text: string): string {
   return normalizeText(text)
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f'‘’]/g, '')
     .toLowerCase()
     .replace(/[^ -~]/g, (character) => SEARCH_EQUIVALENTS[character] ?? character)
     .replace(/\s+/g, ' ')

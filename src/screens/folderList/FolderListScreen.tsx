@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
@@ -53,11 +53,22 @@ export function FolderListScreen(): ReactElement {
       {hasFolders && (
         <SearchField label={t('folderList.search.label')} query={input} onChange={setInput} />
       )}
-      {isSearching && <SearchResults tree={tree} query={query} />}
-      {tree && !isSearching && <JobList tree={tree} onCreate={() => setIsCreating(true)} />}
+      {tree && (
+        <View style={styles.lists}>
+          {/* The jobs stay laid out during a search, which keeps their scroll position. */}
+          <View
+            aria-hidden={isSearching}
+            style={[StyleSheet.absoluteFill, isSearching && styles.hidden]}
+          >
+            <JobList tree={tree} onCreate={() => setIsCreating(true)} />
+          </View>
+          {isSearching && <SearchResults tree={tree} query={query} />}
+        </View>
+      )}
       {isCreating && (
         <NewFolderSheet
           parentId={null}
+          initialName={input.trim()}
           onCreated={openNewFolder}
           onClose={() => setIsCreating(false)}
         />
@@ -67,5 +78,7 @@ export function FolderListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  lists: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   skeleton: { marginHorizontal: GUTTER },
 });

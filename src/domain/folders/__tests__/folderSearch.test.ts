@@ -17,6 +17,7 @@ it.each([
   ['Hauptstraße 5', 'STRASSE'],
   ['Işık', 'isik'],
   ['O’Brien', "o'brien"],
+  ['O’Brien', 'obrien'],
   ['14 Alder Road – deck', 'road - deck'],
   ['14 Alder Road – deck', 'deck alder'],
   ['厨房装修', '厨房'],

@@ -106,3 +106,23 @@ describe('the new folder sheet', () => {
     expect(await screen.findByRole('heading', { name: 'Jobs' })).toBeOnTheScreen();
   });
 });
+
+it('returns from a search to the list as it was', async () => {
+  await renderLibrary({ folders: [{ id: 'job' }, { id: 'loft', parentId: 'job' }] });
+  await pressButton('Subfolders of job');
+  fireEvent.changeText(screen.getByLabelText('Search jobs and notes'), 'roof');
+  await screen.findByText('Nothing matches');
+
+  await pressButton('Clear search');
+
+  expect(await screen.findByText('loft')).toBeOnTheScreen();
+});
+
+it("offers the searched text as a new job's name", async () => {
+  await renderLibrary();
+  fireEvent.changeText(await screen.findByLabelText('Search jobs and notes'), 'Mill Lane');
+
+  await pressButton('New folder');
+
+  expect(await screen.findByLabelText('Folder name')).toHaveDisplayValue('Mill Lane');
+});
