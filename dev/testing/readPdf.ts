@@ -28,6 +28,14 @@ export function readPdfSource(bytes: Uint8Array): string {
   return runFileTool(bytes, 'qpdf', (path) => ['--qdf', path, '-']).toString('latin1');
 }
 
+export function listPdfBookmarks(bytes: Uint8Array): { title: string; pageNumber: number }[] {
+  const json = runFileTool(bytes, 'qpdf', (path) => ['--json', '--json-key=outlines', path]);
+  const { outlines } = JSON.parse(json.toString()) as {
+    outlines: { title: string; destpageposfrom1: number }[];
+  };
+  return outlines.map(({ title, destpageposfrom1 }) => ({ title, pageNumber: destpageposfrom1 }));
+}
+
 /** The sizes are in pixels. */
 export function listPdfImages(
   bytes: Uint8Array,

@@ -1,5 +1,6 @@
 import { captureTestPhoto } from '../../../../dev/testing/captureTestPhoto';
 import {
+  listPdfBookmarks,
   listPdfImages,
   readPdfInfo,
   readPdfPages,
@@ -142,4 +143,23 @@ it('refuses a title of 81 characters', async () => {
   await expect(runExport({ title: 'a'.repeat(81) })).rejects.toMatchObject({
     code: 'text_too_long',
   });
+});
+
+it("bookmarks each subfolder's first page", async () => {
+  const { folder, addFolder, addPhotos, runExport } = await createExportFixture();
+  const bathroom = await addFolder({ parentId: folder.id, name: 'Baño' });
+  const roof = await addFolder({ parentId: folder.id, name: 'Roof' });
+  await addPhotos([
+    {},
+    { folderId: bathroom.id },
+    { folderId: bathroom.id },
+    { folderId: roof.id },
+  ]);
+
+  const { file } = await runExport({ photosPerPage: 1 });
+
+  expect(listPdfBookmarks(file)).toEqual([
+    { title: 'Baño', pageNumber: 3 },
+    { title: 'Roof', pageNumber: 5 },
+  ]);
 });

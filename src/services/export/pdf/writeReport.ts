@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 
 import { getPaperSize } from '../../../domain/export/reportPlan';
 import { getFormatters } from '../../../i18n/formatters';
@@ -76,6 +76,11 @@ export async function writeReport(
       run.signal.throwIfAborted();
       run.onProgress({ stage: 'writing', completedCount, totalCount: report.photos.length });
       await drawPage(await layOutPhotoPage(layout, page, body), index + 2);
+      const [, ...subfolderNames] = page.folderNames;
+      const startsFolder = !isEqual(page.folderNames, report.photoPages[index - 1]?.folderNames);
+      if (startsFolder && subfolderNames.length > 0) {
+        pdf.outline.addItem(subfolderNames.join(' / '));
+      }
       completedCount += page.entries.length;
     }
   });
