@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createJobWithPhotos } from './support/camera';
+import { getButton } from './support/controls';
 import { duplicatePhoto, executeSql } from './support/database';
 import { expect, test } from './support/fixtures';
 import { getPhotoTiles, JOB_NAME, openFolder } from './support/folders';
@@ -40,4 +41,27 @@ test('a long folder keeps its scroll position under the viewer', async ({ phone:
   await closeViewer(page);
 
   await expect(getOldestTile(page)).toBeInViewport();
+});
+
+test('the grid follows the viewer to the last photo shown', async ({ phone: { page } }) => {
+  await getOldestTile(page).click();
+  for (let position = 130; position >= 105; position -= 1) {
+    await getButton(page, 'Previous photo').click();
+    await expect(page.getByText(`${position} of 131`)).toBeVisible();
+  }
+  await page.getByRole('radio', { name: 'After', exact: true }).click();
+
+  await closeViewer(page);
+
+  await expect(page.getByRole('button', { name: /^After photo,/ })).toBeInViewport();
+});
+
+test('starting a selection moves no photo', async ({ phone: { page } }) => {
+  await page.mouse.wheel(0, -300);
+  await expect(getOldestTile(page)).not.toBeInViewport();
+
+  await getButton(page, 'Select photos').click();
+
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /^Before photo,/ })).not.toBeInViewport();
 });

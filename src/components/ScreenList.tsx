@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, type RefObject, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GUTTER } from '../theme/metrics';
@@ -16,10 +16,18 @@ interface ListItem {
 // The newest item is the first. Holding the scroll position would hide it above the viewport.
 const POSITION_OPTIONS = { disabled: true };
 
+interface ScreenListProps<Item> extends FlashListProps<Item> {
+  listRef?: RefObject<FlashListRef<Item> | null>;
+}
+
 /** A virtualized list that fills a screen with a floating bar. */
-export function ScreenList<Item extends ListItem>(props: FlashListProps<Item>): ReactElement {
+export function ScreenList<Item extends ListItem>({
+  listRef: givenRef,
+  ...props
+}: ScreenListProps<Item>): ReactElement {
   const { floatingBarInset } = useBottomInsets();
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = givenRef ?? ownRef;
   useScrollToTop(listRef);
   return (
     <FlashList

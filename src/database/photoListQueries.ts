@@ -69,11 +69,17 @@ export function selectPhotosByNote(
   return selectNewestPhotos(executor, and(hasMatch, IS_PHOTO_VISIBLE), cursor, pageSize);
 }
 
-export async function selectPhotoIds(executor: Executor, list: PhotoList): Promise<string[]> {
+/** `day` is `yyyy-MM-dd` where each photo was taken. Without it, every day is included. */
+export async function selectPhotoIds(
+  executor: Executor,
+  list: PhotoList,
+  day?: string,
+): Promise<string[]> {
+  const captureDay = sql`date(${photos.takenAt} / 1000 + ${photos.utcOffsetMinutes} * 60, 'unixepoch')`;
   const rows = await executor
     .select({ id: photos.id })
     .from(photos)
-    .where(isInList(list))
+    .where(and(isInList(list), day === undefined ? undefined : eq(captureDay, day)))
     .orderBy(...NEWEST_FIRST);
   return rows.map(({ id }) => id);
 }

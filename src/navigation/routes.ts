@@ -17,9 +17,11 @@ export type RootParamList = {
   /** `photoId` is either photo of the pair. */
   Compare: { photoId: string };
   Export: { folderId: string; photoIds?: string[] };
-  FolderDetail: { folderId: string };
+  /** The grid scrolls to `viewedPhotoId`, then clears it. */
+  FolderDetail: { folderId: string; viewedPhotoId?: string };
   Markup: { photoId: string };
-  PhotoViewer: { photoId: string; folderId: string; tagFilter: TagFilter };
+  /** `gridRouteKey` is the FolderDetail route that receives `viewedPhotoId`. */
+  PhotoViewer: { photoId: string; folderId: string; tagFilter: TagFilter; gridRouteKey?: string };
   SignIn: { isSwitchingAccount: boolean } | undefined;
   SiteLocation: { folderId: string };
   Team: { folderId: string; firstSection: 'members' | 'links' };

@@ -41,7 +41,13 @@ export function FolderContent({ tree, folder }: FolderProps): ReactElement {
         selection={selection}
         header={
           <View style={styles.header}>
-            {!selection.isOverviewHidden && <FolderOverview tree={tree} folder={folder} />}
+            {/* Removing the overview for a selection would move every photo. */}
+            <View
+              aria-hidden={selection.isActive}
+              style={[styles.overview, selection.isActive && styles.inactive]}
+            >
+              <FolderOverview tree={tree} folder={folder} />
+            </View>
             {hasPhotos && (
               <TagFilterControl
                 counts={tagCounts}
@@ -75,5 +81,7 @@ export function FolderContent({ tree, folder }: FolderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: 4 },
+  header: { gap: GAP, paddingHorizontal: GUTTER },
+  overview: { gap: GAP },
+  inactive: { opacity: 0.45, pointerEvents: 'none' },
 });

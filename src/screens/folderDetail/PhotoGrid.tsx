@@ -1,19 +1,22 @@
+import { useRoute } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { range } from 'es-toolkit';
-import { type ReactElement, useCallback, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ErrorState } from '../../components/ErrorState';
-import { ListHeading, ScreenList } from '../../components/ScreenList';
+import { ScreenList } from '../../components/ScreenList';
 import { Skeleton } from '../../components/Skeleton';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import type { PhotoList } from '../../database/photoListQueries';
 import type { Photo } from '../../domain/photos/photo';
 import { loadNextPage } from '../../hooks/loadNextPage';
-import { useFormatters } from '../../hooks/useFormatters';
 import { usePhotoPages } from '../../hooks/usePhotos';
 import { useAppNavigation } from '../../navigation/routes';
 import { GUTTER } from '../../theme/metrics';
+import { DayHeading } from './DayHeading';
+import { useScrollToViewedPhoto } from './useScrollToViewedPhoto';
 import { type GridItem, listGridItems } from './gridItems';
 import { PhotoTile } from './PhotoTile';
 import type { PhotoSelection } from './usePhotoSelection';
@@ -31,7 +34,8 @@ interface PhotoGridProps {
 export function PhotoGrid({ list, selection, header, emptyState }: PhotoGridProps): ReactElement {
   const { folderId, tagFilter } = list;
   const navigation = useAppNavigation();
-  const { formatDayHeading } = useFormatters();
+  const gridRouteKey = useRoute().key;
+  const listRef = useRef<FlashListRef<GridItem>>(null);
   const refreshControl = useRefreshControl();
   const pages = usePhotoPages(list);
   const columnCount = Math.max(
@@ -42,10 +46,12 @@ export function PhotoGrid({ list, selection, header, emptyState }: PhotoGridProp
     () => listGridItems(pages.data ?? [], columnCount),
     [pages.data, columnCount],
   );
+  useScrollToViewedPhoto(listRef, list, pages, items);
 
   const openPhoto = useCallback(
-    (photoId: string) => navigation.navigate('PhotoViewer', { photoId, folderId, tagFilter }),
-    [navigation, folderId, tagFilter],
+    (photoId: string) =>
+      navigation.navigate('PhotoViewer', { photoId, folderId, tagFilter, gridRouteKey }),
+    [navigation, folderId, tagFilter, gridRouteKey],
   );
 
   function renderTile(photo: Photo): ReactElement {
@@ -61,7 +67,9 @@ export function PhotoGrid({ list, selection, header, emptyState }: PhotoGridProp
 
   function renderItem({ item }: { item: GridItem }): ReactElement {
     if (item.type === 'day') {
-      return <ListHeading title={formatDayHeading(item.captureTime)} />;
+      return (
+        <DayHeading captureTime={item.captureTime} photos={item.photos} selection={selection} />
+      );
     }
     // Cells are keyed by column, so that a recycled row keeps its image views.
     return (
@@ -77,6 +85,7 @@ export function PhotoGrid({ list, selection, header, emptyState }: PhotoGridProp
 
   return (
     <ScreenList
+      listRef={listRef}
       data={items}
       renderItem={renderItem}
       refreshControl={refreshControl}

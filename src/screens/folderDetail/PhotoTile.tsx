@@ -3,6 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Check from 'lucide-react-native/icons/check';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,10 +50,12 @@ export const PhotoTile = memo(function PhotoTile({
   const hasAccount = useHasAccount();
   const syncState = !hasAccount || photo.syncState === 'synced' ? null : photo.syncState;
   const initials = getInitials(photo.uploaderName ?? '');
+  const hasNote = photo.note !== '';
   const label = compact([
     getPhotoLabel(photo),
     photo.uploaderName && t('folderDetail.photo.uploader', { name: photo.uploaderName }),
     syncState && t(`folderDetail.photo.${syncState}`),
+    hasNote && t('folderDetail.photo.note'),
   ]).join(', ');
 
   return (
@@ -71,6 +74,11 @@ export const PhotoTile = memo(function PhotoTile({
         {isSelected !== undefined && (
           <View style={[styles.marker, styles.checkbox, isSelected && styles.checked]}>
             {isSelected && <Icon icon={Check} size={14} color="onBrand" />}
+          </View>
+        )}
+        {isSelected === undefined && hasNote && (
+          <View style={[styles.marker, styles.note]}>
+            <Icon icon={MessageSquareText} size={13} color="onMedia" />
           </View>
         )}
         {syncState !== null && (
@@ -116,6 +124,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     boxShadow: shadows.control,
   },
   checked: { backgroundColor: colors.brand },
+  note: { top: 6, right: 6, backgroundColor: colors.mediaOverlay },
   syncState: { bottom: 6, left: 6, backgroundColor: colors.mediaOverlay },
   initials: { right: 6, bottom: 6, paddingHorizontal: 6, backgroundColor: colors.mediaOverlay },
 }));

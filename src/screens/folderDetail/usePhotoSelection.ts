@@ -1,16 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { difference } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 
 import type { PhotoList } from '../../database/photoListQueries';
 import { toggleId } from '../../domain/records';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { usePhotoIds } from '../../hooks/usePhotos';
-import { usePlatform } from '../../hooks/useServiceContext';
+import { useServiceContext } from '../../hooks/useServiceContext';
+import { listPhotoIds } from '../../services/library/readLibrary';
+
+interface DayChange {
+  /** `yyyy-MM-dd`. */
+  day: string;
+  isSelected: boolean;
+}
 
 export interface PhotoSelection {
   isActive: boolean;
-  /** False after a long press, so that the pressed photo stays under the finger. */
-  isOverviewHidden: boolean;
   /** Only photos that the list shows, so that no action reaches one that the user cannot see. */
   photoIds: string[];
   isAllSelected: boolean;
@@ -20,14 +27,16 @@ export interface PhotoSelection {
   /** Starts the selection if there is none. */
   togglePhoto: (photoId: string) => void;
   toggleAll: () => void;
+  /** Includes the day's photos that the grid has not loaded. */
+  setDaySelected: (change: DayChange) => void;
 }
 
 export function usePhotoSelection(list: PhotoList): PhotoSelection {
-  const { haptics } = usePlatform();
+  const context = useServiceContext();
+  const { haptics } = context.platform;
   const isFocused = useIsFocused();
   const { data: listedIds } = usePhotoIds(list);
   const [markedIds, setMarkedIds] = useState<ReadonlySet<string> | null>(null);
-  const [isOverviewHidden, setIsOverviewHidden] = useState(false);
 
   const photoIds = useMemo(
     () => listedIds?.filter((id) => markedIds?.has(id)) ?? [],
@@ -43,27 +52,29 @@ export function usePhotoSelection(list: PhotoList): PhotoSelection {
     [haptics],
   );
 
-  function startSelection(): void {
-    setMarkedIds(new Set());
-    setIsOverviewHidden(true);
-  }
+  const { mutate: setDaySelected } = useMutation({
+    mutationFn: ({ day }: DayChange) => listPhotoIds(context, list, day),
+    onSuccess: (dayIds, { isSelected }) =>
+      setMarkedIds(
+        (ids) => ids && new Set(isSelected ? [...ids, ...dayIds] : difference([...ids], dayIds)),
+      ),
+  });
 
   function endSelection(): void {
     setMarkedIds(null);
-    setIsOverviewHidden(false);
   }
 
   useBackHandler(markedIds !== null && isFocused, endSelection);
 
   return {
     isActive: markedIds !== null,
-    isOverviewHidden,
     photoIds,
     isAllSelected,
     isSelected: (photoId) => markedIds?.has(photoId) ?? false,
-    startSelection,
+    startSelection: () => setMarkedIds(new Set()),
     endSelection,
     togglePhoto,
+    setDaySelected,
     toggleAll: () => setMarkedIds(new Set(isAllSelected ? [] : listedIds)),
   };
 }

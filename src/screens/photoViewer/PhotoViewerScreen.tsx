@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,14 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
       showToast(t('viewer.removedElsewhere'), 'warning');
     }
   }, [removedPhotoId, showToast, t]);
+
+  const { gridRouteKey } = route.params;
+  const viewedPhotoId = photo?.id;
+  useEffect(() => {
+    if (gridRouteKey !== undefined) {
+      navigation.dispatch({ ...CommonActions.setParams({ viewedPhotoId }), source: gridRouteKey });
+    }
+  }, [navigation, gridRouteKey, viewedPhotoId]);
 
   useGoBackWhen(isEmpty);
 

@@ -63,8 +63,12 @@ export async function findNewestPhoto(
   return photo ?? null;
 }
 
-export function listPhotoIds({ database }: ServiceContext, list: PhotoList): Promise<string[]> {
-  return selectPhotoIds(database.reader, list);
+export function listPhotoIds(
+  { database }: ServiceContext,
+  list: PhotoList,
+  day?: string,
+): Promise<string[]> {
+  return selectPhotoIds(database.reader, list, day);
 }
 
 export function listPhotoEntries(

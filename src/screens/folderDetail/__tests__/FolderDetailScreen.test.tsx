@@ -159,3 +159,35 @@ describe('crew', () => {
     expect(await findOption(/Both/)).toBeDisabled();
   });
 });
+
+it('marks only the tile of a photo that has a note', async () => {
+  await openJob({ photos: [{ note: 'Cracked tile' }, { note: '' }] });
+
+  expect(await screen.findAllByLabelText(/has a note$/)).toHaveLength(1);
+});
+
+describe('"Select day"', () => {
+  // Both times are on 11 March in UTC. The first day has more photos than one page of the grid.
+  const firstDayPhoto = { takenAt: Date.parse('2026-03-11T09:00-07:00'), utcOffsetMinutes: -420 };
+  const otherDayPhoto = { takenAt: Date.parse('2026-03-10T23:30-07:00'), utcOffsetMinutes: -420 };
+
+  beforeEach(async () => {
+    await openJob({ photos: [...Array(130).fill(firstDayPhoto), otherDayPhoto] });
+  });
+
+  it('selects every photo of that day', async () => {
+    await pressButton('Select photos');
+
+    await pressButton(/^Select day/);
+
+    expect(await screen.findByText('130 selected')).toBeOnTheScreen();
+  });
+
+  it("leaves the other days' photos selected when it deselects", async () => {
+    await selectAllPhotos(131);
+
+    await pressButton(/^Deselect day/);
+
+    expect(await screen.findByText('1 selected')).toBeOnTheScreen();
+  });
+});
