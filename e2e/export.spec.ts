@@ -2,10 +2,12 @@ import { checkPdf, listPdfImages, readPdfPages } from '../dev/testing/readPdf';
 import { checkZip, listZipEntries, readZipEntry } from '../dev/testing/readZip';
 import { expectNoAxeViolations } from './support/accessibility';
 import { addPhotos, listOriginalPaths } from './support/camera';
+import { getButton } from './support/controls';
 import { duplicatePhoto } from './support/database';
 import { createExportFile, openExport, pauseResizing } from './support/export';
 import { expect, test } from './support/fixtures';
 import { createJob, createSubfolder, openFolder, selectPhotos } from './support/folders';
+import { closeViewer, createCloudOnlyPhoto } from './support/viewer';
 
 const CAPTURE_NAME_PATTERN = /JOB_\d{8}_\d{6}_\w{4}\.jpg/g;
 
@@ -154,4 +156,23 @@ test.describe('on the Export screen', () => {
     const sharedFiles = await phone.getRecord('sharedFiles');
     expect(sharedFiles.map(({ name }) => name)).toEqual(['Kitchen Refit.zip']);
   });
+});
+
+test('a cloud-only photo that was left out is in the report after "Try again"', async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await createCloudOnlyPhoto(phone);
+  await phone.setState({ connectionType: 'offline' });
+  await closeViewer(page);
+  await addPhotos(phone, 1);
+  await openExport(page);
+  await createExportFile(phone, 'PDF');
+  await expect(page.getByRole('heading', { name: '1 photo was left out' })).toBeVisible();
+
+  await phone.setState({ connectionType: 'wifi' });
+  await getButton(page, 'Try again').click();
+
+  const [{ bytes }] = await phone.receiveSharedFiles();
+  expect(readPdfPages(bytes)[1].match(CAPTURE_NAME_PATTERN)).toHaveLength(2);
 });

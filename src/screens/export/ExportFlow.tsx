@@ -39,6 +39,11 @@ export function ExportFlow({ source, tree, photos }: ExportFlowProps): ReactElem
   const { isRunning, progress, result, error, startExport, shareResult, resetExport } = useExport();
   usePreventRemove(isRunning, () => setIsConfirmingStop(true));
 
+  function submitExport(): void {
+    setIsConfirmingStop(false);
+    startExport({ source, options, title });
+  }
+
   const photoCountText = t('common.photoCount', { count: content.photos.length });
   return (
     <Screen>
@@ -62,10 +67,7 @@ export function ExportFlow({ source, tree, photos }: ExportFlowProps): ReactElem
             resetExport();
             setTitle(text);
           }}
-          onSubmit={() => {
-            setIsConfirmingStop(false);
-            startExport({ source, options, title });
-          }}
+          onSubmit={submitExport}
         />
       )}
       {isRunning && (
@@ -81,6 +83,7 @@ export function ExportFlow({ source, tree, photos }: ExportFlowProps): ReactElem
           result={result}
           photos={content.photos}
           onShare={() => shareResult(result)}
+          onRetry={submitExport}
           onReset={resetExport}
         />
       )}

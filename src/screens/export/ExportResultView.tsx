@@ -24,6 +24,7 @@ interface ExportResultViewProps {
   result: ExportResult;
   photos: ExportPhoto[];
   onShare: () => void;
+  onRetry: () => void;
   onReset: () => void;
 }
 
@@ -31,6 +32,7 @@ export function ExportResultView({
   result,
   photos,
   onShare,
+  onRetry,
   onReset,
 }: ExportResultViewProps): ReactElement {
   const { t } = useTranslation();
@@ -62,22 +64,26 @@ export function ExportResultView({
         </View>
       }
     >
-      {/* Without the illustration, the skipped photos start on the first screen. */}
+      {/* Without the illustration, the count of skipped photos shows above the share sheet. */}
       <EmptyState
         illustration={isComplete ? <PhotoStack photos={photos} /> : undefined}
-        title={t(`export.${format}.ready`)}
+        title={
+          isComplete
+            ? t(`export.${format}.ready`)
+            : t('export.skipped.title', { count: skippedPhotos.length })
+        }
       >
         <ListCard style={styles.file}>
           <ListRow
             icon={format === 'pdf' ? FileCheck : FileArchive}
-            tone="success"
+            tone={isComplete ? 'success' : 'warning'}
             title={fileName}
             subtitle={`${t('common.photoCount', { count: photoCount })} · ${formatBytes(bytes)}`}
           />
         </ListCard>
         <Button variant="link" label={t('export.result.changeOptions')} onPress={onReset} />
       </EmptyState>
-      {!isComplete && <SkippedPhotoList skippedPhotos={skippedPhotos} />}
+      {!isComplete && <SkippedPhotoList skippedPhotos={skippedPhotos} onRetry={onRetry} />}
     </ScreenScrollView>
   );
 }

@@ -13,9 +13,10 @@ const PAGE_SIZE = 30;
 
 interface SkippedPhotoListProps {
   skippedPhotos: SkippedPhoto[];
+  onRetry: () => void;
 }
 
-export function SkippedPhotoList({ skippedPhotos }: SkippedPhotoListProps): ReactElement {
+export function SkippedPhotoList({ skippedPhotos, onRetry }: SkippedPhotoListProps): ReactElement {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const hasFailedDownload = skippedPhotos.some(({ reason }) => reason === 'notDownloaded');
@@ -25,8 +26,8 @@ export function SkippedPhotoList({ skippedPhotos }: SkippedPhotoListProps): Reac
       <Banner
         icon={ImageOff}
         tone="warning"
-        title={t('export.skipped.title', { count: skippedPhotos.length })}
         message={t(`export.skipped.advice.${hasFailedDownload ? 'notDownloaded' : 'unreadable'}`)}
+        action={hasFailedDownload ? { label: t('common.retry'), onPress: onRetry } : undefined}
       />
       <ListCard>
         {skippedPhotos.slice(0, visibleCount).map(({ photo, reason }) => (
