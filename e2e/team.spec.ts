@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { waitForMail } from '../dev/devServerClient';
 import { createEmail, signInNewUser } from './support/account';
 import { addPhotos } from './support/camera';
@@ -15,6 +17,7 @@ import {
 } from './support/folders';
 import { waitForBackup } from './support/sync';
 import {
+  acceptInvite,
   createSharedJob,
   getInviteCard,
   getInviteField,
@@ -181,4 +184,39 @@ test('"Needs connection" gives way to the members after a reconnect', async ({ p
   await phone.setState({ connectionType: 'wifi' });
   await expect(page.getByText('Dana Moss (you)')).toBeVisible();
   await expect(page.getByText('Needs connection')).toBeHidden();
+});
+
+test.describe('a second job', () => {
+  async function openSecondTeam(page: Page) {
+    await getButton(page, 'Back').click();
+    await returnToJobs(page);
+    await createJob(page, 'Gym');
+    await getButton(page, 'Invite').click();
+  }
+
+  test("offers the first job's crew", async ({ phone: owner, openPhone }) => {
+    const crew = await openPhone('crew');
+    await createSharedJob(owner, crew);
+    await openSecondTeam(owner.page);
+
+    await getButton(owner.page, 'Add Dana Moss').click();
+    await getButton(owner.page, 'Invite').click();
+
+    await expect(crew.page.getByRole('group', { name: 'Invite to Gym' })).toBeVisible();
+  });
+
+  test('removes a person from both jobs at once', async ({ phone: owner, openPhone }) => {
+    const crew = await openPhone('crew');
+    await openNewTeam(owner);
+    const email = await inviteCrew(owner, crew);
+    await acceptInvite(crew.page);
+    await openSecondTeam(owner.page);
+    await sendInvites(owner.page, email);
+
+    await owner.page.getByRole('button', { name: /Pending$/ }).click();
+    await owner.page.getByRole('button', { name: 'Remove from all your folders' }).click();
+    await pressSheetButton(owner.page, 'Remove');
+
+    await expect(crew.page.getByText('Create your first job folder')).toBeVisible();
+  });
 });

@@ -58,6 +58,7 @@ OPERATIONS = {
     "delete_photo": ("DELETE", f"{PHOTO}/file", [204, 403, 403]),
     "invite": ("POST", f"{FOLDER}/invites", [200, 403, 403]),
     "list_members": ("GET", f"{FOLDER}/members", [200, 200, 200]),
+    "remove_from_all_folders": ("DELETE", "/crew/{membership_id}", [204, 403, 403]),
     "accept_others_invite": ("POST", "/invites/{membership_id}/accept", [404, 404, 404]),
     "cancel_others_invite": ("DELETE", "/memberships/{membership_id}", [204, 403, 403]),
     "create_link": ("POST", f"{FOLDER}/links", [200, 403, 403]),

@@ -27,6 +27,15 @@ export async function fetchMembers(client: ApiClient, folderId: string): Promise
   return members.map(convertMemberResponse);
 }
 
+export async function fetchCrew(client: ApiClient): Promise<Member[]> {
+  const members = await requestJson<MemberResponse[]>(client, { method: 'GET', url: '/crew' });
+  return members.map(convertMemberResponse);
+}
+
+export function deleteCrewMember(client: ApiClient, membershipId: string): Promise<void> {
+  return requestNoContent(client, { method: 'DELETE', url: `/crew/${membershipId}` });
+}
+
 export async function postInvite(
   client: ApiClient,
   folderId: string,

@@ -5,10 +5,14 @@ import type { PairSide } from '../domain/photos/pairs';
 /** Every commit to the phone's database invalidates the keys that start with this one. */
 export const DATABASE_KEY = 'database';
 
+/** An invite or a removal invalidates the keys that start with this one. */
+export const MEMBERS_KEY = 'members';
+
 export const queryKeys = {
   accountUsage: ['accountUsage'],
   businessDetails: [DATABASE_KEY, 'businessDetails'],
   cameraPermission: ['cameraPermission'],
+  crew: [MEMBERS_KEY, 'crew'],
   exportPhotos: (folderIds: string[] | undefined) =>
     [DATABASE_KEY, 'exportPhotos', folderIds] as const,
   folderChoice: [DATABASE_KEY, 'folderChoice'],
@@ -18,7 +22,7 @@ export const queryKeys = {
   hasPulledLibrary: [DATABASE_KEY, 'hasPulledLibrary'],
   invites: ['invites'],
   links: (folderId: string) => ['links', folderId] as const,
-  members: (folderId: string) => ['members', folderId] as const,
+  members: (folderId: string) => [MEMBERS_KEY, 'folder', folderId] as const,
   newestPhoto: (folderId: string | null) => [DATABASE_KEY, 'newestPhoto', folderId] as const,
   noteSearch: (query: string) => [DATABASE_KEY, 'noteSearch', query] as const,
   pairCandidates: (folderId: string, side: PairSide) =>

@@ -5,14 +5,17 @@ from tests.library import (
     download_file,
     get_cursor,
     get_error,
+    get_json,
     get_photo,
     pull_changes,
 )
 from tests.teams.requests import (
     accept_invite,
     delete_membership,
+    list_invites,
     list_member_emails,
     list_members,
+    send_invite,
 )
 
 
@@ -96,3 +99,54 @@ async def test_stranger_cannot_see_membership(stranger_client, membership):
     response = await delete_membership(stranger_client, membership)
 
     assert get_error(response) == (404, "membership_not_found")
+
+
+async def test_crew_list_covers_all_own_folders(owner_client, membership):
+    other_folder = await create_folder(owner_client, "Gym")
+    other_invite = get_json(await send_invite(owner_client, other_folder, "lee@example.com"))
+
+    assert get_json(await owner_client.get("/crew")) == [other_invite, membership]
+
+
+async def test_crew_list_omits_folders_of_other_owners(invitee_client, membership):
+    assert get_json(await invitee_client.get("/crew")) == []
+
+
+async def test_crew_removal_ends_every_membership(
+    owner_client, invitee_client, folder, membership, session_factory
+):
+    other_folder = await create_folder(owner_client, "Gym")
+    subfolder = await create_folder(owner_client, "Showers", other_folder)
+    await add_crew(session_factory, subfolder, invitee_client)
+    await add_crew(session_factory, other_folder, invitee_client)
+    cursor = await get_cursor(invitee_client)
+
+    await owner_client.delete(f"/crew/{membership['id']}")
+
+    changes = await pull_changes(invitee_client, cursor)
+    assert set(changes["removedFolderIds"]) == {folder["id"], other_folder["id"], subfolder["id"]}
+
+
+async def test_crew_removal_cancels_pending_invites(owner_client, invitee_client, membership):
+    await send_invite(owner_client, await create_folder(owner_client, "Gym"), membership["email"])
+
+    await owner_client.delete(f"/crew/{membership['id']}")
+
+    assert await list_invites(invitee_client) == []
+
+
+async def test_crew_removal_keeps_other_members(owner_client, crew_client, folder, membership):
+    await owner_client.delete(f"/crew/{membership['id']}")
+
+    assert crew_client.user.email in await list_member_emails(owner_client, folder)
+
+
+async def test_crew_removal_keeps_memberships_of_other_owners(
+    owner_client, stranger_client, invitee_client, membership, session_factory
+):
+    other_folder = await create_folder(stranger_client, "Gym")
+    await add_crew(session_factory, other_folder, invitee_client)
+
+    await owner_client.delete(f"/crew/{membership['id']}")
+
+    assert membership["email"] in await list_member_emails(stranger_client, other_folder)

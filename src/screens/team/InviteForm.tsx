@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { UnsavedChangesGuard } from '../../components/sheets/UnsavedChangesGuard';
 import { TextField } from '../../components/TextField';
-import { queryKeys } from '../../hooks/queryKeys';
+import type { Member } from '../../domain/sharing';
+import { MEMBERS_KEY } from '../../hooks/queryKeys';
 import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useServiceContext } from '../../hooks/useServiceContext';
@@ -14,12 +15,15 @@ import { useShowToast } from '../../hooks/useShowToast';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { inviteMembers } from '../../services/sharing/team';
 import { RADII } from '../../theme/metrics';
+import { CrewSuggestions } from './CrewSuggestions';
 
 interface InviteFormProps {
   folderId: string;
+  /** The memberships of the owner's other folders whose people are not in this one. */
+  otherCrew: Member[];
 }
 
-export function InviteForm({ folderId }: InviteFormProps): ReactElement {
+export function InviteForm({ folderId, otherCrew }: InviteFormProps): ReactElement {
   const { t } = useTranslation();
   const context = useServiceContext();
   const queryClient = useQueryClient();
@@ -42,7 +46,7 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
       if (failures.length < results.length) {
         showToast(t('team.invite.sent', { count: results.length - failures.length }));
       }
-      void queryClient.invalidateQueries({ queryKey: queryKeys.members(folderId) });
+      void queryClient.invalidateQueries({ queryKey: [MEMBERS_KEY] });
     },
     onError: (error) => setErrorMessage(getErrorMessage(t, error)),
     meta: { isErrorInline: true },
@@ -53,6 +57,7 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
     setErrorMessage(null);
   }
 
+  const typedEmails = input.toLowerCase().split(/[\s,;]+/);
   const button = (
     <Button
       isCompact
@@ -83,6 +88,12 @@ export function InviteForm({ folderId }: InviteFormProps): ReactElement {
         onSubmitEditing={() => submission.mutate()}
       />
       {hasLargeText && button}
+      {!submission.isPending && (
+        <CrewSuggestions
+          memberships={otherCrew.filter(({ email }) => !typedEmails.includes(email))}
+          onSelect={(email) => changeInput(`${input} ${email}`.trim())}
+        />
+      )}
       <UnsavedChangesGuard hasChanges={input.trim() !== ''} />
     </View>
   );

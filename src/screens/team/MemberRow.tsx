@@ -26,9 +26,11 @@ const TONES = {
 interface MemberRowProps {
   folder: Folder;
   member: Member;
+  /** How many of the user's own folders this person is in or invited to. */
+  folderCount: number;
 }
 
-export function MemberRow({ folder, member }: MemberRowProps): ReactElement {
+export function MemberRow({ folder, member, folderCount }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const actor = useActor();
@@ -80,6 +82,7 @@ export function MemberRow({ folder, member }: MemberRowProps): ReactElement {
         <MemberSheets
           member={member}
           membershipId={editableId}
+          folderCount={folderCount}
           ancestorName={ancestorName}
           isMenuOpen={isMenuOpen}
           onMenuClose={() => setIsMenuOpen(false)}

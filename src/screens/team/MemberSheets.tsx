@@ -1,21 +1,26 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
 import Send from 'lucide-react-native/icons/send';
 import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { OptionSheet, type SheetOption } from '../../components/sheets/OptionSheet';
 import { getMemberName, type Member } from '../../domain/sharing';
-import { queryKeys } from '../../hooks/queryKeys';
+import { MEMBERS_KEY } from '../../hooks/queryKeys';
 import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
-import { endMembership, inviteMembers } from '../../services/sharing/team';
+import { endAllMemberships, endMembership, inviteMembers } from '../../services/sharing/team';
+
+type RemovalScope = 'folder' | 'allFolders';
 
 interface MemberSheetsProps {
   member: Member;
   membershipId: string;
+  folderCount: number;
   /** Set when the membership belongs to a folder above the open one. */
   ancestorName: string | null;
   isMenuOpen: boolean;
@@ -26,6 +31,7 @@ interface MemberSheetsProps {
 export function MemberSheets({
   member,
   membershipId,
+  folderCount,
   ancestorName,
   isMenuOpen,
   onMenuClose,
@@ -34,18 +40,24 @@ export function MemberSheets({
   const context = useServiceContext();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [scopeToConfirm, setScopeToConfirm] = useState<RemovalScope | null>(null);
   const name = getMemberName(member);
   const isPending = member.status === 'pending';
 
   const removal = useGuardedMutation({
-    mutationFn: () => endMembership(context, membershipId),
-    onSuccess() {
-      setIsConfirming(false);
-      showToast(isPending ? t('team.invite.cancelled') : t('team.remove.done', { name }));
+    mutationFn: (scope: RemovalScope) =>
+      scope === 'folder'
+        ? endMembership(context, membershipId)
+        : endAllMemberships(context, membershipId),
+    onSuccess(_result, scope) {
+      setScopeToConfirm(null);
+      showToast(
+        isPending && scope === 'folder'
+          ? t('team.invite.cancelled')
+          : t('team.remove.done', { name }),
+      );
     },
-    onSettled: () =>
-      queryClient.invalidateQueries({ queryKey: queryKeys.members(member.folderId) }),
+    onSettled: () => queryClient.invalidateQueries({ queryKey: [MEMBERS_KEY] }),
   });
   const resend = useGuardedMutation({
     async mutationFn() {
@@ -64,8 +76,16 @@ export function MemberSheets({
     title: t(isPending ? 'team.invite.cancel' : 'team.remove.action'),
     disabledReason:
       ancestorName === null ? null : t('team.remove.inherited', { folderName: ancestorName }),
-    onPress: isPending ? removal.mutate : () => setIsConfirming(true),
+    onPress: () => (isPending ? removal.mutate('folder') : setScopeToConfirm('folder')),
   };
+  const removeAllOption: SheetOption = {
+    icon: UserX,
+    tone: 'danger',
+    title: t('team.removeAll.action'),
+    subtitle: t('account.folderCount', { count: folderCount }),
+    onPress: () => setScopeToConfirm('allFolders'),
+  };
+  const textKey = scopeToConfirm === 'folder' ? 'remove' : 'removeAll';
 
   return (
     <>
@@ -73,19 +93,23 @@ export function MemberSheets({
         <OptionSheet
           title={name}
           subtitle={name === member.email ? undefined : member.email}
-          options={isPending ? [resendOption, removeOption] : [removeOption]}
+          options={compact([
+            isPending && resendOption,
+            removeOption,
+            folderCount > 1 && removeAllOption,
+          ])}
           onClose={onMenuClose}
         />
       )}
-      {isConfirming && (
+      {scopeToConfirm !== null && (
         <ConfirmSheet
-          title={t('team.remove.title', { name })}
-          message={t('team.remove.message')}
+          title={t(`team.${textKey}.title`, { name })}
+          message={t(`team.${textKey}.message`)}
           confirmLabel={t('team.remove.confirm')}
           isDestructive
           isLoading={removal.isPending}
-          onConfirm={removal.mutate}
-          onClose={() => setIsConfirming(false)}
+          onConfirm={() => removal.mutate(scopeToConfirm)}
+          onClose={() => setScopeToConfirm(null)}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ import { useServerQuery } from '../../hooks/useServerQuery';
 import { useActor } from '../../hooks/useSession';
 import { useSyncBlocker } from '../../hooks/useSyncBlocker';
 import type { RootParamList } from '../../navigation/routes';
-import { listMembers } from '../../services/sharing/team';
+import { listCrew, listMembers } from '../../services/sharing/team';
 import { InviteForm } from './InviteForm';
 import { LeaveSection } from './LeaveSection';
 import { LinksSection } from './LinksSection';
@@ -36,6 +37,7 @@ export function TeamContent({ folder, firstSection }: TeamContentProps): ReactEl
     error,
     refetch,
   } = useServerQuery(queryKeys.members(folder.id), (context) => listMembers(context, folder.id));
+  const { data: crew = [] } = useServerQuery(queryKeys.crew, listCrew);
   const isOffline = useSyncBlocker() === 'offline';
   const offlineNotice = {
     icon: WifiOff,
@@ -71,9 +73,19 @@ export function TeamContent({ folder, firstSection }: TeamContentProps): ReactEl
       <SectionHeader title={t('team.members.title')} />
       <ListCard>
         {members.map((member) => (
-          <MemberRow key={member.id ?? member.userId} folder={folder} member={member} />
+          <MemberRow
+            key={member.id ?? member.userId}
+            folder={folder}
+            member={member}
+            folderCount={crew.filter(({ email }) => email === member.email).length}
+          />
         ))}
-        {isOwner && <InviteForm folderId={folder.id} />}
+        {isOwner && (
+          <InviteForm
+            folderId={folder.id}
+            otherCrew={differenceBy(crew, members, ({ email }) => email)}
+          />
+        )}
       </ListCard>
       {firstSection === 'members' && linksSection}
       {ownMembershipId !== null && (

@@ -1,7 +1,9 @@
 import type { ApiClient } from '../../api/ApiClient';
 import { ApiError, isRefusal } from '../../api/ApiError';
 import {
+  deleteCrewMember,
   deleteMembership,
+  fetchCrew,
   fetchInvites,
   fetchMembers,
   postInvite,
@@ -41,6 +43,11 @@ export async function listMembers(context: ServiceContext, folderId: string): Pr
   return (await isFolderOnServer(context, folderId))
     ? fetchMembers(getApiClient(context), folderId)
     : [buildOwner(getSession(context).account.user, folderId)];
+}
+
+/** The memberships and pending invites of all the user's own folders, newest first. */
+export async function listCrew(context: ServiceContext): Promise<Member[]> {
+  return fetchCrew(getApiClient(context));
 }
 
 async function sendInvite(
@@ -99,6 +106,15 @@ export async function acceptInvite(context: ServiceContext, inviteId: string): P
 /** Declines or cancels an invite, or removes a member. */
 export async function endMembership(context: ServiceContext, membershipId: string): Promise<void> {
   await deleteMembership(getApiClient(context), membershipId);
+  await pullMembershipChange(context);
+}
+
+/** Removes the person of `membershipId` from all the user's own folders, invites included. */
+export async function endAllMemberships(
+  context: ServiceContext,
+  membershipId: string,
+): Promise<void> {
+  await deleteCrewMember(getApiClient(context), membershipId);
   await pullMembershipChange(context);
 }
 

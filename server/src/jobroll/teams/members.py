@@ -65,6 +65,17 @@ async def list_members(
     return [build_owner_response(folder, owner), *crew]
 
 
+async def list_crew(session: AsyncSession, owner_id: UUID) -> list[MemberResponse]:
+    rows = await session.execute(
+        select(Membership, User)
+        .join(Folder, Folder.id == Membership.folder_id)
+        .outerjoin(User, User.id == Membership.user_id)
+        .where(Folder.owner_id == owner_id)
+        .order_by(Membership.created_at.desc())
+    )
+    return [build_crew_response(membership, member) for membership, member in rows]
+
+
 async def lock_membership(session: AsyncSession, membership_id: UUID) -> tuple[Membership, Folder]:
     """Lock the membership's tree, then read it. The caller checks who may change it."""
     owner_ids = await session.scalars(
@@ -77,17 +88,42 @@ async def lock_membership(session: AsyncSession, membership_id: UUID) -> tuple[M
     return membership, await session.get_one(Folder, membership.folder_id)
 
 
-async def delete_membership(session: AsyncSession, user: User, membership_id: UUID) -> None:
-    """Decline or leave as the invitee; cancel or remove as the owner."""
-    membership, folder = await lock_membership(session, membership_id)
-    if membership.invited_email != user.email:
-        access = await find_folder_access(session, user.id, folder.id)
-        if access is None:
-            raise MembershipNotFoundError(membership_id)
-        require_owner(access)
+async def require_membership_owner(
+    session: AsyncSession, user: User, membership: Membership
+) -> None:
+    access = await find_folder_access(session, user.id, membership.folder_id)
+    if access is None:
+        raise MembershipNotFoundError(membership.id)
+    require_owner(access)
 
+
+async def end_membership(session: AsyncSession, membership: Membership, folder: Folder) -> None:
     await session.delete(membership)
     if membership.user_id is None:
         await notify_invite_change(session, folder, membership.invited_email)
     else:
         await record_membership_change(session, folder, membership.user_id)
+
+
+async def delete_membership(session: AsyncSession, user: User, membership_id: UUID) -> None:
+    """Decline or leave as the invitee; cancel or remove as the owner."""
+    membership, folder = await lock_membership(session, membership_id)
+    if membership.invited_email != user.email:
+        await require_membership_owner(session, user, membership)
+    await end_membership(session, membership, folder)
+
+
+async def delete_crew_member(session: AsyncSession, owner: User, membership_id: UUID) -> None:
+    """End every membership in the folders of `owner` that has the address of `membership_id`."""
+    selected_membership, _ = await lock_membership(session, membership_id)
+    await require_membership_owner(session, owner, selected_membership)
+    rows = await session.execute(
+        select(Membership, Folder)
+        .join(Folder, Folder.id == Membership.folder_id)
+        .where(
+            Folder.owner_id == owner.id,
+            Membership.invited_email == selected_membership.invited_email,
+        )
+    )
+    for membership, folder in rows:
+        await end_membership(session, membership, folder)

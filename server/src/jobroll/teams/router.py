@@ -53,3 +53,15 @@ async def accept_invite(
 async def delete_membership(membership_id: UUID, user: CurrentUser, session: SessionDep) -> None:
     """Declines or cancels an invite, removes a member or leaves a folder."""
     await members.delete_membership(session, user, membership_id)
+
+
+@router.get("/crew")
+async def list_crew(user: CurrentUser, session: SessionDep) -> list[MemberResponse]:
+    """Lists the memberships and pending invites of all the caller's own folders, newest first."""
+    return await members.list_crew(session, user.id)
+
+
+@router.delete("/crew/{membership_id}", status_code=204)
+async def delete_crew_member(membership_id: UUID, user: CurrentUser, session: SessionDep) -> None:
+    """Removes that membership's person from all the caller's own folders, invites included."""
+    await members.delete_crew_member(session, user, membership_id)
