@@ -16,10 +16,10 @@ import { usePhotoPages } from '../../hooks/usePhotos';
 import { useAppNavigation } from '../../navigation/routes';
 import { GUTTER } from '../../theme/metrics';
 import { DayHeading } from './DayHeading';
-import { useScrollToViewedPhoto } from './useScrollToViewedPhoto';
 import { type GridItem, listGridItems } from './gridItems';
 import { PhotoTile } from './PhotoTile';
 import type { PhotoSelection } from './usePhotoSelection';
+import { useScrollToViewedPhoto } from './useScrollToViewedPhoto';
 
 const MIN_COLUMN_COUNT = 3;
 const MAX_TILE_WIDTH = 160;
