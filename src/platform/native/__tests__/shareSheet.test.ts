@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import Share from 'react-native-share';
 
 import { shareSheet } from '../shareSheet';
@@ -19,6 +20,23 @@ it('does not treat a cancellation as a failure', async () => {
   const options = await getShareOptions(['/cache/a.jpg']);
 
   expect(options.failOnCancel).toBe(false);
+});
+
+it('resolves on the return to the foreground when the library reports no result', async () => {
+  Share.open.mockReturnValueOnce(new Promise(() => undefined));
+  const sharing = shareSheet.shareText('https://example.com/s/link');
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+
+  emitAppState('background');
+  emitAppState('active');
+
+  await expect(sharing).resolves.toBeUndefined();
+});
+
+it("rejects with the library's error", async () => {
+  Share.open.mockRejectedValueOnce(new Error('No activity'));
+
+  await expect(shareSheet.shareText('https://example.com/s/link')).rejects.toThrow('No activity');
 });
 
 it('passes one file as url', async () => {
