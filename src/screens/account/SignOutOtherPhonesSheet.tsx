@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Images from 'lucide-react-native/icons/images';
 import Mail from 'lucide-react-native/icons/mail';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconList } from '../../components/IconList';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import { useShowToast } from '../../hooks/useShowToast';
 import { signOutOtherPhones } from '../../services/account/session';
@@ -19,7 +19,7 @@ export function SignOutOtherPhonesSheet({ onClose }: SignOutOtherPhonesSheetProp
   const { t } = useTranslation();
   const context = useServiceContext();
   const showToast = useShowToast();
-  const { isPending, mutate } = useMutation({
+  const { isPending, mutate } = useGuardedMutation({
     mutationFn: () => signOutOtherPhones(context),
     onSuccess() {
       showToast(t('account.signOutOthers.done'));
