@@ -13,7 +13,7 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { PENDING_UPLOAD_STATES, type Photo, type SyncState } from '../domain/photos/photo';
+import { NOT_BACKED_UP_STATES, PENDING_UPLOAD_STATES, type Photo, type SyncState } from '../domain/photos/photo';
 import { getIds } from '../domain/records';
 import { isOneOf } from './bulk';
 import type { Executor } from './openDatabase';
@@ -30,8 +30,8 @@ export interface StorageTotals {
   onDevice: PhotoVolume;
   /** Queued, uploading or failed. */
   pendingUpload: PhotoVolume;
-  /** On the phone only, until the user chooses "Back up". */
-  local: PhotoVolume;
+  /** `pendingUpload` and the `local` photos. */
+  notBackedUp: PhotoVolume;
   cloudOnly: PhotoVolume;
 }
 
@@ -69,7 +69,7 @@ export async function selectStorageTotals(executor: Executor): Promise<StorageTo
   return {
     onDevice: await measurePhotos(executor, isNotNull(photos.localPath)),
     pendingUpload: await measurePhotosInStates(executor, PENDING_UPLOAD_STATES),
-    local: await measurePhotosInStates(executor, ['local']),
+    notBackedUp: await measurePhotosInStates(executor, NOT_BACKED_UP_STATES),
     cloudOnly: await measurePhotosInStates(executor, ['cloudOnly']),
   };
 }

@@ -1,3 +1,4 @@
+import type { Coordinates } from '../location/position';
 import { assertMaxLength, normalizeText } from '../text';
 import type { MarkupShape } from './markup';
 
@@ -12,6 +13,9 @@ export type SyncState = 'local' | 'queued' | 'uploading' | 'synced' | 'failed' |
 /** The states in which a photo has an unfinished upload job. */
 export const PENDING_UPLOAD_STATES: SyncState[] = ['queued', 'uploading', 'failed'];
 
+/** The states in which the phone has the only copy. */
+export const NOT_BACKED_UP_STATES: SyncState[] = ['local', ...PENDING_UPLOAD_STATES];
+
 /** The fields that can change after capture and that sync with last-write-wins. */
 export interface EditablePhotoFields {
   folderId: string;
@@ -25,7 +29,7 @@ export interface EditablePhotoFields {
 export interface Photo extends EditablePhotoFields {
   id: string;
   fileName: string;
-  /** Relative to the document directory; null for a `cloudOnly` photo. */
+  /** Relative to the document directory; null while the original is not on this phone. */
   localPath: string | null;
   /** Relative to the document directory; null until a pulled photo's thumbnail is downloaded. */
   thumbnailPath: string | null;
@@ -55,6 +59,10 @@ export function parseNote(input: string): string {
   const note = normalizeText(input);
   assertMaxLength(note, MAX_NOTE_LENGTH, 'note_too_long');
   return note;
+}
+
+export function getPhotoCoordinates({ lat, lng }: Photo): Coordinates | null {
+  return lat === null || lng === null ? null : { lat, lng };
 }
 
 export function isStoredOnServer({ syncState }: Pick<Photo, 'syncState'>): boolean {

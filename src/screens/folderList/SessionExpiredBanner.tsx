@@ -10,7 +10,7 @@ export function SessionExpiredBanner(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { data: totals } = useStorageTotals();
-  const count = totals ? totals.pendingUpload.photoCount + totals.local.photoCount : 0;
+  const count = totals ? totals.notBackedUp.photoCount : 0;
 
   return (
     <Banner

@@ -12,7 +12,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { formatUtcOffset } from '../../domain/capture/captureTime';
 import { formatCoordinates } from '../../domain/location/position';
-import type { Photo } from '../../domain/photos/photo';
+import { getPhotoCoordinates, type Photo } from '../../domain/photos/photo';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { usePlatform } from '../../hooks/useServiceContext';
@@ -32,7 +32,8 @@ export function PhotoFacts({ photo }: PhotoFactsProps): ReactElement {
   const { clock } = usePlatform();
   const hasAccount = useHasAccount();
   const { formatDateTime, formatDay, formatTime, formatDistance } = useFormatters();
-  const { lat, lng, accuracyM, uploadedAt, utcOffsetMinutes } = photo;
+  const { accuracyM, uploadedAt, utcOffsetMinutes } = photo;
+  const coordinates = getPhotoCoordinates(photo);
 
   const isInOtherOffset = utcOffsetMinutes !== clock.getUtcOffsetMinutes(photo.takenAt);
   const captureTime = joinParts(
@@ -40,10 +41,10 @@ export function PhotoFacts({ photo }: PhotoFactsProps): ReactElement {
     isInOtherOffset && `UTC${formatUtcOffset(utcOffsetMinutes)}`,
   );
   const location =
-    lat === null || lng === null
+    coordinates === null
       ? t('viewer.facts.noLocation')
       : joinParts(
-          formatCoordinates({ lat, lng }),
+          formatCoordinates(coordinates),
           accuracyM !== null && `±${formatDistance(accuracyM)}`,
         );
   const uploadTime =

@@ -7,10 +7,8 @@ type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
 /** In bytes. `backedUp` and `notBackedUp` add up to what is on the phone. */
 export function getStorageBreakdown({
   onDevice,
-  pendingUpload,
-  local,
+  notBackedUp,
   cloudOnly,
 }: StorageTotals): Record<StorageCategory, number> {
-  const notBackedUp = pendingUpload.bytes + local.bytes;
-  return { backedUp: onDevice.bytes - notBackedUp, notBackedUp, cloudOnly: cloudOnly.bytes };
+  return { backedUp: onDevice.bytes - notBackedUp.bytes, notBackedUp: notBackedUp.bytes, cloudOnly: cloudOnly.bytes };
 }

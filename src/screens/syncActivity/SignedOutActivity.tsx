@@ -15,7 +15,7 @@ export function SignedOutActivity(): ReactElement {
   const { data: totals } = useStorageTotals();
   // Queued uploads are not shown before the first sign-in.
   const count =
-    hasAccount && totals ? totals.pendingUpload.photoCount + totals.local.photoCount : 0;
+    hasAccount && totals ? totals.notBackedUp.photoCount : 0;
 
   return (
     <ScreenScrollView hasTabBar>

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 
 import type { SyncActivityItem } from '../../database/syncActivityQueries';
 import type { ErrorCode } from '../../domain/AppError';
-import { MAX_FOLDER_DEPTH } from '../../domain/folders/folderPlacement';
 import type { Formatters } from '../../i18n/formatters';
+import { getStoredErrorMessage } from '../../i18n/getErrorMessage';
 import { canRetryJob } from './activityListItems';
 
 const LOCAL_FILE_ERROR_CODES: ErrorCode[] = ['file_damaged', 'file_missing'];
@@ -49,7 +49,7 @@ export function describeJobError(
     // A job runs only while the phone is online, so this code means that the server did not reply.
     lastError === 'needs_connection'
       ? t('syncActivity.item.noReply')
-      : t(`errors.${lastError}`, { replace: { maxDepth: MAX_FOLDER_DEPTH } }),
+      : getStoredErrorMessage(t, lastError),
     state === 'failed' && isFileIntact && t('syncActivity.item.safe'),
     state === 'queued' && t('syncActivity.item.nextAttempt', { time: formatTime(nextAttemptAt) }),
   ]).join(' ');

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { AppError } from '../../domain/AppError';
 import { addExif } from '../../domain/capture/exif';
 import { createNameAllocator } from '../../domain/export/entryNames';
-import type { Photo } from '../../domain/photos/photo';
+import { getPhotoCoordinates, type Photo } from '../../domain/photos/photo';
 import { type ExportControls, runStage } from '../export/ExportRun';
 import { getPhotos } from '../library/readLibrary';
 import type { ServiceContext } from '../ServiceContext';
@@ -18,14 +18,13 @@ async function renderMarkedCopy(
   photo: Photo,
   originalPath: string,
 ): Promise<Uint8Array> {
-  const { width, height, markup, lat, lng } = photo;
+  const { width, height, markup } = photo;
   const jpegBytes = await files.readFile(originalPath);
   const markedBytes = await imageProcessor.runSkiaTask(renderPicture, {
     size: { width, height },
     panels: [{ jpegBytes, rect: { x: 0, y: 0, width, height }, markup, label: null }],
   });
-  const position = lat === null || lng === null ? null : { lat, lng };
-  return addExif(markedBytes, { ...photo, position });
+  return addExif(markedBytes, { ...photo, position: getPhotoCoordinates(photo) });
 }
 
 /** Resolves to a copy of each photo under its capture name, oldest first, with its markup. */

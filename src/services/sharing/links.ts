@@ -2,7 +2,7 @@ import { deleteLink, fetchLinks, postLink } from '../../api/sharingApi';
 import { selectFolderTree } from '../../database/folderQueries';
 import { measurePhotosInStates } from '../../database/photoStorageQueries';
 import { getSubtree } from '../../domain/folders/folderTree';
-import { PENDING_UPLOAD_STATES } from '../../domain/photos/photo';
+import { NOT_BACKED_UP_STATES } from '../../domain/photos/photo';
 import { getIds } from '../../domain/records';
 import type { LinkLifetimeInDays, ShareLink } from '../../domain/sharing';
 import { getApiClient } from '../account/session';
@@ -37,7 +37,7 @@ export async function countPhotosMissingFromLinks(
   const folderIds = getIds(getSubtree(await selectFolderTree(reader), folderId));
   const volume = await measurePhotosInStates(
     reader,
-    ['local', ...PENDING_UPLOAD_STATES],
+    NOT_BACKED_UP_STATES,
     folderIds,
   );
   return volume.photoCount;

@@ -1,6 +1,6 @@
 import { deleteSyncNotices, selectSyncNoticeTotals } from '../../database/syncNoticeQueries';
-import { MAX_FOLDER_DEPTH } from '../../domain/folders/folderPlacement';
 import type { SyncNotice } from '../../domain/sync/syncNotice';
+import { getStoredErrorMessage } from '../../i18n/getErrorMessage';
 import type { ToastStore } from '../../stores/toastStore';
 import type { ServiceContext } from '../ServiceContext';
 
@@ -8,7 +8,7 @@ function formatNotice(
   { i18n: { t } }: ServiceContext,
   { kind, reason, name, count }: SyncNotice,
 ): string {
-  const reasonText = reason && t(`errors.${reason}`, { replace: { maxDepth: MAX_FOLDER_DEPTH } });
+  const reasonText = reason && getStoredErrorMessage(t, reason);
   return t(`syncNotices.${kind}`, { count, name, reason: reasonText });
 }
 

@@ -1,10 +1,9 @@
 import { getStorageBreakdown } from '../storageBreakdown';
 
-it('counts neither pending nor local photos as backed up', () => {
+it('splits the bytes on the phone into backed up and not backed up', () => {
   const breakdown = getStorageBreakdown({
     onDevice: { photoCount: 10, bytes: 1000 },
-    pendingUpload: { photoCount: 2, bytes: 200 },
-    local: { photoCount: 1, bytes: 100 },
+    notBackedUp: { photoCount: 3, bytes: 300 },
     cloudOnly: { photoCount: 5, bytes: 500 },
   });
 

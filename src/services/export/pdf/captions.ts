@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { ReportEntry } from '../../../domain/export/reportPlan';
 import type { Size } from '../../../domain/geometry';
 import { formatCoordinates, isPositionAccurate } from '../../../domain/location/position';
-import type { Photo } from '../../../domain/photos/photo';
+import { getPhotoCoordinates, type Photo } from '../../../domain/photos/photo';
 import { TONE_COLORS } from '../../../theme/colors';
 import {
   addBackground,
@@ -24,14 +24,15 @@ const SECTION_GAP = 11;
 const COMPACT_GAP = 3;
 
 function formatLocation({ formatters }: LayoutContext, photo: Photo): string {
-  const { lat, lng, accuracyM } = photo;
-  if (lat === null || lng === null) {
+  const { accuracyM } = photo;
+  const coordinates = getPhotoCoordinates(photo);
+  if (coordinates === null) {
     return '';
   }
-  const coordinates = formatCoordinates({ lat, lng });
+  const text = formatCoordinates(coordinates);
   return accuracyM === null || isPositionAccurate(photo)
-    ? coordinates
-    : `${coordinates} ±${formatters.formatDistance(accuracyM)}`;
+    ? text
+    : `${text} ±${formatters.formatDistance(accuracyM)}`;
 }
 
 function getPhotoFields(layout: LayoutContext, photo: Photo): Field[] {
