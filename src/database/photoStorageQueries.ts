@@ -13,7 +13,12 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { NOT_BACKED_UP_STATES, PENDING_UPLOAD_STATES, type Photo, type SyncState } from '../domain/photos/photo';
+import {
+  NOT_BACKED_UP_STATES,
+  PENDING_UPLOAD_STATES,
+  type Photo,
+  type SyncState,
+} from '../domain/photos/photo';
 import { getIds } from '../domain/records';
 import { isOneOf } from './bulk';
 import type { Executor } from './openDatabase';

@@ -10,5 +10,9 @@ export function getStorageBreakdown({
   notBackedUp,
   cloudOnly,
 }: StorageTotals): Record<StorageCategory, number> {
-  return { backedUp: onDevice.bytes - notBackedUp.bytes, notBackedUp: notBackedUp.bytes, cloudOnly: cloudOnly.bytes };
+  return {
+    backedUp: onDevice.bytes - notBackedUp.bytes,
+    notBackedUp: notBackedUp.bytes,
+    cloudOnly: cloudOnly.bytes,
+  };
 }

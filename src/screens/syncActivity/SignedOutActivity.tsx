@@ -14,8 +14,7 @@ export function SignedOutActivity(): ReactElement {
   const hasAccount = useHasAccount();
   const { data: totals } = useStorageTotals();
   // Queued uploads are not shown before the first sign-in.
-  const count =
-    hasAccount && totals ? totals.notBackedUp.photoCount : 0;
+  const count = hasAccount && totals ? totals.notBackedUp.photoCount : 0;
 
   return (
     <ScreenScrollView hasTabBar>

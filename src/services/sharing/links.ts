@@ -35,10 +35,6 @@ export async function countPhotosMissingFromLinks(
   folderId: string,
 ): Promise<number> {
   const folderIds = getIds(getSubtree(await selectFolderTree(reader), folderId));
-  const volume = await measurePhotosInStates(
-    reader,
-    NOT_BACKED_UP_STATES,
-    folderIds,
-  );
+  const volume = await measurePhotosInStates(reader, NOT_BACKED_UP_STATES, folderIds);
   return volume.photoCount;
 }
