@@ -4,6 +4,7 @@ import { expectNoAxeViolations } from './support/accessibility';
 import { signInNewUser } from './support/account';
 import { createJobWithPhotos } from './support/camera';
 import { getButton, getRadio, pressSheetButton } from './support/controls';
+import { SERVER_URL } from './support/environment';
 import { expect, test as baseTest } from './support/fixtures';
 import { JOB_NAME, openFolder, returnToJobs } from './support/folders';
 import type { Phone } from './support/Phone';
@@ -102,6 +103,21 @@ test('the links screen and the pages under a link pass axe', async ({
 
   await revokeLink(phone.page);
   await page.reload();
+  await expectAccessibleInBothSchemes(page);
+});
+
+test("the server's home page passes axe", async ({ desktopPage: page }) => {
+  await page.goto(SERVER_URL);
+
+  await expect(page.getByText(SERVER_URL)).toBeVisible();
+  await expectAccessibleInBothSchemes(page);
+});
+
+test('the page of a link without photos passes axe', async ({ phone, desktopPage: page }) => {
+  await openNewTeam(phone);
+
+  await page.goto(await createLink(phone));
+
   await expectAccessibleInBothSchemes(page);
 });
 

@@ -107,4 +107,10 @@ test('expired session', async ({ phone }) => {
   await openTab(page, 'Sync');
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await saveScreenshots(phone, 'sync-local-photos');
+
+  await page.getByRole('checkbox', { name: '0 Failed' }).click();
+  await saveScreenshots(phone, 'sync-filter-empty');
+
+  await getButton(page, 'Back up').click();
+  await saveScreenshots(phone, 'sync-back-up');
 });

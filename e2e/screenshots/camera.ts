@@ -1,5 +1,5 @@
-import { getActiveFolderButton, getShutter, openCamera } from '../support/camera';
-import { getRadio } from '../support/controls';
+import { closeCamera, getActiveFolderButton, getShutter, openCamera } from '../support/camera';
+import { getButton, getRadio } from '../support/controls';
 import { test } from '../support/fixtures';
 import { createJob } from '../support/folders';
 import { NARROW_VIEWPORT, saveScreenshots } from '../support/screenshots';
@@ -63,6 +63,24 @@ test('camera failures', async ({ phone }) => {
   await getShutter(page).click();
   await page.getByText("That photo wasn't saved").waitFor();
   await saveScreenshots(phone, 'camera-failures');
+});
+
+test('a shot that cannot be processed', async ({ phone }) => {
+  const { page } = phone;
+  await page.evaluate(() => {
+    window.previewDevice.platform.imageProcessor.runSkiaTask = () =>
+      Promise.reject(new Error('Out of memory'));
+  });
+  await openCamera(page);
+  await getShutter(page).click();
+  await getButton(page, 'Delete').waitFor();
+  await saveScreenshots(phone, 'camera-unsaved-shot');
+
+  await closeCamera(page);
+  await saveScreenshots(phone, 'folder-list-unsaved-shot');
+
+  await getButton(page, 'Delete').click();
+  await saveScreenshots(phone, 'folder-list-unsaved-shot-delete');
 });
 
 test('camera on a small phone', async ({ openPhone }) => {

@@ -86,6 +86,7 @@ test('export limits', async ({ phone }) => {
     await phone.page.getByRole('textbox', { name: 'Business name' }).fill(name);
     await getButton(phone.page, 'Save').click();
     await phone.page.getByRole('button', { name: 'Back to folder' }).waitFor();
+    await expect(phone.page.getByRole('alert')).toBeHidden();
     await saveScreenshots(phone, name);
   }
 });

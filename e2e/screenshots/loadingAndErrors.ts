@@ -1,5 +1,6 @@
 import { createEmail, openAccount } from '../support/account';
 import { getButton } from '../support/controls';
+import { executeSql } from '../support/database';
 import { SERVER_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { createJob, JOB_NAME, openFolder, returnToJobs } from '../support/folders';
@@ -23,6 +24,14 @@ async function saveBothStates(phone: Phone, name: string, failRequests: () => vo
   await getButton(phone.page, 'Try again').waitFor();
   await saveScreenshots(phone, `${name}-error`);
 }
+
+test('failed start', async ({ phone }) => {
+  await phone.page.getByText('Create your first job folder').waitFor();
+  await executeSql(phone, ['DROP TABLE app_state']);
+  await phone.launchApp();
+  await getButton(phone.page, 'Try again').waitFor();
+  await saveScreenshots(phone, 'start-error');
+});
 
 test('first pull', async ({ phone }) => {
   const failRequests = await holdRequests(phone, '/sync*');

@@ -33,6 +33,11 @@ test('owner and crew', async ({ phone: owner, openPhone }) => {
   await saveScreenshots(owner, 'team-revoke');
 
   await pressSheetButton(page, 'Cancel');
+  await page.getByRole('button', { name: /^Dana Moss/ }).click();
+  await pressSheetButton(page, 'Remove from this folder');
+  await saveScreenshots(owner, 'team-remove');
+
+  await pressSheetButton(page, 'Cancel');
   await page.getByRole('button', { name: /Pending$/ }).click();
   await saveScreenshots(owner, 'team-invite-options');
 

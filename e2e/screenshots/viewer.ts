@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 
-import { openCamera } from '../support/camera';
+import { createJobWithPhotos, openCamera } from '../support/camera';
 import { getButton, getRadio } from '../support/controls';
+import { executeSql } from '../support/database';
 import { test } from '../support/fixtures';
 import { JOB_NAME, openFolder, selectPhotos } from '../support/folders';
 import { buildLine, dragFingers } from '../support/gestures';
@@ -127,6 +128,17 @@ async function saveCloudStates(phone: Phone) {
   await selectPhotos(page, 1);
   await saveScreenshot(page, 'selection-back-up');
 }
+
+test('missing original', async ({ phone }) => {
+  const { page } = phone;
+  await createJobWithPhotos(phone, 'After');
+  await executeSql(phone, ["UPDATE photos SET local_path = 'photos/missing.jpg'"]);
+  await phone.launchApp();
+  await openFolder(page, JOB_NAME);
+  await openPhoto(page);
+  await page.getByText("Can't open the full photo").waitFor();
+  await saveScreenshot(page, 'viewer-unreadable');
+});
 
 for (const viewport of VIEWPORTS) {
   test.describe(`width ${viewport.width}`, () => {
