@@ -43,7 +43,10 @@ export function CameraNotices({
 
   const [initialFolderId] = useState(folder?.id);
   const [hasFolderChanged, setHasFolderChanged] = useState(false);
-  if (!hasFolderChanged && folder?.id !== initialFolderId) {
+  // The header names "Unsorted" before the first shot creates it.
+  const isNewUnsorted =
+    initialFolderId === undefined && folder?.name === t('folders.defaultNames.unsorted');
+  if (!hasFolderChanged && folder?.id !== initialFolderId && !isNewUnsorted) {
     setHasFolderChanged(true);
   }
 
