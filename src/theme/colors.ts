@@ -14,13 +14,13 @@ const FIXED_COLORS = {
   mediaOverlay: 'rgba(16, 20, 27, 0.78)',
   mediaTint: 'rgba(16, 20, 27, 0.25)',
   siteArea: 'rgba(66, 145, 235, 0.16)',
-  backdrop: '#0B1220',
   thumb: '#FFFFFF',
 };
 
 export const LIGHT_COLORS = {
   ...FIXED_COLORS,
   page: '#F5FAFF',
+  backdrop: '#0B1220',
   surface: '#FFFFFF',
   inset: '#EAF1F9',
   border: '#DFE8F3',
@@ -46,6 +46,7 @@ export type ColorName = keyof Colors;
 export const DARK_COLORS: Colors = {
   ...FIXED_COLORS,
   page: '#0C121B',
+  backdrop: '#000000',
   surface: '#171E29',
   inset: '#222C3A',
   border: '#293446',

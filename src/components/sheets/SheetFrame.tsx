@@ -89,13 +89,14 @@ export function SheetFrame({ entry, isOnTop }: SheetFrameProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, shadows }) => ({
   closing: { pointerEvents: 'none' },
   sheet: {
     maxWidth: 560,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
+    boxShadow: shadows.smallCard,
   },
   indicator: { width: 38, height: 5, marginTop: 8, backgroundColor: colors.border },
   dialog: { flexShrink: 1 },

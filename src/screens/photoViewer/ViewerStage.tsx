@@ -31,7 +31,7 @@ export function ViewerStage({ photo, adjacentPhotos, onAction }: ViewerStageProp
   const bottomInset = { details: panelHeight, fullScreen: buttonRowHeight, zoomed: 0 }[mode];
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, noticeHeight > 0 && styles.noticeGap]}>
       <View
         style={[styles.notice, isNoticeFloating && styles.floating]}
         onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
@@ -69,6 +69,7 @@ export function ViewerStage({ photo, adjacentPhotos, onAction }: ViewerStageProp
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  noticeGap: { gap: 8 },
   stage: { flex: 1, overflow: 'hidden' },
   notice: { marginHorizontal: GUTTER },
   floating: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
