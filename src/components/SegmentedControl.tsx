@@ -61,7 +61,7 @@ export function SegmentedControl<Value extends string | number | null>({
   const styles = useStyles();
   const { colors } = useTheme();
   const { haptics } = usePlatform();
-  const maxFontScale = useIsWindowNarrow() ? NARROW_FONT_SCALE : COMPACT_FONT_SCALE;
+  const isWindowNarrow = useIsWindowNarrow();
   const [widths, setWidths] = useState<Record<number, number>>({});
 
   const { radius, idleColors } = VARIANTS[variant];
@@ -113,10 +113,10 @@ export function SegmentedControl<Value extends string | number | null>({
           >
             {segment.icon && <Icon icon={segment.icon} size={16} color={foreground} />}
             <Text
-              variant="control"
+              variant={isWindowNarrow ? 'captionStrong' : 'control'}
               color={foreground}
               align="center"
-              maxFontSizeMultiplier={maxFontScale}
+              maxFontSizeMultiplier={isWindowNarrow ? NARROW_FONT_SCALE : COMPACT_FONT_SCALE}
               style={styles.label}
             >
               {segment.label}
@@ -162,7 +162,7 @@ const useStyles = createStyles(({ shadows }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     paddingVertical: 6,
   },
   label: { flexShrink: 1 },

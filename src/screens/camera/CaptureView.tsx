@@ -12,6 +12,7 @@ import { useBottomInsets } from '../../components/useBottomInsets';
 import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { usePosition } from '../../hooks/usePosition';
 import { useSettings } from '../../hooks/useSettings';
+import { useIsWindowNarrow } from '../../hooks/useWindowSize';
 import type { CameraHandle } from '../../platform/Camera';
 import { GUTTER } from '../../theme/metrics';
 import { CameraFolderPicker } from './CameraFolderPicker';
@@ -32,6 +33,7 @@ import { WatermarkPreview } from './WatermarkPreview';
 export function CaptureView(folderSources: FolderSources): ReactElement {
   const { t } = useTranslation();
   const { edgeInset } = useBottomInsets();
+  const isWindowNarrow = useIsWindowNarrow();
   const { defaultTag, watermarkDefault } = useSettings();
   const [tag, setTag] = useState(defaultTag);
   const [watermarked, setWatermarked] = useState(watermarkDefault);
@@ -88,7 +90,7 @@ export function CaptureView(folderSources: FolderSources): ReactElement {
         )}
       </View>
       <View style={[styles.controls, { paddingBottom: edgeInset }]}>
-        <View style={styles.optionRow}>
+        <View style={[styles.optionRow, isWindowNarrow && styles.narrowOptionRow]}>
           <IconButton
             role="switch"
             aria-checked={guide.isActive}
@@ -147,6 +149,7 @@ const styles = StyleSheet.create({
     paddingTop: 8,
   },
   optionRow: { flexDirection: 'row', gap: 8 },
+  narrowOptionRow: { gap: 4, marginHorizontal: -10 },
   tagControl: { flex: 1 },
   shutterRow: {
     flexDirection: 'row',

@@ -15,6 +15,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import type { SyncActivityItem } from '../../database/syncActivityQueries';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTransferProgress } from '../../hooks/useTransferProgress';
 import { canRetryJob } from './activityListItems';
 import { describeJob, describeJobError } from './describeJob';
@@ -43,6 +44,8 @@ export const ActivityRow = memo(function ActivityRow({
   const title = job.folderName ?? t('syncActivity.item.deletedFolder');
   const errorText = describeJobError(t, formatters, job);
   const hasPhoto = photo !== null && photoId !== null;
+  const hasLargeText = useHasLargeText();
+  const badge = <Badge {...BADGE_PROPS[state]} label={t(`syncActivity.states.${state}`)} />;
 
   return (
     <ListRow
@@ -69,7 +72,7 @@ export const ActivityRow = memo(function ActivityRow({
             onPress={() => onRetry(job.id)}
           />
         ) : (
-          <Badge {...BADGE_PROPS[state]} label={t(`syncActivity.states.${state}`)} />
+          !hasLargeText && badge
         )
       }
     >
@@ -88,6 +91,7 @@ export const ActivityRow = memo(function ActivityRow({
           )}
         </Text>
       )}
+      {hasLargeText && !canRetryJob(job) && <View style={styles.badgeRow}>{badge}</View>}
     </ListRow>
   );
 });
@@ -117,5 +121,6 @@ function UploadProgress({ photoId, bytes }: UploadProgressProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  badgeRow: { flexDirection: 'row', paddingTop: 6 },
   progress: { gap: 4 },
 });
