@@ -27,7 +27,7 @@ export function FolderPicker({
 }: FolderPickerProps): ReactElement {
   const { t } = useTranslation();
   const { data: tree, error, isPending, isLoadingError, refetch } = useFolderTree();
-  const [input, setInput] = useState('');
+  const [query, setQuery] = useState('');
   const [isCreating, setIsCreating] = useState(false);
 
   return (
@@ -50,15 +50,13 @@ export function FolderPicker({
         <View style={styles.body}>
           {isPending && <Skeleton rowCount={5} rowHeight={52} style={styles.skeleton} />}
           {isLoadingError && <ErrorState error={error} onRetry={refetch} />}
-          {tree && (
-            <FolderPickerList tree={tree} input={input} onChangeInput={setInput} {...options} />
-          )}
+          {tree && <FolderPickerList tree={tree} onQueryChange={setQuery} {...options} />}
         </View>
       </Sheet>
       {isCreating && (
         <NewFolderSheet
           parentId={null}
-          initialName={input.trim()}
+          initialName={query}
           onCreated={options.onSelect}
           onClose={() => setIsCreating(false)}
         />

@@ -27,9 +27,7 @@ export interface FolderPickerOptions {
 
 interface FolderPickerListProps extends FolderPickerOptions {
   tree: FolderTree<FolderSummary>;
-  /** The search field's text. */
-  input: string;
-  onChangeInput: (input: string) => void;
+  onQueryChange: (query: string) => void;
 }
 
 function listPickerRows(
@@ -55,14 +53,14 @@ function listPickerRows(
 
 export function FolderPickerList({
   tree,
-  input,
-  onChangeInput,
+  onQueryChange,
   selectedFolderId,
   header,
   getDisabledReason,
   onSelect,
 }: FolderPickerListProps): ReactElement {
   const { t } = useTranslation();
+  const [input, setInput] = useState('');
   const selectedFolder = selectedFolderId ? tree.foldersById.get(selectedFolderId) : undefined;
   const selectedPathIds = useMemo(
     () => (selectedFolder ? getIds(getFolderPath(tree, selectedFolder.id)) : []),
@@ -75,9 +73,14 @@ export function FolderPickerList({
     [tree, query, expandedIds, selectedPathIds],
   );
 
+  function changeInput(text: string): void {
+    setInput(text);
+    onQueryChange(text.trim());
+  }
+
   return (
     <>
-      <SearchField label={t('folders.picker.search')} query={input} onChange={onChangeInput} />
+      <SearchField label={t('folders.picker.search')} query={input} onChange={changeInput} />
       <FlatList
         data={rows}
         keyExtractor={({ folder }) => folder.id}

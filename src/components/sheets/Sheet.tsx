@@ -30,7 +30,8 @@ interface SheetProps {
 
 /**
  * A bottom sheet that is open while it is mounted. SheetHost renders the children one commit
- * later, so a text field's state belongs in a component inside the sheet.
+ * later, so a text field's state belongs in a component inside the sheet. A native TextInput
+ * whose `value` lags reverts each keystroke, which moves the cursor and ends a composition.
  */
 export function Sheet(props: SheetProps): null {
   const { title, onClose } = props;
