@@ -107,7 +107,7 @@ function selectLastUsedFolder(tree: FolderTree): Folder | null {
   );
 }
 
-/** A visit's folder gives way to another site's, never to one that is only the last used. */
+/** True outside `choice.area`, unless expiry would fall back to a different last-used folder. */
 export function isVisitChoiceExpired(
   tree: FolderTree,
   choice: FolderChoice,

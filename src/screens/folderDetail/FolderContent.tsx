@@ -44,6 +44,7 @@ export function FolderContent({ tree, folder }: FolderProps): ReactElement {
             {/* Removing the overview for a selection would move every photo. */}
             <View
               aria-hidden={selection.isActive}
+              collapsable={false}
               style={[styles.overview, selection.isActive && styles.inactive]}
             >
               <FolderOverview tree={tree} folder={folder} />

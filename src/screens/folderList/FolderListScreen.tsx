@@ -58,6 +58,7 @@ export function FolderListScreen(): ReactElement {
           {/* The jobs stay laid out during a search, which keeps their scroll position. */}
           <View
             aria-hidden={isSearching}
+            collapsable={false}
             style={[StyleSheet.absoluteFill, isSearching && styles.hidden]}
           >
             <JobList tree={tree} onCreate={() => setIsCreating(true)} />
