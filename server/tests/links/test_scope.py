@@ -13,6 +13,7 @@ from tests.library import (
     edit_photo,
 )
 
+UNKNOWN_LINK_ID = "a" * 22
 URL_SUFFIXES = [
     "",
     "?photo={photo_id}",
@@ -47,7 +48,12 @@ async def test_revoked_url_returns_the_page_of_an_unknown_link(client, owner_cli
 
     response = await client.get(url, headers={"If-None-Match": etag, "Range": "bytes=0-"})
 
-    assert (response.status_code, response.text) == (410, (await client.get(f"/s/{'a' * 22}")).text)
+    expected_page = (await client.get(f"/s/{UNKNOWN_LINK_ID}")).text
+    assert (response.status_code, response.text) == (410, expected_page)
+
+
+async def test_url_with_another_link_id_returns_410(client, link, url):
+    assert (await client.get(url.replace(link["id"], UNKNOWN_LINK_ID))).status_code == 410
 
 
 async def test_expired_url_returns_410(client, url, session_factory):
@@ -63,7 +69,7 @@ async def test_link_of_a_deleted_folder_returns_410(client, owner_client, folder
     assert (await client.get(link["url"])).status_code == 410
 
 
-@pytest.mark.parametrize("link_id", ["a" * 22, "short", "%00"])
+@pytest.mark.parametrize("link_id", [UNKNOWN_LINK_ID, "short", "%00"])
 async def test_unknown_link_shows_the_unavailable_message(client, link_id):
     response = await client.get(f"/s/{link_id}")
 
@@ -112,6 +118,12 @@ async def test_photo_of_a_moved_out_subfolder_returns_404(client, owner_client, 
     await edit_folder(owner_client, subfolder, parentId=None)
 
     assert (await client.get(f"{link['url']}/photos/{photo['id']}")).status_code == 404
+
+
+async def test_photo_that_only_another_link_covers_returns_404(client, owner_client, link, photo):
+    other_link = await create_link(owner_client, await create_folder(owner_client, "Deck"))
+
+    assert (await client.get(f"{other_link['url']}/photos/{photo['id']}")).status_code == 404
 
 
 async def test_record_without_a_file_is_not_listed(client, owner_client, folder, link):

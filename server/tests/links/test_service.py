@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from jobroll.links.models import ShareLink
 from jobroll.links.service import delete_inactive_links
-from tests.library import create_link
+from tests.library import create_folder, create_link
 
 
 async def test_url_is_the_public_url_with_22_random_characters(link, settings):
@@ -40,6 +40,12 @@ async def test_list_omits_revoked_links(owner_client, folder, link):
     await owner_client.delete(f"/links/{(await create_link(owner_client, folder))['id']}")
 
     assert (await owner_client.get(f"/folders/{folder['id']}/links")).json() == [link]
+
+
+async def test_list_omits_links_of_other_folders(stranger_client, link):
+    own_folder = await create_folder(stranger_client)
+
+    assert (await stranger_client.get(f"/folders/{own_folder['id']}/links")).json() == []
 
 
 async def test_repeated_revocation_returns_204(owner_client, link):

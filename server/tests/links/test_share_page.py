@@ -126,8 +126,9 @@ async def test_lightbox_draws_the_markup(client, owner_client, folder, link):
 
     page = await get_page(client, link, photo=photo["id"])
 
-    assert 'viewBox="0 0 1000.0 750.0"' in page
-    assert '<path class="markup markup-red" d="M 10 20 L 30 40"/>' in page
+    _, lightbox = page.split("<dialog")
+    assert 'viewBox="0 0 1000.0 750.0"' in lightbox
+    assert '<path class="markup markup-red" d="M 10 20 L 30 40"/>' in lightbox
 
 
 async def test_grid_draws_the_markup(client, owner_client, folder, link):
