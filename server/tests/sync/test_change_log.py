@@ -5,9 +5,6 @@ from uuid import UUID
 
 from jobroll.access import lock_folder_access
 from jobroll.folders import service as folder_service
-from jobroll.folders.schemas import FolderRequest
-from jobroll.photos import service as photo_service
-from jobroll.photos.schemas import PhotoRequest
 from jobroll.sync.change_log import record_membership_change
 from tests.interleaving import run_after_call, run_until_blocked
 from tests.library import (
@@ -26,6 +23,7 @@ from tests.library import (
     put_folder,
     upload_file,
 )
+from tests.sync.uncommitted_writes import put_uncommitted_folder, put_uncommitted_photo
 
 
 async def test_cursor_never_skips_a_slow_transaction(
@@ -34,10 +32,7 @@ async def test_cursor_never_skips_a_slow_transaction(
     slow_folder = build_folder(name="Slow", parentId=folder["id"])
 
     async with session_factory.begin() as slow_session:
-        request = FolderRequest.model_validate(slow_folder)
-        await folder_service.put_folder(
-            slow_session, owner_client.user.id, UUID(slow_folder["id"]), request
-        )
+        await put_uncommitted_folder(slow_session, owner_client, slow_folder)
         # This write is in another tree, so only the crew member's counter orders the two.
         fast_write = await run_until_blocked(session_factory, create_folder(crew_client, "Fast"))
         first_page = await pull_changes(crew_client)
@@ -70,9 +65,7 @@ async def test_deletion_of_a_photo_that_moves_to_another_tree_meanwhile_returns_
     move = build_edit(photo, None, {"folderId": (await create_folder(crew_client))["id"]})
 
     async with session_factory.begin() as session:
-        await photo_service.put_photo(
-            session, settings, crew_client.user.id, UUID(photo["id"]), PhotoRequest(**move)
-        )
+        await put_uncommitted_photo(session, settings, crew_client, move)
         deletion = await run_until_blocked(session_factory, delete_photo(owner_client, photo))
 
     assert get_error(await deletion) == (503, "concurrent_change")

@@ -1,6 +1,7 @@
 import asyncio
 import json
 from unittest.mock import AsyncMock
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
@@ -8,6 +9,7 @@ from sqlalchemy import text
 from jobroll.accounts.sessions import delete_user_session
 from jobroll.errors import DatabaseUnavailableError
 from jobroll.sync import events, listener
+from jobroll.sync.change_log import notify_user
 from tests.library import create_folder, create_photo, get_json
 from tests.sign_in import sign_in_client
 from tests.teams.requests import delete_membership, send_invite
@@ -22,6 +24,7 @@ class WebSocketClient:
     """The client's side of the ASGI WebSocket protocol, on the test's event loop."""
 
     def __init__(self, app):
+        self.app = app
         self.inbound, self.outbound = asyncio.Queue(), asyncio.Queue()
         scope = {"type": "websocket", "path": "/sync/events", "query_string": b"", "headers": []}
         self.inbound.put_nowait({"type": "websocket.connect"})
@@ -39,8 +42,18 @@ class WebSocketClient:
         return json.loads(event["text"])
 
     async def authenticate_as(self, client):
+        await flush_notifications(self.app)
         self.send_message({"sessionToken": client.session_token})
         return await self.receive_message()
+
+
+async def flush_notifications(app):
+    """Wait for the set-up's notifications, which arrive asynchronously and in commit order."""
+    marker_id = uuid4()
+    with app.state.change_listener.subscribe_user(marker_id) as marker_event:
+        async with app.state.session_factory.begin() as session:
+            await notify_user(session, marker_id)
+        await asyncio.wait_for(marker_event.wait(), RECEIVE_TIMEOUT_SECONDS)
 
 
 async def wait_for_listener_pid(session_factory):

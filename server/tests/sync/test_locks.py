@@ -1,11 +1,6 @@
 """Concurrent creations that compete for a unique key."""
 
-from uuid import UUID
-
-from jobroll.folders import service as folder_service
-from jobroll.folders.schemas import FolderRequest
 from jobroll.photos import service as photo_service
-from jobroll.photos.schemas import PhotoRequest
 from tests.interleaving import run_after_call, run_until_blocked
 from tests.library import (
     build_folder,
@@ -16,17 +11,7 @@ from tests.library import (
     put_folder,
     put_photo,
 )
-
-
-async def put_uncommitted_folder(session, client, folder):
-    request = FolderRequest.model_validate(folder)
-    await folder_service.put_folder(session, client.user.id, UUID(folder["id"]), request)
-
-
-async def put_uncommitted_photo(session, settings, client, photo):
-    request = PhotoRequest.model_validate(photo)
-    await photo_service.put_photo(session, settings, client.user.id, UUID(photo["id"]), request)
-    await session.flush()
+from tests.sync.uncommitted_writes import put_uncommitted_folder, put_uncommitted_photo
 
 
 async def test_folder_id_that_a_stranger_is_creating_returns_404(
