@@ -11,7 +11,7 @@ from jobroll.access import LINK_COVERS_FOLDER, LINK_COVERS_PHOTO, build_covered_
 from jobroll.database import find_row
 from jobroll.folders.models import Folder
 from jobroll.links.models import IS_LINK_ACTIVE, LINK_ID_PATTERN, ShareLink
-from jobroll.media.responses import StoredFile
+from jobroll.media.store import StoredFile
 from jobroll.photos.models import Photo
 from jobroll.photos.queries import SELECT_STORED_FILE
 

@@ -1,6 +1,5 @@
 """HTTP responses for stored files, with ETag and Range."""
 
-from typing import NamedTuple
 from urllib.parse import quote
 
 from fastapi import Request, Response
@@ -9,17 +8,11 @@ from starlette.types import Receive, Scope, Send
 
 from jobroll.config import MEBIBYTE
 from jobroll.media.renditions import RenditionSize
-from jobroll.media.store import MediaStore, StoredFileNotFoundError
+from jobroll.media.store import MediaStore, StoredFile, StoredFileNotFoundError
 
 # Each chunk is a round trip to a thread. Starlette's default is 64 KiB.
 DOWNLOAD_CHUNK_BYTES = MEBIBYTE
 JPEG_CONTENT = {"image/jpeg": {"schema": {"type": "string", "format": "binary"}}}
-
-
-class StoredFile(NamedTuple):
-    cloud_path: str
-    sha256: str
-    file_name: str
 
 
 class JpegFileResponse(FileResponse):

@@ -6,6 +6,7 @@ from collections.abc import AsyncIterable, Iterable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from pathlib import Path
+from typing import NamedTuple
 from uuid import uuid4
 
 from jobroll.errors import NotFoundError, ServiceUnavailableError
@@ -14,6 +15,12 @@ from jobroll.media.uploads import ExpectedFile, receive_upload
 
 # Bounds the memory that decoded images take in one process.
 RENDITION_THREAD_COUNT = 2
+
+
+class StoredFile(NamedTuple):
+    cloud_path: str
+    sha256: str
+    file_name: str
 
 
 class StoredFileNotFoundError(NotFoundError):

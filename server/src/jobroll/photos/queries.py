@@ -13,8 +13,7 @@ from jobroll.accounts.sessions import SELECT_SESSION_USER_ID, InvalidSessionErro
 from jobroll.accounts.tokens import hash_secret
 from jobroll.database import find_row
 from jobroll.folders.models import Folder
-from jobroll.media.responses import StoredFile
-from jobroll.media.store import MediaStore
+from jobroll.media.store import MediaStore, StoredFile
 from jobroll.photos.models import IS_UPLOADED, Photo
 from jobroll.photos.schemas import StoredPhoto
 
