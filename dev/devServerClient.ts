@@ -1,8 +1,6 @@
 import axios from 'axios';
-import { delay } from 'es-toolkit';
 
-const MAIL_POLL_INTERVAL_MS = 100;
-const MAX_MAIL_POLL_COUNT = 300;
+import { waitUntil } from './testing/waitUntil';
 
 const client = axios.create({ proxy: false });
 
@@ -26,19 +24,14 @@ export async function listMails(serverUrl: string, recipient?: string): Promise<
 }
 
 /** Resolves to the newest mail once `recipient` has at least `mailCount`. */
-export async function waitForMail(
-  serverUrl: string,
-  recipient: string,
-  mailCount = 1,
-): Promise<Mail> {
-  for (let pollIndex = 0; pollIndex < MAX_MAIL_POLL_COUNT; pollIndex += 1) {
+export function waitForMail(serverUrl: string, recipient: string, mailCount = 1): Promise<Mail> {
+  return waitUntil(async () => {
     const mails = await listMails(serverUrl, recipient);
-    if (mails[0] !== undefined && mails.length >= mailCount) {
-      return mails[0];
+    if (mails[0] === undefined || mails.length < mailCount) {
+      throw new Error(`recipient=${recipient} did not receive mailCount=${mailCount}`);
     }
-    await delay(MAIL_POLL_INTERVAL_MS);
-  }
-  throw new Error(`recipient=${recipient} did not receive mailCount=${mailCount}`);
+    return mails[0];
+  });
 }
 
 /** Returns the deep link that a sign-in mail's web page opens, or null for any other mail. */

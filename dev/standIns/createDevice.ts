@@ -33,7 +33,7 @@ export interface Device {
   killApp: () => void;
   /** Kills the current process and starts another on the same storage. */
   relaunchApp: (options?: LaunchOptions) => Platform;
-  /** Kills the app for good and closes the database, which no garbage collection frees. */
+  /** Kills the app and closes the database, which no garbage collection frees. */
   dispose: () => Promise<void>;
   /** Opens a deep link in the running app. */
   openUrl: (url: string) => void;

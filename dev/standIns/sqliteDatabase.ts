@@ -41,7 +41,7 @@ export function createSqlConnection(context: StandInContext): SqlConnection {
           ? !TRANSACTION_END.test(statement)
           : TRANSACTION_START.test(statement);
         if (storage.databases && !isInTransaction && !READ_ONLY_STATEMENT.test(statement)) {
-          await storage.databases.applyChanges([[DATABASE_NAME, exportDatabase(database)]]);
+          await storage.databases.applyChanges([[DATABASE_NAME, reopenDatabase(database)]]);
         }
         return rows;
       });
@@ -72,12 +72,5 @@ function reopenDatabase(database: Database): Uint8Array {
   const bytes = database.export();
   // In the normal mode, SQLite maps the WAL index into memory that sql.js never frees.
   database.run('PRAGMA locking_mode = EXCLUSIVE');
-  return bytes;
-}
-
-function exportDatabase(database: Database): Uint8Array {
-  const foreignKeys = executeStatement(database, 'PRAGMA foreign_keys', [])[0]?.[0];
-  const bytes = reopenDatabase(database);
-  database.run(`PRAGMA foreign_keys = ${foreignKeys}`);
   return bytes;
 }

@@ -1,19 +1,9 @@
-import { delay } from 'es-toolkit';
+import { retry } from 'es-toolkit';
 
 const POLL_INTERVAL_MS = 20;
-const MAX_POLL_COUNT = 1500;
+const MAX_RETRY_COUNT = 1500;
 
-/** Repeats `assertion` until it passes. Rejects with its last error. */
-export async function waitUntil(assertion: () => unknown): Promise<void> {
-  for (let pollCount = 1; ; pollCount += 1) {
-    try {
-      await assertion();
-      return;
-    } catch (error) {
-      if (pollCount === MAX_POLL_COUNT) {
-        throw error;
-      }
-      await delay(POLL_INTERVAL_MS);
-    }
-  }
+/** Repeats `assertion` until it passes, and resolves to its result. Rejects with its last error. */
+export function waitUntil<Result>(assertion: () => Result | Promise<Result>): Promise<Result> {
+  return retry(async () => assertion(), { delay: POLL_INTERVAL_MS, retries: MAX_RETRY_COUNT });
 }
