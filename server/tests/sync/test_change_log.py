@@ -5,7 +5,7 @@ from uuid import UUID
 
 from jobroll.access import lock_folder_access
 from jobroll.folders import service as folder_service
-from jobroll.sync.change_log import record_membership_change
+from jobroll.sync.change_log import Change, record_changes, record_membership_change
 from tests.interleaving import run_after_call, run_until_blocked
 from tests.library import (
     add_crew,
@@ -19,6 +19,7 @@ from tests.library import (
     edit_photo,
     get_error,
     get_ids,
+    get_json,
     pull_changes,
     put_folder,
     upload_file,
@@ -86,6 +87,27 @@ async def test_concurrent_moves_between_two_trees_do_not_deadlock(
     responses = await asyncio.gather(*moves)
 
     assert {response.status_code for response in responses} == {200}
+
+
+async def test_crew_removal_locks_all_counters_in_id_order(
+    owner_client, crew_client, stranger_client, session_factory
+):
+    clients = [owner_client, crew_client, stranger_client]
+    member, owner, leaver = sorted(clients, key=lambda client: client.user.id)
+    await add_crew(session_factory, await create_folder(owner, "Deck"), leaver)
+    folder = await create_folder(owner, "Gym")
+    await add_crew(session_factory, folder, member)
+    await add_crew(session_factory, folder, leaver)
+    membership_id = get_json(await owner.get("/crew"))[0]["id"]
+    folder_ids = [UUID(folder["id"])]
+
+    async with session_factory.begin() as session:
+        # This writer pauses between two counters. It deadlocks if the removal holds the second.
+        await record_changes(session, [Change("folder", folder_ids, [member.user.id])])
+        removal = await run_until_blocked(session_factory, owner.delete(f"/crew/{membership_id}"))
+        await record_changes(session, [Change("folder", folder_ids, [owner.user.id])])
+
+    assert (await removal).status_code == 204
 
 
 async def test_write_under_a_folder_created_after_locking_returns_503(owner_client, monkeypatch):

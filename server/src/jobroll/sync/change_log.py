@@ -94,15 +94,20 @@ async def build_subtree_changes(
     ]
 
 
-async def record_membership_change(session: AsyncSession, folder: Folder, member_id: UUID) -> None:
-    """Record that `member_id` joined or left `folder`, which also changes its `crewCount`."""
+async def build_membership_changes(
+    session: AsyncSession, folder: Folder, member_id: UUID
+) -> list[Change]:
+    """Return the changes after `member_id` joined or left `folder`, its `crewCount` included."""
     crew_count_change = Change("folder", [folder.id], await get_audience(session, folder))
-    subtree_changes = await build_subtree_changes(session, folder.id, [member_id])
-    await record_changes(session, [crew_count_change, *subtree_changes])
+    return [crew_count_change, *await build_subtree_changes(session, folder.id, [member_id])]
+
+
+async def record_membership_change(session: AsyncSession, folder: Folder, member_id: UUID) -> None:
+    await record_changes(session, await build_membership_changes(session, folder, member_id))
 
 
 async def notify_user(session: AsyncSession, user_id: UUID) -> None:
-    """Wake the user's WebSockets, in every process, when the transaction commits."""
+    """Notify the user's WebSockets, in every process, when the transaction commits."""
     await session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, str(user_id))))
 
 

@@ -1,5 +1,6 @@
 """The member list, and the end of a membership."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,10 +10,21 @@ from jobroll.access import CAN_SEE_FOLDER, find_folder_access, get_folder_access
 from jobroll.accounts.models import User
 from jobroll.errors import NotFoundError
 from jobroll.folders.models import Folder
-from jobroll.sync.change_log import notify_invite_change, record_membership_change
+from jobroll.sync.change_log import (
+    Change,
+    build_membership_changes,
+    notify_invite_change,
+    record_changes,
+)
 from jobroll.sync.locks import lock_trees
 from jobroll.teams.models import Membership
 from jobroll.teams.schemas import MemberResponse
+
+SELECT_MEMBERS = (
+    select(Membership, User)
+    .join(Folder, Folder.id == Membership.folder_id)
+    .outerjoin(User, User.id == Membership.user_id)
+)
 
 
 class MembershipNotFoundError(NotFoundError):
@@ -54,11 +66,9 @@ async def list_members(
     folder = (await get_folder_access(session, user_id, folder_id)).folder
     owner = await session.get_one(User, folder.owner_id)
     rows = await session.execute(
-        select(Membership, User)
-        .join(Folder, Folder.id == Membership.folder_id)
-        .outerjoin(User, User.id == Membership.user_id)
-        .where(Folder.id.in_(folder.path), CAN_SEE_FOLDER)
-        .order_by(Membership.joined_at.nulls_last(), Membership.created_at),
+        SELECT_MEMBERS.where(Folder.id.in_(folder.path), CAN_SEE_FOLDER).order_by(
+            Membership.joined_at.nulls_last(), Membership.created_at
+        ),
         {"caller_id": user_id},
     )
     crew = [build_crew_response(membership, member) for membership, member in rows]
@@ -67,11 +77,7 @@ async def list_members(
 
 async def list_crew(session: AsyncSession, owner_id: UUID) -> list[MemberResponse]:
     rows = await session.execute(
-        select(Membership, User)
-        .join(Folder, Folder.id == Membership.folder_id)
-        .outerjoin(User, User.id == Membership.user_id)
-        .where(Folder.owner_id == owner_id)
-        .order_by(Membership.created_at.desc())
+        SELECT_MEMBERS.where(Folder.owner_id == owner_id).order_by(Membership.created_at.desc())
     )
     return [build_crew_response(membership, member) for membership, member in rows]
 
@@ -97,12 +103,15 @@ async def require_membership_owner(
     require_owner(access)
 
 
-async def end_membership(session: AsyncSession, membership: Membership, folder: Folder) -> None:
-    await session.delete(membership)
-    if membership.user_id is None:
-        await notify_invite_change(session, folder, membership.invited_email)
-    else:
-        await record_membership_change(session, folder, membership.user_id)
+async def end_memberships(session: AsyncSession, rows: Iterable[tuple[Membership, Folder]]) -> None:
+    changes: list[Change] = []
+    for membership, folder in rows:
+        await session.delete(membership)
+        if membership.user_id is None:
+            await notify_invite_change(session, folder, membership.invited_email)
+        else:
+            changes += await build_membership_changes(session, folder, membership.user_id)
+    await record_changes(session, changes)
 
 
 async def delete_membership(session: AsyncSession, user: User, membership_id: UUID) -> None:
@@ -110,7 +119,7 @@ async def delete_membership(session: AsyncSession, user: User, membership_id: UU
     membership, folder = await lock_membership(session, membership_id)
     if membership.invited_email != user.email:
         await require_membership_owner(session, user, membership)
-    await end_membership(session, membership, folder)
+    await end_memberships(session, [(membership, folder)])
 
 
 async def delete_crew_member(session: AsyncSession, owner: User, membership_id: UUID) -> None:
@@ -125,5 +134,4 @@ async def delete_crew_member(session: AsyncSession, owner: User, membership_id: 
             Membership.invited_email == selected_membership.invited_email,
         )
     )
-    for membership, folder in rows:
-        await end_membership(session, membership, folder)
+    await end_memberships(session, rows)
