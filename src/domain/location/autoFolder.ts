@@ -7,6 +7,7 @@ import {
   getDistanceM,
   isInsideSite,
   isPositionAccurate,
+  MAX_POSITION_AGE_MS,
   type Position,
   type Site,
 } from './position';
@@ -19,9 +20,10 @@ export interface FolderChoice {
   area: Site;
 }
 
-/** A choice that ends with the camera visit. Its `area` is null until the first accurate reading. */
+/** A choice that ends with the camera visit. Its `area` is null until `findVisitArea` has one. */
 export interface VisitChoice {
   folderId: string;
+  chosenAt: number;
   area: Site | null;
 }
 
@@ -126,15 +128,43 @@ function isOutsideSite(site: Site, position: Position): boolean {
   return getDistanceM(site, position) > site.radiusM + marginM;
 }
 
+/** Whether `reading` shows that the user has left `position`, even if it is too inaccurate to follow. */
+export function hasLeftPosition(position: Position, reading: Position | null): boolean {
+  return (
+    reading !== null && isOutsideSite({ ...position, radiusM: DEFAULT_SITE_RADIUS_M }, reading)
+  );
+}
+
 /** A subfolder without a site is at the site of its nearest ancestor that has one. */
+function findInheritedSite(tree: FolderTree, folder: Folder): Site | undefined {
+  return getFolderPath(tree, folder.id)
+    .flatMap((ancestor) => getSite(ancestor) ?? [])
+    .pop();
+}
+
+/**
+ * Where `folder` was chosen. A `position` that arrives long after the choice can be from the next
+ * job, so the folder's own site then takes precedence.
+ */
+export function findVisitArea(
+  tree: FolderTree,
+  folder: Folder,
+  choiceAgeMs: number,
+  position: Position | null,
+): Site | null {
+  const site = findInheritedSite(tree, folder);
+  if (site !== undefined && choiceAgeMs > MAX_POSITION_AGE_MS) {
+    return site;
+  }
+  return position && buildFolderChoice(tree, folder, position).area;
+}
+
 function getDistanceOutsideSiteM(
   tree: FolderTree,
   folder: Folder,
   position: Position,
 ): number | null {
-  const site = getFolderPath(tree, folder.id)
-    .flatMap((ancestor) => getSite(ancestor) ?? [])
-    .pop();
+  const site = findInheritedSite(tree, folder);
   return site !== undefined && isOutsideSite(site, position) ? getDistanceM(site, position) : null;
 }
 
@@ -145,7 +175,7 @@ function getDistanceOutsideSiteM(
 export function estimateSiteDistanceM(
   tree: FolderTree,
   folder: Folder,
-  choice: VisitChoice | null,
+  choice: VisitChoice | FolderChoice | null,
   reading: Position,
 ): number | null {
   const hasLeftArea =

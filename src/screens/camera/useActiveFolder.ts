@@ -5,15 +5,16 @@ import type { FolderTree } from '../../domain/folders/folderTree';
 import {
   type ActiveFolder,
   advanceGeofencePosition,
-  buildFolderChoice,
   estimateSiteDistanceM,
+  findVisitArea,
   type FolderChoice,
+  hasLeftPosition,
   isVisitChoiceExpired,
   type VisitChoice,
   isFolderChoiceExpired,
   selectActiveFolder,
 } from '../../domain/location/autoFolder';
-import type { Position } from '../../domain/location/position';
+import { isPositionAccurate, type Position } from '../../domain/location/position';
 import { queryKeys } from '../../hooks/queryKeys';
 import { useIsInForeground } from '../../hooks/useIsInForeground';
 import type { PositionState } from '../../hooks/usePosition';
@@ -33,7 +34,10 @@ interface ActiveFolderState {
   chooseFolder: (folderId: string) => void;
 }
 
-function useGeofencePosition(isEnabled: boolean, reading: Position | null): Position | null {
+function useGeofencePosition(
+  isEnabled: boolean,
+  reading: Position | null,
+): [position: Position | null, clearPosition: () => void] {
   const isInForeground = useIsInForeground();
   const [previous, setPrevious] = useState({ position: null as Position | null, isInForeground });
 
@@ -45,7 +49,7 @@ function useGeofencePosition(isEnabled: boolean, reading: Position | null): Posi
   if (geofencePosition !== previous.position || isInForeground !== previous.isInForeground) {
     setPrevious({ position: geofencePosition, isInForeground });
   }
-  return geofencePosition;
+  return [geofencePosition, () => setPrevious({ position: null, isInForeground })];
 }
 
 /** Overrides everything else until the camera closes, or stays open on the way to another job. */
@@ -53,29 +57,38 @@ function useVisitChoice(
   tree: FolderTree,
   position: Position | null,
   initialFolderId: string | null,
-): [VisitChoice | null, (choice: VisitChoice | null) => void] {
-  const [choice, setChoice] = useState<VisitChoice | null>(
-    initialFolderId === null ? null : { folderId: initialFolderId, area: null },
-  );
+): [VisitChoice | null, (folderId: string | null) => void] {
+  const { clock } = useServiceContext().platform;
+
+  function buildChoice(folderId: string | null): VisitChoice | null {
+    return folderId === null ? null : { folderId, chosenAt: clock.getTime(), area: null };
+  }
+
+  const [choice, setChoice] = useState(() => buildChoice(initialFolderId));
   const folder = choice && tree.foldersById.get(choice.folderId);
-  if (folder && position !== null) {
-    if (choice.area === null) {
-      setChoice(buildFolderChoice(tree, folder, position));
-    } else if (isVisitChoiceExpired(tree, { folderId: folder.id, area: choice.area }, position)) {
+  if (folder) {
+    const { folderId, chosenAt, area } = choice;
+    if (area === null) {
+      const foundArea = findVisitArea(tree, folder, clock.getTime() - chosenAt, position);
+      if (foundArea !== null) {
+        setChoice({ ...choice, area: foundArea });
+      }
+    } else if (position !== null && isVisitChoiceExpired(tree, { folderId, area }, position)) {
       setChoice(null);
     }
   }
-  return [choice, setChoice];
+  return [choice, (folderId) => setChoice(buildChoice(folderId))];
 }
 
 export function useActiveFolder(
   { tree, storedChoice, initialFolderId }: FolderSources,
-  { access, position: reading }: PositionState,
+  positionState: PositionState,
 ): ActiveFolderState {
   const context = useServiceContext();
   const queryClient = useQueryClient();
-  const isEnabled = useSettings().autoFolderEnabled && access === 'granted';
-  const position = useGeofencePosition(isEnabled, reading);
+  const isEnabled = useSettings().autoFolderEnabled && positionState.access === 'granted';
+  const reading = isEnabled ? positionState.position : null;
+  const [position, clearPosition] = useGeofencePosition(isEnabled, reading);
   const [visitChoice, setVisitChoice] = useVisitChoice(tree, position, initialFolderId);
 
   const { mutate: clearStoredChoice } = useMutation({
@@ -100,20 +113,27 @@ export function useActiveFolder(
     () => selectActiveFolder(tree, position, chosenFolderId),
     [tree, position, chosenFolderId],
   );
-  const siteDistanceM =
-    isEnabled && position === null && reading !== null && activeFolder.folder !== null
+  const estimatedDistanceM =
+    reading !== null && !isPositionAccurate(reading) && activeFolder.folder !== null
       ? estimateSiteDistanceM(tree, activeFolder.folder, choice, reading)
-      : activeFolder.siteDistanceM;
+      : null;
 
   function chooseFolder(folderId: string): void {
     // The choice applies at once. With a position, the stored choice takes over when it is saved.
-    setVisitChoice({ folderId, area: null });
-    if (position === null) {
+    setVisitChoice(folderId);
+    if (position === null || hasLeftPosition(position, reading)) {
+      clearPosition();
       clearStoredChoice();
     } else {
       storeChoice({ folderId, position }, { onSuccess: () => setVisitChoice(null) });
     }
   }
 
-  return { activeFolder: { ...activeFolder, siteDistanceM }, chooseFolder };
+  return {
+    activeFolder:
+      estimatedDistanceM === null
+        ? activeFolder
+        : { ...activeFolder, isAuto: false, siteDistanceM: estimatedDistanceM },
+    chooseFolder,
+  };
 }

@@ -164,6 +164,64 @@ describe('a reading worse than 100 m', () => {
 
     expect(screen.queryByText(/from this job's site/)).toBeNull();
   });
+
+  it('warns when it rules out the site of the last accurate reading', async () => {
+    await launchCamera();
+    await findHeader('Auto: Kitchen');
+
+    await setDeviceState(phone.device, { coordinates: FENCE_COORDINATES, accuracyM: 400 });
+
+    expect(await findHeader('Kitchen')).toBeOnTheScreen();
+    expect(screen.getByText("3.3 km from this job's site")).toBeOnTheScreen();
+  });
+
+  it('does not tie a choice to the site that it rules out', async () => {
+    await launchCamera();
+    await findHeader('Auto: Kitchen');
+    await setDeviceState(phone.device, { coordinates: FENCE_COORDINATES, accuracyM: 400 });
+    await pressButton('Change');
+    await pressControl('radio', /Fence/);
+    await waitForPickerToClose();
+
+    await setDeviceState(phone.device, {
+      coordinates: DEFAULT_COORDINATES,
+      accuracyM: 6,
+      clockOffsetMs: 3_600_000,
+    });
+
+    expect(await findHeader('Auto: Kitchen')).toBeOnTheScreen();
+  });
+});
+
+describe('a folder that was chosen without GPS', () => {
+  const ONE_HOUR_LATER_AT_FENCE = { coordinates: FENCE_COORDINATES, clockOffsetMs: 3_600_000 };
+
+  beforeEach(async () => {
+    await setDeviceState(phone.device, { coordinates: null });
+    await launchCamera();
+    fireEvent.press(await findHeader('Fence'));
+    await pressControl('radio', /Kitchen/);
+    await waitForPickerToClose();
+  });
+
+  it('stays active when the first reading comes at once from another site', async () => {
+    await setDeviceState(phone.device, { coordinates: FENCE_COORDINATES });
+    await screen.findByText('51.48431, -2.58792');
+
+    expect(await findHeader('Kitchen')).toBeOnTheScreen();
+  });
+
+  it('is replaced when the first reading comes later from another site', async () => {
+    await setDeviceState(phone.device, ONE_HOUR_LATER_AT_FENCE);
+
+    expect(await findHeader('Auto: Fence')).toBeOnTheScreen();
+  });
+
+  it('gets a warning when that later reading is inaccurate', async () => {
+    await setDeviceState(phone.device, { ...ONE_HOUR_LATER_AT_FENCE, accuracyM: 400 });
+
+    expect(await screen.findByText("3.3 km from this job's site")).toBeOnTheScreen();
+  });
 });
 
 describe("a camera that was opened for one job's folder", () => {
