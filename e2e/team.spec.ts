@@ -205,6 +205,32 @@ test.describe('a second job', () => {
     await expect(crew.page.getByRole('group', { name: 'Invite to Gym' })).toBeVisible();
   });
 
+  test('adds one person on a double tap', async ({ phone }) => {
+    const { page } = phone;
+    await openNewTeam(phone);
+    await sendInvites(page, `${createEmail()} ${createEmail()} ${createEmail()}`);
+    await expect(page.getByText('3 invites sent')).toBeVisible();
+    await openSecondTeam(page);
+    const suggestions = page.getByRole('button', { name: /^Add /, disabled: false });
+    await suggestions.first().click();
+
+    await suggestions.first().dblclick();
+
+    await expect(suggestions).toHaveCount(1);
+  });
+
+  test('keeps a long suggested address on the screen', async ({ phone }) => {
+    const email = createEmail('accounts.harbourviewplumbingandheating');
+    await openNewTeam(phone);
+    await sendInvites(phone.page, email);
+    await expect(phone.page.getByText('Invite sent')).toBeVisible();
+
+    await openSecondTeam(phone.page);
+
+    const label = getButton(phone.page, `Add ${email}`).getByText(email);
+    await expect(label).toBeInViewport({ ratio: 1 });
+  });
+
   test('removes a person from both jobs at once', async ({ phone: owner, openPhone }) => {
     const crew = await openPhone('crew');
     await openNewTeam(owner);

@@ -97,5 +97,5 @@ const useStyles = createStyles(({ colors }) => ({
   neutral: { borderWidth: 1, borderColor: colors.border },
   link: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: 4 },
   disabled: { opacity: 0.45 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

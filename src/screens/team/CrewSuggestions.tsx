@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +14,14 @@ const MAX_SUGGESTION_COUNT = 8;
 interface CrewSuggestionsProps {
   /** One person can have several memberships. */
   memberships: Member[];
+  /** An added person's button stays, so that no other button moves under a second tap. */
+  addedEmails: string[];
   onSelect: (email: string) => void;
 }
 
 export function CrewSuggestions({
   memberships,
+  addedEmails,
   onSelect,
 }: CrewSuggestionsProps): ReactElement | null {
   const { t } = useTranslation();
@@ -39,7 +43,8 @@ export function CrewSuggestions({
             key={person.email}
             isCompact
             variant="soft"
-            icon={Plus}
+            icon={addedEmails.includes(person.email) ? Check : Plus}
+            isDisabled={addedEmails.includes(person.email)}
             label={getMemberName(person)}
             aria-label={t('team.invite.add', { name: getMemberName(person) })}
             style={styles.button}

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -57,7 +58,11 @@ export function InviteForm({ folderId, otherCrew }: InviteFormProps): ReactEleme
     setErrorMessage(null);
   }
 
-  const typedEmails = input.toLowerCase().split(/[\s,;]+/);
+  const addedEmails = compact(input.toLowerCase().split(/[\s,;]+/));
+  // The hint moves the suggestions down, so a tap on one must not show it.
+  const hasTypedEmail = addedEmails.some((added) =>
+    otherCrew.every(({ email }) => email !== added),
+  );
   const button = (
     <Button
       isCompact
@@ -76,7 +81,7 @@ export function InviteForm({ folderId, otherCrew }: InviteFormProps): ReactEleme
         placeholder={t('team.invite.placeholder')}
         value={input}
         error={errorMessage}
-        hint={input === '' ? undefined : t('team.invite.hint')}
+        hint={hasTypedEmail ? t('team.invite.hint') : undefined}
         readOnly={submission.isPending}
         inputMode="email"
         autoCapitalize="none"
@@ -90,7 +95,8 @@ export function InviteForm({ folderId, otherCrew }: InviteFormProps): ReactEleme
       {hasLargeText && button}
       {!submission.isPending && (
         <CrewSuggestions
-          memberships={otherCrew.filter(({ email }) => !typedEmails.includes(email))}
+          memberships={otherCrew}
+          addedEmails={addedEmails}
           onSelect={(email) => changeInput(`${input} ${email}`.trim())}
         />
       )}
