@@ -160,7 +160,7 @@ test('a refused folder deletion is undone with a message', async ({ phone: owner
 
   await owner.setState({ connectionType: 'wifi' });
 
-  await expect(owner.page.getByRole('alert')).toContainText(`“${JOB_NAME}” was undone.`);
+  await expect(owner.page.getByRole('alert')).toContainText(`“${JOB_NAME}” was kept`);
   await expect(getFolderButton(owner.page, JOB_NAME)).toContainText('1 photo');
 });
 

@@ -8,6 +8,9 @@ function formatNotice(
   { i18n: { t } }: ServiceContext,
   { kind, reason, name, count }: SyncNotice,
 ): string {
+  if (reason === 'folder_not_empty') {
+    return t('syncNotices.folderKept', { count, name });
+  }
   const reasonText = reason && getStoredErrorMessage(t, reason);
   return t(`syncNotices.${kind}`, { count, name, reason: reasonText });
 }
