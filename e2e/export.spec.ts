@@ -112,11 +112,7 @@ test.describe('on the Export screen', () => {
     await phone.page.getByRole('textbox', { name: 'Report title' }).fill('厨房 👍');
     await createExportFile(phone, 'PDF');
 
-    // A click that follows the first share sheet at once counts as a double tap.
-    await expect(async () => {
-      await phone.page.getByRole('button', { name: 'Share again' }).dispatchEvent('click');
-      await expect(phone.page.getByRole('dialog')).toBeVisible({ timeout: 500 });
-    }).toPass();
+    await phone.page.getByRole('button', { name: 'Share again' }).click();
     const [sharedFile] = await phone.receiveSharedFiles();
     await phone.page.getByRole('button', { name: 'View' }).click();
 

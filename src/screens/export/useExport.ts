@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { useGuardedMutation } from '../../hooks/useGuardedMutation';
 import { useServiceContext } from '../../hooks/useServiceContext';
 import {
   createExport,
@@ -26,6 +25,7 @@ interface ExportState {
 /** Opens the share sheet when the file is ready. Unmounting cancels the export. */
 export function useExport(): ExportState {
   const context = useServiceContext();
+  const isSharing = useRef(false);
   const abortController = useRef<AbortController>(null);
   const [progress, setProgress] = useState<ExportProgress | null>(null);
   useEffect(() => () => abortController.current?.abort(), []);
@@ -53,14 +53,25 @@ export function useExport(): ExportState {
     scope: { id: 'export' },
     meta: { isErrorInline: true },
   });
-  const sharing = useGuardedMutation({
+  const sharing = useMutation({
     mutationFn: (result: ExportResult) => shareExport(context, result),
+    onSettled: () => {
+      isSharing.current = false;
+    },
   });
+
+  /** A share is pending until its sheet closes, so a double tap opens one sheet. */
+  function shareResult(result: ExportResult): void {
+    if (!isSharing.current) {
+      isSharing.current = true;
+      sharing.mutate(result);
+    }
+  }
 
   function presentResult(result: ExportResult | null): void {
     if (result !== null) {
       context.platform.haptics.playEffect('success');
-      sharing.mutate(result);
+      shareResult(result);
     }
   }
 
@@ -75,7 +86,7 @@ export function useExport(): ExportState {
       const { signal } = abortController.current;
       creation.mutate({ ...request, signal }, { onSuccess: presentResult });
     },
-    shareResult: sharing.mutate,
+    shareResult,
     resetExport() {
       abortController.current?.abort();
       creation.reset();
