@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+
 /** A shot's index or a folder's id. */
 export type RecordKey = number | string;
 
@@ -28,11 +30,15 @@ export class PlacementLog {
     this.choices.push({ ...placement, phoneName });
   }
 
-  /** Forgets the phone's choices that a later move or a delete has corrected. */
-  retainChoices(phoneName: string, currentPlacements: Placement[]): void {
-    this.choices = this.choices.filter(
-      (choice) => choice.phoneName !== phoneName || includesPlacement(currentPlacements, choice),
+  /** The phone's choices that a later move or a delete has corrected. */
+  findCorrectedChoices(phoneName: string, currentPlacements: Placement[]): Choice[] {
+    return this.choices.filter(
+      (choice) => choice.phoneName === phoneName && !includesPlacement(currentPlacements, choice),
     );
+  }
+
+  removeChoices(choices: Choice[]): void {
+    this.choices = difference(this.choices, choices);
   }
 
   recordRequest(phoneName: string, recordKey: RecordKey): void {

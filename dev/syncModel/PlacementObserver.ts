@@ -35,9 +35,11 @@ export class PlacementObserver {
       ({ deletedAt, syncState }) => deletedAt === null && syncState !== 'local',
     );
     const records = [...photos, ...(await selectFolders(reader))];
+    // After a kill, the next step can add a choice during the wait below. That choice must stay.
+    const choices = this.log.findCorrectedChoices(this.phoneName, records.map(getPlacement));
     // A job that the engine read before the correction reaches the network within this turn.
     await setImmediate();
-    this.log.retainChoices(this.phoneName, records.map(getPlacement));
+    this.log.removeChoices(choices);
   }
 
   wrapPlatform(platform: Platform): Platform {
