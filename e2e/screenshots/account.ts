@@ -73,6 +73,10 @@ test('settings and account', async ({ samplePhone: phone }) => {
   await page.getByText(/ used$/).waitFor();
   await saveScreenshots(phone, 'account');
 
+  await page.getByRole('button', { name: /^Your name/ }).click();
+  await saveScreenshots(phone, 'account-name');
+
+  await pressSheetButton(page, 'Close');
   await getButton(page, 'Sign out').click();
   await saveScreenshots(phone, 'account-sign-out');
 

@@ -1,8 +1,9 @@
 import { createEmail, signInNewUser } from '../support/account';
 import { addPhotos } from '../support/camera';
-import { getButton, pressSheetButton } from '../support/controls';
+import { getButton, getRadio, pressSheetButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { createJob, JOB_NAME, openFolder, returnToJobs } from '../support/folders';
+import type { Phone } from '../support/Phone';
 import { saveNarrowScreenshot, saveScreenshots } from '../support/screenshots';
 import { PHOTO_FILE_URL, QUOTA_REFUSAL, waitForBackup } from '../support/sync';
 import {
@@ -14,6 +15,15 @@ import {
   removeCrew,
   sendInvites,
 } from '../support/team';
+import { openPhoto, pairWithCandidate } from '../support/viewer';
+
+/** Adds two photos to the shared job and ends in the viewer. */
+async function openSyncedPhoto(phone: Phone) {
+  await openFolder(phone.page, JOB_NAME);
+  await addPhotos(phone, 2);
+  await openPhoto(phone.page);
+  await phone.page.getByText('Synced').waitFor();
+}
 
 test('owner and crew', async ({ phone: owner, openPhone }) => {
   const { page } = owner;
@@ -62,6 +72,27 @@ test('removed member', async ({ phone: owner, openPhone }) => {
   await crew.setState({ connectionType: 'wifi' });
   await crew.page.getByText('This folder is no longer here').waitFor();
   await saveScreenshots(crew, 'folder-detail-removed');
+});
+
+test('removed member in Compare', async ({ phone: owner, openPhone }) => {
+  const crew = await openPhone('crew');
+  await createSharedJob(owner, crew);
+  await openSyncedPhoto(crew);
+  await getRadio(crew.page, 'After').click();
+  await pairWithCandidate(crew.page);
+  await removeCrew(owner.page);
+  await crew.page.getByText('These photos are no longer a pair').waitFor();
+  await saveScreenshots(crew, 'compare-removed');
+});
+
+test('removed member in Mark up', async ({ phone: owner, openPhone }) => {
+  const crew = await openPhone('crew');
+  await createSharedJob(owner, crew);
+  await openSyncedPhoto(crew);
+  await getButton(crew.page, 'Mark up').click();
+  await removeCrew(owner.page);
+  await crew.page.getByText('This photo is no longer here').waitFor();
+  await saveScreenshots(crew, 'markup-removed');
 });
 
 test('share links', async ({ phone }) => {
