@@ -116,7 +116,7 @@ test('signed in', async ({ samplePhone }) => {
   const { page } = samplePhone;
   await openFolder(page, 'Kitchen Refit');
   await samplePhone.signIn(createEmail(), 'Sam Reyes');
-  await expect(page.getByRole('button', { name: /by Sam Reyes/ })).toHaveCount(8, {
+  await expect(page.getByRole('button', { name: /by Sam Reyes(, has a note)?$/ })).toHaveCount(8, {
     timeout: UPLOAD_TIMEOUT_MS,
   });
   await selectPhotos(page, 2);
