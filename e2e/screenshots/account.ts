@@ -76,7 +76,7 @@ test('settings and account', async ({ samplePhone: phone }) => {
   await page.getByRole('button', { name: /^Your name/ }).click();
   await saveScreenshots(phone, 'account-name');
 
-  await pressSheetButton(page, 'Close');
+  await pressSheetButton(page, 'Cancel');
   await getButton(page, 'Sign out').click();
   await saveScreenshots(phone, 'account-sign-out');
 
